@@ -1,0 +1,25 @@
+import type { Device } from '../device/device';
+import type { Draft } from '../storage/draft';
+
+export interface Context {
+  draft: Draft;
+  device: Device;
+  /** Read once, so that a command sees one instant. */
+  now: number;
+}
+
+/** One step on the app's queue. It reads and changes the draft, which is committed when it returns. */
+export type Command<Result = void> = (context: Context) => Promise<Result>;
+
+export type Send = <Result>(command: Command<Result>) => Promise<Result>;
+
+/** A command declined what was asked. The message is for the user. */
+export class Refusal extends Error {
+  /** The form field that the message belongs beside. */
+  readonly field?: string;
+
+  constructor(message: string, field?: string) {
+    super(message);
+    this.field = field;
+  }
+}

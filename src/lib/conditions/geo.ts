@@ -1,0 +1,33 @@
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** A cleaned fix on a drive's track. `t` is in epoch milliseconds, like every instant in the app. */
+export interface TrackPoint extends Position {
+  t: number;
+  speedMps: number;
+  accuracyM: number;
+}
+
+export interface Span {
+  startAt: number;
+  endAt: number;
+}
+
+const EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+/** Great-circle distance, by the haversine formula. */
+export function metresBetween(a: Position, b: Position): number {
+  const north = Math.sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2);
+  const east = Math.sin(((b.lon - a.lon) * RADIANS_PER_DEGREE) / 2);
+  const narrowing = Math.cos(a.lat * RADIANS_PER_DEGREE) * Math.cos(b.lat * RADIANS_PER_DEGREE);
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(north * north + narrowing * east * east)));
+}
+
+/** Spans that only touch do not overlap. */
+export function overlaps(a: Span, b: Span): boolean {
+  return a.startAt < b.endAt && b.startAt < a.endAt;
+}

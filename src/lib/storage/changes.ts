@@ -1,0 +1,34 @@
+import type { TrackPoint } from '../conditions/geo';
+import type { Changes } from './repository';
+
+export function noChanges(): Changes {
+  return { records: {}, sessions: new Map(), supervisors: new Map(), tracks: new Map() };
+}
+
+export function copyChanges({ records, sessions, supervisors, tracks }: Changes): Changes {
+  return {
+    records: { ...records },
+    sessions: new Map(sessions),
+    supervisors: new Map(supervisors),
+    tracks: new Map(tracks),
+  };
+}
+
+export function isEmpty({ records, sessions, supervisors, tracks }: Changes): boolean {
+  return Object.keys(records).length + sessions.size + supervisors.size + tracks.size === 0;
+}
+
+/** Lays changed rows over stored ones. */
+export function overlay<Row extends { id: string }>(
+  stored: readonly Row[],
+  changed: ReadonlyMap<string, Row | null>,
+): Row[] {
+  const kept = stored.filter((row) => !changed.has(row.id));
+  return kept.concat([...changed.values()].filter((row) => row !== null));
+}
+
+/** Joins tracks in time order. Of two points at one instant the first stays, as in the table. */
+export function joinPoints(stored: TrackPoint[], added: TrackPoint[]): TrackPoint[] {
+  const sorted = stored.concat(added).sort((a, b) => a.t - b.t);
+  return sorted.filter((point, index) => point.t !== sorted[index - 1]?.t);
+}

@@ -1,0 +1,143 @@
+import { overlaps, type TrackPoint } from '../conditions/geo';
+import type { Session, StoredSession, Supervisor } from '../logbook/types';
+import { copyChanges, isEmpty, joinPoints, noChanges, overlay } from './changes';
+import { BLANK_RECORDS, type Changes, type Records, type Repository, type SessionQuery } from './repository';
+import { packPoint, unpackPoint } from './trackTable';
+
+/** `low`: the disk filled, and writes now use the reserve. `full`: some changes are only in memory. */
+export type StorageLevel = 'ok' | 'low' | 'full';
+
+/**
+ * One command's view of the logbook: what is stored, with its own changes and any that could not yet be
+ * written laid over it. Nothing is stored before `commit`, so a command that throws changes nothing.
+ */
+export interface Draft {
+  read<Name extends keyof Records>(name: Name): Records[Name];
+  write<Name extends keyof Records>(name: Name, record: Records[Name]): void;
+  session(id: string): Promise<StoredSession | null>;
+  /** Newest first. */
+  sessions(query: SessionQuery): Promise<Session[]>;
+  putSession(session: StoredSession): void;
+  /** Takes the session and its points away for good. */
+  purgeSession(id: string): void;
+  points(sessionId: string): Promise<TrackPoint[]>;
+  addPoints(sessionId: string, points: readonly TrackPoint[]): void;
+  dropPoints(sessionId: string): void;
+  /** Most recently used first. */
+  supervisors(): Promise<Supervisor[]>;
+  putSupervisor(supervisor: Supervisor): void;
+  deleteSupervisor(id: string): void;
+  /** Every session and supervisor that this draft has changed, committed or not. */
+  touched: Pick<Changes, 'sessions' | 'supervisors'> & { erased: boolean };
+  /** Writes in one transaction. If that fails, the changes stay in memory and go with the next commit. */
+  commit(): Promise<void>;
+  /** For work that is too large to hold and can be repeated: a failure throws a StorageError. */
+  commitOrFail(): Promise<void>;
+  level(): StorageLevel;
+  refillReserve(): Promise<void>;
+  erase(): Promise<void>;
+}
+
+/** What outlives a draft, for as long as the process does. */
+export interface Store {
+  repository: Repository;
+  records: Records;
+  unwritten: Changes | null;
+}
+
+export async function loadStore(repository: Repository): Promise<Store> {
+  return { repository, records: { ...BLANK_RECORDS, ...(await repository.records()) }, unwritten: null };
+}
+
+export function newestFirst(a: StoredSession, b: StoredSession): number {
+  return b.startAt - a.startAt;
+}
+
+function matches(session: StoredSession, query: SessionQuery): session is Session {
+  if (session.status !== query.status || (query.undoubted && session.doubt)) return false;
+  return !query.overlapping || overlaps(session, query.overlapping);
+}
+
+export function beginDraft(store: Store): Draft {
+  const { repository } = store;
+  const touched: Draft['touched'] = { sessions: new Map(), supervisors: new Map(), erased: false };
+  let changes = store.unwritten ? copyChanges(store.unwritten) : noChanges();
+
+  function setSession(id: string, session: StoredSession | null): void {
+    changes.sessions.set(id, session);
+    touched.sessions.set(id, session);
+  }
+
+  function setSupervisor(id: string, supervisor: Supervisor | null): void {
+    changes.supervisors.set(id, supervisor);
+    touched.supervisors.set(id, supervisor);
+  }
+
+  async function commitOrFail(): Promise<void> {
+    if (isEmpty(changes)) return;
+    await repository.write(changes);
+    store.records = { ...store.records, ...changes.records };
+    store.unwritten = null;
+    changes = noChanges();
+  }
+
+  return {
+    touched,
+    read: (name) => changes.records[name] ?? store.records[name],
+    write(name, record) {
+      changes.records[name] = record;
+    },
+    async session(id) {
+      const changed = changes.sessions.get(id);
+      return changed === undefined ? repository.session(id) : changed;
+    },
+    async sessions(query) {
+      const all = overlay<StoredSession>(await repository.sessions(query), changes.sessions);
+      return all.filter((session) => matches(session, query)).sort(newestFirst);
+    },
+    putSession: (session) => setSession(session.id, session),
+    purgeSession(id) {
+      setSession(id, null);
+      changes.tracks.set(id, { replace: true, points: [] });
+    },
+    async points(sessionId) {
+      const change = changes.tracks.get(sessionId);
+      const stored = change?.replace ? [] : await repository.points(sessionId);
+      return change ? joinPoints(stored, change.points) : stored;
+    },
+    addPoints(sessionId, points) {
+      const change = changes.tracks.get(sessionId) ?? { replace: false, points: [] };
+      // Rounded now, so that a figure is the same whether or not its points were written first.
+      const rounded = points.map((point) => unpackPoint(packPoint(point)));
+      changes.tracks.set(sessionId, { ...change, points: change.points.concat(rounded) });
+    },
+    dropPoints(sessionId) {
+      changes.tracks.set(sessionId, { replace: true, points: [] });
+    },
+    async supervisors() {
+      const all = overlay(await repository.supervisors(), changes.supervisors);
+      return all.sort((a, b) => b.lastUsedAt - a.lastUsedAt);
+    },
+    putSupervisor: (supervisor) => setSupervisor(supervisor.id, supervisor),
+    deleteSupervisor: (id) => setSupervisor(id, null),
+    commit: () =>
+      commitOrFail().catch(() => {
+        store.unwritten = copyChanges(changes);
+      }),
+    commitOrFail,
+    level() {
+      if (store.unwritten) return 'full';
+      return repository.holdsReserve() ? 'ok' : 'low';
+    },
+    async refillReserve() {
+      if (!store.unwritten) await repository.refillReserve();
+    },
+    async erase() {
+      await repository.erase();
+      store.records = BLANK_RECORDS;
+      store.unwritten = null;
+      changes = noChanges();
+      touched.erased = true;
+    },
+  };
+}

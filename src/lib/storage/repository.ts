@@ -1,0 +1,63 @@
+import type { Span, TrackPoint } from '../conditions/geo';
+import { CUSTOM_SET, DEFAULT_SETTINGS } from '../logbook/defaults';
+import type {
+  RejectedTrip,
+  RequirementSet,
+  Session,
+  Settings,
+  StoredSession,
+  Supervisor,
+} from '../logbook/types';
+import { IDLE_TRACKER, type TrackerState } from '../tracking/trackerState';
+
+/** The things of which there is only one. Each is stored as JSON, and is read once per process. */
+export interface Records {
+  settings: Settings;
+  requirementSet: RequirementSet;
+  rejectedTrips: RejectedTrip[];
+  tracker: TrackerState;
+}
+
+export const BLANK_RECORDS: Records = {
+  settings: DEFAULT_SETTINGS,
+  requirementSet: CUSTOM_SET,
+  rejectedTrips: [],
+  tracker: IDLE_TRACKER,
+};
+
+export interface SessionQuery {
+  status: Session['status'];
+  overlapping?: Span;
+  /** Leaves out sessions in doubt, which can pile up. */
+  undoubted?: true;
+}
+
+export interface TrackChange {
+  /** The stored points go first. */
+  replace: boolean;
+  points: TrackPoint[];
+}
+
+/** Everything that one transaction writes. A null deletes the row. */
+export interface Changes {
+  records: Partial<Records>;
+  sessions: Map<string, StoredSession | null>;
+  supervisors: Map<string, Supervisor | null>;
+  tracks: Map<string, TrackChange>;
+}
+
+export interface Repository {
+  records(): Promise<Partial<Records>>;
+  session(id: string): Promise<StoredSession | null>;
+  sessions(query: SessionQuery): Promise<Session[]>;
+  points(sessionId: string): Promise<TrackPoint[]>;
+  supervisors(): Promise<Supervisor[]>;
+  /** Writes all or nothing, and throws a StorageError on failure. */
+  write(changes: Changes): Promise<void>;
+  /** Whether room for one long drive is being held back. */
+  holdsReserve(): boolean;
+  /** Holds that room back again, if the disk has it. */
+  refillReserve(): Promise<void>;
+  /** Leaves an empty logbook, with no byte of the old one in the file or its log. */
+  erase(): Promise<void>;
+}

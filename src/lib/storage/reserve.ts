@@ -1,0 +1,35 @@
+import type { SqlDriver } from './driver';
+
+/** A twelve-hour drive's points take about 280 KB. */
+const RESERVE_BYTES = 384 * 1024;
+
+/** Room held back inside the database, so that a drive can still be written after the disk fills. */
+export interface Reserve {
+  isHeld(): boolean;
+  hold(): Promise<void>;
+  release(): Promise<void>;
+}
+
+export async function openReserve(db: SqlDriver): Promise<Reserve> {
+  let held = (await db.all('SELECT 1 FROM reserve', [])).length > 0;
+  return {
+    isHeld: () => held,
+    async hold() {
+      if (held) return;
+      held = await db.exec(`INSERT INTO reserve VALUES (zeroblob(${RESERVE_BYTES}))`).then(
+        () => true,
+        () => false,
+      );
+    },
+    async release() {
+      // Scrubbing the freed pages would copy them all into a log that has no room to grow.
+      await db.exec('PRAGMA secure_delete = OFF');
+      try {
+        await db.exec('DELETE FROM reserve');
+        held = false;
+      } finally {
+        await db.exec('PRAGMA secure_delete = ON');
+      }
+    },
+  };
+}

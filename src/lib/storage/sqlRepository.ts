@@ -1,0 +1,90 @@
+import type { Session } from '../logbook/types';
+import { inTransaction, type SqlDriver } from './driver';
+import { OpenError, StorageError } from './errors';
+import { migrate, rebuild, schemaVersion } from './migrations';
+import type { Changes, Repository } from './repository';
+import { openReserve } from './reserve';
+import { sessionTable, supervisorTable } from './tables';
+import { selectTrack, writeTrack } from './trackTable';
+
+/** Opens and migrates the logbook. Throws an OpenError, and never replaces what is there. */
+export async function openRepository(connect: () => Promise<SqlDriver>): Promise<Repository> {
+  let db: SqlDriver | undefined;
+  try {
+    db = await connect();
+    const version = await schemaVersion(db);
+    // Rows deleted while secure_delete is off stay readable for good, so it is set at every open.
+    await db.exec('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON');
+    await migrate(db, version);
+    return await sqlRepository(db, version === 0);
+  } catch (error) {
+    await db?.close().catch(() => {});
+    throw error instanceof OpenError ? error : new OpenError('unreadable', error);
+  }
+}
+
+function writeChanges(db: SqlDriver, changes: Changes): Promise<void> {
+  return inTransaction(db, async () => {
+    if (changes.supervisors.size > 0) await supervisorTable.write(db, changes.supervisors);
+    if (changes.sessions.size > 0) await sessionTable.write(db, changes.sessions);
+    for (const [sessionId, change] of changes.tracks) await writeTrack(db, sessionId, change);
+    for (const [name, record] of Object.entries(changes.records)) {
+      await db.run('INSERT INTO records VALUES (?, ?) ON CONFLICT DO UPDATE SET body = excluded.body', [
+        name,
+        JSON.stringify(record),
+      ]);
+    }
+  });
+}
+
+async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository> {
+  let reserve = await openReserve(db);
+  if (isNew) await reserve.hold();
+
+  async function makeRoom(): Promise<void> {
+    // After a checkpoint the log is written from its start again, so it need not grow.
+    await db.exec('PRAGMA wal_checkpoint(RESTART)').catch(() => {});
+    if (reserve.isHeld()) await reserve.release();
+  }
+
+  return {
+    async records() {
+      const rows = await db.all<{ name: string; body: string }>('SELECT name, body FROM records', []);
+      return Object.fromEntries(rows.map(({ name, body }) => [name, JSON.parse(body)]));
+    },
+    async session(id) {
+      const [session] = await sessionTable.select(db, 'id = ?', [id]);
+      return session ?? null;
+    },
+    async sessions({ status, overlapping, undoubted }) {
+      const where = ['status = ?', overlapping && 'endAt > ? AND startAt < ?', undoubted && 'doubt IS NULL'];
+      const params = overlapping ? [status, overlapping.startAt, overlapping.endAt] : [status];
+      return (await sessionTable.select(db, where.filter(Boolean).join(' AND '), params)) as Session[];
+    },
+    points: (sessionId) => selectTrack(db, sessionId),
+    supervisors: () => supervisorTable.select(db, 'true', []),
+    async write(changes) {
+      try {
+        await writeChanges(db, changes).catch(async () => {
+          await makeRoom();
+          await writeChanges(db, changes);
+        });
+      } catch (error) {
+        throw new StorageError(error);
+      }
+    },
+    holdsReserve: () => reserve.isHeld(),
+    refillReserve: () => reserve.hold(),
+    async erase() {
+      try {
+        await rebuild(db);
+        await db.exec('VACUUM');
+        reserve = await openReserve(db);
+        await reserve.hold();
+        await db.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+      } catch (error) {
+        throw new StorageError(error);
+      }
+    },
+  };
+}

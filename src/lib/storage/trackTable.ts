@@ -1,0 +1,37 @@
+import type { TrackPoint } from '../conditions/geo';
+import type { SqlDriver } from './driver';
+import type { TrackChange } from './repository';
+
+/** Whole numbers take a sixth of the room of text and floats. */
+export type PackedPoint = [t: number, latE6: number, lonE6: number, speedCmps: number, accuracyM: number];
+
+export function packPoint({ t, lat, lon, speedMps, accuracyM }: TrackPoint): PackedPoint {
+  const { round, ceil } = Math;
+  return [round(t), round(lat * 1e6), round(lon * 1e6), round(speedMps * 100), ceil(accuracyM)];
+}
+
+export function unpackPoint([t, latE6, lonE6, speedCmps, accuracyM]: PackedPoint): TrackPoint {
+  return { t, lat: latE6 / 1e6, lon: lonE6 / 1e6, speedMps: speedCmps / 100, accuracyM };
+}
+
+const KEY_OF_SESSION = '(SELECT trackKey FROM sessions WHERE id = ?)';
+
+export async function selectTrack(db: SqlDriver, sessionId: string): Promise<TrackPoint[]> {
+  const [{ json }] = await db.all<{ json: string }>(
+    `SELECT json_group_array(json_array(t, latE6, lonE6, speedCmps, accuracyM) ORDER BY t) AS json
+     FROM trackPoints WHERE trackKey = ${KEY_OF_SESSION}`,
+    [sessionId],
+  );
+  return (JSON.parse(json) as PackedPoint[]).map(unpackPoint);
+}
+
+export async function writeTrack(db: SqlDriver, sessionId: string, change: TrackChange): Promise<void> {
+  if (change.replace) await db.run(`DELETE FROM trackPoints WHERE trackKey = ${KEY_OF_SESSION}`, [sessionId]);
+  if (change.points.length === 0) return;
+  await db.run(
+    `INSERT OR IGNORE INTO trackPoints
+     SELECT ${KEY_OF_SESSION}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+     FROM json_each(?)`,
+    [sessionId, JSON.stringify(change.points.map(packPoint))],
+  );
+}

@@ -1,0 +1,5 @@
+export interface TrackerState {
+  activeSessionId: string | null;
+}
+
+export const IDLE_TRACKER: TrackerState = { activeSessionId: null };
