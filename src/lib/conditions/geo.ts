@@ -31,3 +31,11 @@ export function metresBetween(a: Position, b: Position): number {
 export function overlaps(a: Span, b: Span): boolean {
   return a.startAt < b.endAt && b.startAt < a.endAt;
 }
+
+export function covers(span: Span, t: number): boolean {
+  return span.startAt <= t && t <= span.endAt;
+}
+
+export function totalTime(spans: readonly Span[]): number {
+  return spans.reduce((total, { startAt, endAt }) => total + endAt - startAt, 0);
+}
