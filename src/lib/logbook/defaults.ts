@@ -1,3 +1,4 @@
+import { SUNSET_TO_SUNRISE } from '../conditions/night';
 import type { RequirementSet, Settings } from './types';
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -7,6 +8,7 @@ export const DEFAULT_SETTINGS: Settings = {
   nightMode: 'solar',
   nightStart: '20:00',
   nightEnd: '06:00',
+  nightWindow: SUNSET_TO_SUNRISE,
   onboarded: false,
   rulesOff: [],
   broughtForward: null,

@@ -1,4 +1,5 @@
 import type { Position } from '../conditions/geo';
+import type { NightWindow } from '../conditions/night';
 
 export type Source = 'auto' | 'manual' | 'voice';
 export type Doubt = 'bicycle' | 'left-running' | 'regular-trip' | 'overlap';
@@ -110,10 +111,12 @@ export interface Settings {
   /** "HH:mm" */
   nightStart: string;
   nightEnd: string;
+  /** A copy of the region's window, so that changing the requirement set changes no drive. */
+  nightWindow: NightWindow;
   onboarded: boolean;
   rulesOff: RegionRule[];
   broughtForward: BroughtForward | null;
-  /** The counted minutes when a backup was last made or put off. */
+  /** The minutes driven when a backup was last made or put off. */
   backupOfferedAtMin: number;
 }
 
@@ -123,4 +126,15 @@ export interface RejectedTrip {
   from: Position;
   to: Position;
   minuteOfDay: number;
+}
+
+/** What the rules of counting depend on. */
+export interface Setup {
+  settings: Settings;
+  requirementSet: RequirementSet;
+}
+
+export interface Logbook extends Setup {
+  /** Newest first. */
+  saved: readonly Session[];
 }
