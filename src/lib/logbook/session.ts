@@ -1,4 +1,5 @@
 import { Refusal, type Context } from '../app/command';
+import type { Draft } from '../storage/draft';
 import type { RecordingSession, Session, Source } from './types';
 
 export function newSession({ device, now }: Context, source: Source, startAt: number): RecordingSession {
@@ -47,4 +48,12 @@ export async function sessionInLog({ draft }: Context, id: string): Promise<Sess
   const session = await draft.session(id);
   if (session?.status === 'pending' || session?.status === 'saved') return session;
   throw new Refusal('That drive is no longer in the logbook.');
+}
+
+export async function allSessions(draft: Draft): Promise<Session[]> {
+  return [
+    ...(await draft.sessions({ status: 'saved' })),
+    ...(await draft.sessions({ status: 'pending' })),
+    ...(await draft.sessions({ status: 'discarded' })),
+  ];
 }

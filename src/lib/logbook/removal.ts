@@ -1,0 +1,53 @@
+import { Refusal, type Command } from '../app/command';
+import { findClash, reconsiderOverlaps } from './overlap';
+import { rememberRejection, takeBackRejection } from './regularTrips';
+import { awaitsReview, sessionInLog } from './session';
+import type { RemovalReason, Session } from './types';
+
+/** Moves sessions to Recently removed. */
+export function removeSessions(ids: readonly string[], reason: RemovalReason): Command {
+  return async (context) => {
+    const { draft, now } = context;
+    for (const id of ids) {
+      const session = await sessionInLog(context, id);
+      if (awaitsReview(session)) await rememberRejection(draft, session);
+      const from = session.status === 'saved' ? 'saved' : 'pending';
+      const removed: Session = {
+        ...session,
+        status: 'discarded',
+        removal: { at: now, reason, from },
+        updatedAt: now,
+      };
+      if (reason === 'passenger') {
+        // It was someone else's journey, so its route goes at once.
+        draft.dropPoints(id);
+        draft.putSession({ ...removed, outline: '', startPlace: null, endPlace: null });
+      } else {
+        draft.putSession(removed);
+      }
+      await reconsiderOverlaps(context, session);
+    }
+  };
+}
+
+/** Puts sessions back as they were, and returns them. One whose minutes are now taken comes back in doubt. */
+export function restoreSessions(ids: readonly string[]): Command<Session[]> {
+  return async (context) => {
+    const { draft, now } = context;
+    const restored: Session[] = [];
+    for (const id of ids) {
+      const removed = await draft.session(id);
+      if (!removed) throw new Refusal('That drive has gone for good.');
+      if (removed.status !== 'discarded' || !removed.removal) continue;
+      let session: Session = { ...removed, status: removed.removal.from, removal: null, updatedAt: now };
+      if (await findClash(draft, session)) {
+        session = { ...session, status: 'pending', doubt: session.doubt ?? 'overlap', unchecked: false };
+      }
+      draft.putSession(session);
+      takeBackRejection(draft, session);
+      await reconsiderOverlaps(context, session);
+      restored.push(session);
+    }
+    return restored;
+  };
+}

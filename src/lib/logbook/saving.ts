@@ -1,0 +1,136 @@
+import { MINUTE } from '../../constants/time';
+import { formatDuration } from '../../utils/format';
+import type { LocalSpan } from '../../utils/localTime';
+import { Refusal, type Command, type Context } from '../app/command';
+import { covers, type Span } from '../conditions/geo';
+import { measureIn } from './measure';
+import { reconsiderOverlaps, refuseClash } from './overlap';
+import { trustTrip } from './regularTrips';
+import { newSession, sessionInLog } from './session';
+import { withSupervisor } from './supervisors';
+import { partOf, readTimes, type TypedTimes } from './typedTimes';
+import type { Session } from './types';
+
+export interface Details extends Pick<Session, 'notes' | 'lesson' | 'badWeather'> {
+  /** A name, known or new. Empty for none. */
+  supervisor: string;
+}
+
+/** Typed minutes. A null is left to be computed. */
+export interface Overrides {
+  nightMin: number | null;
+  highwayMin: number | null;
+}
+
+/** What is left out stays as it is. */
+export interface Edit extends Partial<Details> {
+  times?: TypedTimes;
+  overrides?: Overrides;
+}
+
+/** Every save by the user ends here, so none can overlap another. */
+async function keep(context: Context, session: Session, details: Partial<Details>): Promise<void> {
+  await refuseClash(context, session);
+  const { notes = session.notes, lesson = session.lesson, badWeather = session.badWeather } = details;
+  context.draft.putSession({
+    ...(await withSupervisor(context, session, details.supervisor ?? session.supervisorName)),
+    notes,
+    lesson,
+    badWeather,
+    status: 'saved',
+    unchecked: false,
+    doubt: null,
+    updatedAt: context.now,
+  });
+  trustTrip(context.draft, session);
+  await reconsiderOverlaps(context, session);
+}
+
+/** A drive that ended at 10:30:40 shows as ending at 10:30, so one typed from 10:30 follows it. */
+async function afterPreviousDrive({ draft }: Context, id: string, span: LocalSpan): Promise<LocalSpan> {
+  const saved = await draft.sessions({ status: 'saved', overlapping: span });
+  const limit = Math.min(span.startAt + MINUTE, span.endAt);
+  const previous = saved.find((session) => session.id !== id && session.endAt < limit);
+  return previous ? { ...span, startAt: previous.endAt } : span;
+}
+
+async function spanOf(
+  context: Context,
+  times: TypedTimes,
+  id: string,
+  original: Session | null,
+): Promise<LocalSpan> {
+  const { span, problem } = readTimes(times, original, context.device.clock);
+  if (!span) throw new Refusal(problem, 'times');
+  return afterPreviousDrive(context, id, span);
+}
+
+function overridesOf({ overridden, nightMin, highwayMin }: Session): Overrides {
+  return overridden ? { nightMin, highwayMin } : { nightMin: null, highwayMin: null };
+}
+
+function withOverrides(measured: Session, overrides: Overrides): Session {
+  for (const field of ['nightMin', 'highwayMin'] as const) {
+    if ((overrides[field] ?? 0) > measured.durationMin) {
+      throw new Refusal(
+        `The drive lasted only ${formatDuration(measured.durationMin)}.`,
+        `overrides.${field}`,
+      );
+    }
+  }
+  return {
+    ...measured,
+    nightMin: overrides.nightMin ?? measured.nightMin,
+    highwayMin: overrides.highwayMin ?? measured.highwayMin,
+    overridden: overrides.nightMin !== null || overrides.highwayMin !== null,
+  };
+}
+
+/** Saves a pending drive, confirms an unchecked one, or edits a saved one. Its points all stay. */
+export function saveSession(id: string, edit: Edit = {}): Command {
+  return async (context) => {
+    const { draft } = context;
+    const before = await sessionInLog(context, id);
+    const span = edit.times ? await spanOf(context, edit.times, id, before) : before;
+    const moved = span.startAt !== before.startAt || span.endAt !== before.endAt;
+    const stale = moved || (before.overridden && edit.overrides);
+    const figures = stale ? await measureIn(draft, span, await draft.points(id)) : {};
+    const measured = { ...before, ...span, ...figures, edited: before.edited || (moved && !before.typedIn) };
+    await keep(context, withOverrides(measured, edit.overrides ?? overridesOf(before)), edit);
+    if (moved) await reconsiderOverlaps(context, before);
+  };
+}
+
+/** Saves each part as a session. The first keeps the id and the whole track, so the cut can be undone. */
+export function saveParts(id: string, parts: readonly Span[], details: Partial<Details>): Command {
+  return async (context) => {
+    const { draft, device } = context;
+    if (parts.length === 0) throw new Refusal('Tick at least one part.', 'times');
+    const whole = await sessionInLog(context, id);
+    const track = await draft.points(id);
+    for (const [index, part] of parts.entries()) {
+      const span = partOf(whole, part, device.clock);
+      const partId = index === 0 ? id : device.newId();
+      const figures = await measureIn(draft, span, track);
+      await keep(context, { ...whole, ...span, ...figures, id: partId, overridden: false }, details);
+      if (index > 0)
+        draft.addPoints(
+          partId,
+          track.filter((point) => covers(span, point.t)),
+        );
+    }
+    await reconsiderOverlaps(context, whole);
+  };
+}
+
+/** Adds a drive that was not recorded, and returns its id. */
+export function addSession(entry: Edit & { times: TypedTimes }): Command<string> {
+  return async (context) => {
+    const blank = newSession(context, 'manual', context.now);
+    const span = await spanOf(context, entry.times, blank.id, null);
+    const figures = await measureIn(context.draft, span, []);
+    const measured: Session = { ...blank, ...span, ...figures, status: 'saved', typedIn: true };
+    await keep(context, withOverrides(measured, entry.overrides ?? overridesOf(measured)), entry);
+    return blank.id;
+  };
+}

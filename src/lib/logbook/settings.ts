@@ -1,0 +1,88 @@
+import { dayFromIso, dayOf } from '../../utils/localTime';
+import { Refusal, type Command } from '../app/command';
+import { SUNSET_TO_SUNRISE } from '../conditions/night';
+import { nightMinutes } from './measure';
+import { COUNTRIES, isCountry, presetById } from './presets';
+import { nightWindowOf, setupOf } from './requirement';
+import { allSessions } from './session';
+import type { BroughtForward, RequirementSet, Settings, Setup } from './types';
+
+export type NightDefinition = Pick<Settings, 'nightMode'> &
+  Partial<Pick<Settings, 'nightStart' | 'nightEnd' | 'nightWindow'>>;
+
+/** The settings that no drive depends on. */
+type Preferences = Pick<Settings, 'learnerName' | 'units' | 'autoDetect' | 'rulesOff' | 'backupOfferedAtMin'>;
+
+function patchSettings(patch: Partial<Settings>): Command {
+  return async ({ draft }) => draft.write('settings', { ...draft.read('settings'), ...patch });
+}
+
+export const setPreferences: (preferences: Partial<Preferences>) => Command = patchSettings;
+
+export function bringForward(broughtForward: BroughtForward | null): Command {
+  return async (context) => {
+    const today = dayOf(context.now, context.device.clock.utcOffsetMin(context.now));
+    if (broughtForward && dayFromIso(broughtForward.asOf) > today) {
+      throw new Refusal('That date is still in the future.', 'asOf');
+    }
+    await patchSettings({ broughtForward })(context);
+  };
+}
+
+/** Recomputes the night minutes of every session that is not overridden. */
+export function defineNight(definition: NightDefinition): Command {
+  return async (context) => {
+    const { draft, now } = context;
+    await patchSettings(definition)(context);
+    const { nightStart, nightEnd } = draft.read('settings');
+    if (nightStart === nightEnd)
+      throw new Refusal('Night must start and end at different times.', 'nightEnd');
+
+    const sessions = await allSessions(draft);
+    const located = sessions.filter((session) => session.status === 'saved' && session.startPlace);
+    const logbook = { ...setupOf(draft), saved: located };
+    for (const session of sessions.filter(({ overridden }) => !overridden)) {
+      const nightMin = nightMinutes(session, session.startPlace, logbook);
+      if (nightMin !== session.nightMin) draft.putSession({ ...session, nightMin, updatedAt: now });
+    }
+  };
+}
+
+/** The night that the chosen region goes by, if the settings say otherwise. Fixed hours are left alone. */
+export function suggestedNight({ settings, requirementSet }: Setup): NightDefinition | null {
+  if (settings.nightMode === 'fixed') return null;
+  const own = nightWindowOf(presetById(requirementSet.id));
+  const wanted = own ?? SUNSET_TO_SUNRISE;
+  const inUse = settings.nightMode === 'region' ? settings.nightWindow : SUNSET_TO_SUNRISE;
+  if (wanted.afterSunsetMin === inUse.afterSunsetMin && wanted.beforeSunriseMin === inUse.beforeSunriseMin) {
+    return null;
+  }
+  return { nightMode: own ? 'region' : 'solar', nightWindow: wanted };
+}
+
+/** Changes no drive. A new region's rules all start switched on. */
+export function chooseRequirementSet(requirementSet: RequirementSet): Command {
+  return async (context) => {
+    const moved = context.draft.read('requirementSet').region !== requirementSet.region;
+    if (moved) await patchSettings({ rulesOff: [] })(context);
+    context.draft.write('requirementSet', requirementSet);
+  };
+}
+
+export interface Onboarding {
+  requirementSet: RequirementSet;
+  learnerName: string;
+  broughtForward: BroughtForward | null;
+}
+
+export function finishOnboarding({ requirementSet, learnerName, broughtForward }: Onboarding): Command {
+  return async (context) => {
+    await chooseRequirementSet(requirementSet)(context);
+    await bringForward(broughtForward)(context);
+    const country = presetById(requirementSet.id)?.country ?? context.device.locale().country;
+    const units = isCountry(country) ? COUNTRIES[country].units : 'km';
+    await patchSettings({ ...suggestedNight(setupOf(context.draft)), learnerName, units, onboarded: true })(
+      context,
+    );
+  };
+}

@@ -1,0 +1,91 @@
+import { DAY, LONGEST_DRIVE, MINUTE } from '../../constants/time';
+import { dayOf, dayOfDrive, minuteOfDay, type Day, type LocalSpan } from '../../utils/localTime';
+import type { Span } from '../conditions/geo';
+import type { Clock } from '../device/clock';
+
+/** A drive's times as a form holds them. An end before the start is on the next day. */
+export interface TypedTimes {
+  day: Day;
+  startMinute: number;
+  endMinute: number;
+}
+
+export type Reading = { span: LocalSpan; problem?: never } | { span?: never; problem: string };
+
+type Zone = Clock['utcOffsetMin'];
+
+export function typedTimesOf(span: LocalSpan): TypedTimes {
+  return {
+    day: dayOfDrive(span),
+    startMinute: minuteOfDay(span.startAt, span.startOffsetMin),
+    endMinute: minuteOfDay(span.endAt, span.endOffsetMin),
+  };
+}
+
+/** The phone's zone, unless the drive took place in another. */
+function zoneOf(drive: LocalSpan | null, { utcOffsetMin }: Clock): Zone {
+  if (!drive) return utcOffsetMin;
+  const { startAt, endAt, startOffsetMin, endOffsetMin } = drive;
+  if (utcOffsetMin(startAt) === startOffsetMin && utcOffsetMin(endAt) === endOffsetMin) return utcOffsetMin;
+  return (at) => (at < (startAt + endAt) / 2 ? startOffsetMin : endOffsetMin);
+}
+
+function inZone({ startAt, endAt }: Span, zone: Zone): LocalSpan {
+  return { startAt, endAt, startOffsetMin: zone(startAt), endOffsetMin: zone(endAt) };
+}
+
+/** Gives part of a drive that drive's local time. */
+export function partOf(drive: LocalSpan, part: Span, clock: Clock): LocalSpan {
+  return inZone(part, zoneOf(drive, clock));
+}
+
+/** None in the hour that the clocks skip, and two in the hour that they repeat. */
+function instantsShowing(day: Day, minute: number, zone: Zone): number[] {
+  const onTheWall = day * DAY + minute * MINUTE;
+  const offsets = [...new Set([zone(onTheWall - DAY), zone(onTheWall + DAY)])];
+  return offsets
+    .filter((offset) => zone(onTheWall - offset * MINUTE) === offset)
+    .map((offset) => onTheWall - offset * MINUTE);
+}
+
+/** Turns typed times into instants. An end that was left alone keeps its exact instant and offset. */
+export function readTimes(typed: TypedTimes, original: LocalSpan | null, clock: Clock): Reading {
+  const zone = zoneOf(original, clock);
+
+  function moments(day: Day, minute: number, end: 'start' | 'end'): { at: number; offset: number }[] {
+    const kept = original && { at: original[`${end}At`], offset: original[`${end}OffsetMin`] };
+    if (kept && dayOf(kept.at, kept.offset) === day && minuteOfDay(kept.at, kept.offset) === minute)
+      return [kept];
+    return instantsShowing(day, minute, zone).map((at) => ({ at, offset: zone(at) }));
+  }
+
+  const overMidnight = typed.endMinute < typed.startMinute;
+  const starts = moments(typed.day, typed.startMinute, 'start');
+  const sameDayEnds = moments(typed.day, typed.endMinute, 'end');
+  const nextDayEnds = overMidnight ? moments(typed.day + 1, typed.endMinute, 'end') : [];
+  if (starts.length === 0 || (overMidnight ? nextDayEnds : sameDayEnds).length === 0) {
+    return { problem: 'That time was skipped when the clocks went forward.' };
+  }
+
+  // In the repeated hour the shortest reading is taken, which counts no minute that was not driven.
+  const [span] = starts
+    .flatMap((start) =>
+      [...sameDayEnds, ...nextDayEnds].map((end) => ({
+        startAt: start.at,
+        endAt: end.at,
+        startOffsetMin: start.offset,
+        endOffsetMin: end.offset,
+      })),
+    )
+    .filter(({ startAt, endAt }) => endAt > startAt)
+    .sort((a, b) => a.endAt - a.startAt - (b.endAt - b.startAt));
+
+  if (!span) return { problem: 'The end must be after the start.' };
+  if (original && span.startAt === original.startAt && span.endAt === original.endAt) return { span };
+  if (span.endAt - span.startAt > LONGEST_DRIVE) {
+    const limit = 'A drive can last 12 hours at most.';
+    return { problem: overMidnight ? `The end must be after the start. ${limit}` : limit };
+  }
+  if (span.endAt > clock.now()) return { problem: 'That end time is still in the future.' };
+  return { span };
+}
