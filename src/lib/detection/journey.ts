@@ -1,0 +1,64 @@
+import type { TrackPoint } from '../conditions/geo';
+import type { Trip } from './trip';
+import type { ActivityKind, DetectorEvent } from './types';
+
+/** Nothing is under way. No drive may be dated back beyond `notBefore`. */
+export interface Resting {
+  mode: 'resting';
+  notBefore: number;
+}
+
+/** It may be a drive. Its points are kept here until that is sure. */
+export interface Candidate {
+  mode: 'candidate';
+  trip: Trip;
+  points: TrackPoint[];
+}
+
+export interface Detected {
+  mode: 'detected';
+  trip: Trip;
+}
+
+/** Silence ended a detected drive, but a later fix may show that it went on. */
+export interface Interrupted {
+  mode: 'interrupted';
+  trip: Trip;
+}
+
+/** The user started the drive. It has no trip until a fix comes. */
+export interface Manual {
+  mode: 'manual';
+  startAt: number;
+  trip: Trip | null;
+  leftRunning: boolean;
+}
+
+/** The user stopped the drive, and the car has yet to park. */
+export interface Dismissed {
+  mode: 'dismissed';
+  trip: Trip;
+  stoppedAt: number;
+}
+
+export type Journey = Resting | Candidate | Detected | Interrupted | Manual | Dismissed;
+
+export interface Transition {
+  journey: Journey;
+  events: DetectorEvent[];
+}
+
+/** A clean point, with the trail that ends in it and the motion report in force. */
+export interface Moment {
+  point: TrackPoint;
+  trail: readonly TrackPoint[];
+  activity: ActivityKind | null;
+}
+
+export function become(journey: Journey, ...events: DetectorEvent[]): Transition {
+  return { journey, events };
+}
+
+export function resting(notBefore: number): Resting {
+  return { mode: 'resting', notBefore };
+}

@@ -1,0 +1,85 @@
+import { LONGEST_DRIVE } from '../../constants/time';
+import {
+  become,
+  resting,
+  type Detected,
+  type Dismissed,
+  type Interrupted,
+  type Journey,
+  type Moment,
+  type Transition,
+} from './journey';
+import { endManual, followManual } from './manual';
+import { lapsesAt, watchForMovement, weighCandidate } from './starting';
+import { LONGEST_GAP, PARKED_AFTER } from './thresholds';
+import { extend, givenUpAt, movedAt, restBetween, verdictOn } from './trip';
+import type { DetectorEvent } from './types';
+
+function followDetected({ trip: before }: Detected, { point, activity }: Moment): Transition {
+  if (point.t - before.startAt > LONGEST_DRIVE) return become(resting(movedAt(before)), verdictOn(before));
+  const trip = extend(before, point, activity);
+  return become({ mode: 'detected', trip }, { kind: 'points', points: [point] });
+}
+
+function followInterrupted({ trip: before }: Interrupted, moment: Moment): Transition {
+  const trip = extend(before, moment.point, moment.activity);
+  const endedAt = movedAt(before);
+  if (restBetween(before, trip) >= PARKED_AFTER) return watchForMovement(resting(endedAt), moment);
+  if (movedAt(trip) === endedAt) return become({ mode: 'interrupted', trip });
+  const reopened: DetectorEvent =
+    verdictOn(before).kind === 'ended'
+      ? { kind: 'resumed', endedAt }
+      : { kind: 'started', startAt: trip.startAt };
+  return become({ mode: 'detected', trip }, reopened, { kind: 'points', points: [moment.point] });
+}
+
+function followDismissed(journey: Dismissed, moment: Moment): Transition {
+  const trip = extend(journey.trip, moment.point, moment.activity);
+  const parked = restBetween(journey.trip, trip) >= PARKED_AFTER;
+  return parked ? watchForMovement(resting(journey.stoppedAt), moment) : become({ ...journey, trip });
+}
+
+/** What a new point does to the journey. Time has already passed up to it. */
+export function onPoint(journey: Journey, moment: Moment): Transition {
+  switch (journey.mode) {
+    case 'resting':
+      return watchForMovement(journey, moment);
+    case 'candidate':
+      return weighCandidate(journey, moment);
+    case 'detected':
+      return followDetected(journey, moment);
+    case 'interrupted':
+      return followInterrupted(journey, moment);
+    case 'manual':
+      return followManual(journey, moment);
+    case 'dismissed':
+      return followDismissed(journey, moment);
+  }
+}
+
+/** What the passing of time does to the journey. One long wait has the same effect as many short ones. */
+export function onTime(journey: Journey, at: number): Transition {
+  const next = expire(journey, at);
+  if (!next) return become(journey);
+  const later = onTime(next.journey, at);
+  return become(later.journey, ...next.events, ...later.events);
+}
+
+function expire(journey: Journey, at: number): Transition | null {
+  switch (journey.mode) {
+    case 'resting':
+      return null;
+    case 'candidate':
+      return at >= lapsesAt(journey.trip) ? become(resting(journey.trip.startAt)) : null;
+    case 'detected':
+      return at >= givenUpAt(journey.trip)
+        ? become({ mode: 'interrupted', trip: journey.trip }, verdictOn(journey.trip))
+        : null;
+    case 'manual':
+      return at >= journey.startAt + LONGEST_DRIVE ? endManual(journey, at) : null;
+    case 'interrupted':
+      return at > movedAt(journey.trip) + LONGEST_GAP ? become(resting(movedAt(journey.trip))) : null;
+    case 'dismissed':
+      return at > movedAt(journey.trip) + LONGEST_GAP ? become(resting(journey.stoppedAt)) : null;
+  }
+}

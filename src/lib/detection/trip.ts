@@ -1,0 +1,88 @@
+import { isMeasurable, stepMetres } from '../conditions/distance';
+import { metresBetween, type TrackPoint } from '../conditions/geo';
+import { addSigns, looksPedalled, NO_SIGNS, type Signs } from './bicycle';
+import { follow, movementFrom, type Movement } from './movement';
+import {
+  DRIVING_MPS,
+  MOVING_MPS,
+  PARKED_AFTER,
+  SHORTEST_DRIVE,
+  SHORTEST_DRIVE_M,
+  TUNNEL_MPS,
+  TUNNEL_PATIENCE,
+} from './thresholds';
+import type { ActivityKind, DetectorEvent } from './types';
+
+/** The running summary of a drive, or of what may become one. Its size does not grow. */
+export interface Trip {
+  startAt: number;
+  movement: Movement;
+  /** The distance to show, over accurate points only. */
+  distanceM: number;
+  lastMeasured: TrackPoint | null;
+  /** The distance that the car moved, over all points. */
+  travelledM: number;
+  /** The part of it covered at driving speed, and when that last grew. */
+  drivenM: number;
+  drivenAt: number;
+  signs: Signs;
+}
+
+export function tripFrom(point: TrackPoint): Trip {
+  return {
+    startAt: point.t,
+    movement: movementFrom(point),
+    distanceM: 0,
+    lastMeasured: isMeasurable(point) ? point : null,
+    travelledM: 0,
+    drivenM: 0,
+    drivenAt: point.t,
+    signs: NO_SIGNS,
+  };
+}
+
+export function isDriving(point: TrackPoint, activity: ActivityKind | null): boolean {
+  return point.speedMps > DRIVING_MPS || (activity === 'automotive' && point.speedMps >= MOVING_MPS);
+}
+
+export function extend(trip: Trip, point: TrackPoint, activity: ActivityKind | null): Trip {
+  const movement = follow(trip.movement, point, activity);
+  const metres = metresBetween(trip.movement.moved, movement.moved);
+  const driven = metres > 0 && isDriving(point, activity);
+  const measurable = isMeasurable(point);
+  return {
+    startAt: trip.startAt,
+    movement,
+    distanceM: trip.distanceM + (measurable && trip.lastMeasured ? stepMetres(trip.lastMeasured, point) : 0),
+    lastMeasured: measurable ? point : trip.lastMeasured,
+    travelledM: trip.travelledM + metres,
+    drivenM: trip.drivenM + (driven ? metres : 0),
+    drivenAt: driven ? point.t : trip.drivenAt,
+    signs: addSigns(trip.signs, point, activity),
+  };
+}
+
+export function movedAt(trip: Trip): number {
+  return trip.movement.moved.t;
+}
+
+/** How long the car had stood, as shown by the point that took a trip from `before` to `after`. */
+export function restBetween(before: Trip, after: Trip): number {
+  const { moved, movedOffAt, last } = after.movement;
+  return (moved.t > movedAt(before) ? movedOffAt : last.t) - movedAt(before);
+}
+
+/** When the trip is given up if no point follows. Nobody parks at speed, so that silence is a tunnel. */
+export function givenUpAt(trip: Trip): number {
+  const { last, moved } = trip.movement;
+  const inTunnel = moved.t === last.t && last.speedMps >= TUNNEL_MPS;
+  return moved.t + (inTunnel ? TUNNEL_PATIENCE : PARKED_AFTER);
+}
+
+/** What becomes of a detected drive that ends at `endAt`. */
+export function verdictOn(trip: Trip, endAt = movedAt(trip)): DetectorEvent {
+  const span = { startAt: trip.startAt, endAt };
+  if (endAt - trip.startAt < SHORTEST_DRIVE) return { kind: 'dropped', reason: 'too-brief', ...span };
+  if (trip.travelledM < SHORTEST_DRIVE_M) return { kind: 'dropped', reason: 'too-near', ...span };
+  return { kind: 'ended', doubt: looksPedalled(trip.signs) ? 'bicycle' : null, ...span };
+}
