@@ -49,6 +49,8 @@ const config: ExpoConfig = {
     ['expo-dev-client', { addGeneratedScheme: false }],
     // With scenes, JavaScript starts only when one connects, so a background launch might record nothing.
     ['expo-build-properties', { ios: { enableSceneSupport: false } }],
+    // The app is in English, so it is not mirrored on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 128, backgroundColor: ASPHALT }],
     ['expo-notifications', { icon: NOTIFICATION_ICON, color: YELLOW }],
     [
