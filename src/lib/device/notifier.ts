@@ -7,7 +7,15 @@ export interface Notice {
   sessionId: string | null;
 }
 
+/** A notice that the phone has, waiting for its time or already in the tray. */
+export interface HeldNotice extends Pick<Notice, 'id' | 'sessionId'> {
+  /** Null once it is showing. */
+  scheduledAt: number | null;
+}
+
+/** Showing or scheduling a notice replaces any with its id. */
 export interface Notifier {
+  held(): Promise<HeldNotice[]>;
   show(notice: Notice): Promise<void>;
   schedule(notice: Notice, at: number): Promise<void>;
   withdraw(id: string): Promise<void>;

@@ -1,5 +1,34 @@
-export interface TrackerState {
-  activeSessionId: string | null;
+import type { Position } from '../conditions/geo';
+import { IDLE_DETECTOR, type DetectorState } from '../detection/detector';
+import type { Source } from '../logbook/types';
+import type { Decision } from './status';
+
+/** The last delivery of fixes. */
+export interface Heartbeat {
+  at: number;
+  uptime: number;
+  /** To about a kilometre. */
+  place: Position;
 }
 
-export const IDLE_TRACKER: TrackerState = { activeSessionId: null };
+export interface TrackerState {
+  detector: DetectorState;
+  /** The session that the detector's open drive is written to. */
+  recording: { sessionId: string; source: Source } | null;
+  /** Newest first. */
+  decisions: Decision[];
+  heartbeat: Heartbeat | null;
+  /** When the app last came to the screen. */
+  openedAt: number;
+  /** Android is delivering fixes without the service that keeps them frequent. */
+  serviceLost: boolean;
+}
+
+export const IDLE_TRACKER: TrackerState = {
+  detector: IDLE_DETECTOR,
+  recording: null,
+  decisions: [],
+  heartbeat: null,
+  openedAt: 0,
+  serviceLost: false,
+};

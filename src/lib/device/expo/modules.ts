@@ -1,0 +1,54 @@
+import type * as Crypto from 'expo-crypto';
+import type * as Haptics from 'expo-haptics';
+import type * as Linking from 'expo-linking';
+import type * as Localization from 'expo-localization';
+import type * as Location from 'expo-location';
+import type * as Notifications from 'expo-notifications';
+import type * as SQLite from 'expo-sqlite';
+import type * as TaskManager from 'expo-task-manager';
+import type { AppState } from 'react-native';
+
+/** The parts of Expo and React Native that the adapters use. The entry point hands them in. */
+export interface ExpoModules {
+  AppState: Pick<AppState, 'currentState' | 'addEventListener'>;
+  Crypto: Pick<typeof Crypto, 'randomUUID'>;
+  Haptics: Pick<typeof Haptics, 'NotificationFeedbackType' | 'notificationAsync'>;
+  Linking: Pick<typeof Linking, 'openSettings' | 'openURL'>;
+  Localization: Pick<typeof Localization, 'getCalendars' | 'getLocales'>;
+  Location: Pick<
+    typeof Location,
+    | 'Accuracy'
+    | 'getBackgroundPermissionsAsync'
+    | 'getForegroundPermissionsAsync'
+    | 'getMotionActivityPermissionsAsync'
+    | 'hasServicesEnabledAsync'
+    | 'hasStartedLocationUpdatesAsync'
+    | 'requestBackgroundPermissionsAsync'
+    | 'requestForegroundPermissionsAsync'
+    | 'requestMotionActivityPermissionsAsync'
+    | 'startLocationUpdatesAsync'
+    | 'stopLocationUpdatesAsync'
+    | 'watchMotionActivityAsync'
+  >;
+  Notifications: Pick<
+    typeof Notifications,
+    | 'AndroidImportance'
+    | 'SchedulableTriggerInputTypes'
+    | 'addNotificationResponseReceivedListener'
+    | 'cancelAllScheduledNotificationsAsync'
+    | 'cancelScheduledNotificationAsync'
+    | 'clearLastNotificationResponse'
+    | 'dismissAllNotificationsAsync'
+    | 'dismissNotificationAsync'
+    | 'getAllScheduledNotificationsAsync'
+    | 'getLastNotificationResponse'
+    | 'getPermissionsAsync'
+    | 'getPresentedNotificationsAsync'
+    | 'requestPermissionsAsync'
+    | 'scheduleNotificationAsync'
+    | 'setNotificationChannelAsync'
+    | 'setNotificationHandler'
+  >;
+  SQLite: Pick<typeof SQLite, 'openDatabaseAsync'>;
+  TaskManager: Pick<typeof TaskManager, 'defineTask' | 'getTaskOptionsAsync'>;
+}

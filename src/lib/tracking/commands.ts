@@ -1,0 +1,70 @@
+import type { Command } from '../app/command';
+import type { Activity, Fix } from '../detection/types';
+import { autoSaveDue, purgeExpired } from '../logbook/upkeep';
+import { advance, updateTracker } from './coordinator';
+import { recordHeartbeat } from './health';
+import { wantsLocation } from './sampling';
+
+/** Fixes can still arrive after tracking was turned off or the data deleted. Those are not kept. */
+export function receiveFixes(fixes: readonly Fix[]): Command {
+  return async (context) => {
+    if (!wantsLocation(context.draft) || fixes.length === 0) return;
+    await recordHeartbeat(context, fixes[fixes.length - 1]);
+    await advance(context, { kind: 'fixes', fixes, now: context.now });
+    await autoSaveDue(context);
+  };
+}
+
+export function receiveActivity(activity: Activity): Command {
+  return async (context) => {
+    if (wantsLocation(context.draft)) await advance(context, { kind: 'activity', activity, now: context.now });
+  };
+}
+
+/** Lets time alone end a drive or auto-save one. */
+export function tick(): Command {
+  return async (context) => {
+    if (!context.draft.read('settings').onboarded) return;
+    await advance(context, { kind: 'tick', now: context.now });
+    await autoSaveDue(context);
+  };
+}
+
+export function startDrive(source: 'manual' | 'voice'): Command<{ alreadyRunning: boolean }> {
+  return async (context) => {
+    // A drive that fell silent hours ago is still open until something ends it.
+    await tick()(context);
+    const alreadyRunning = context.draft.read('tracker').recording !== null;
+    if (!alreadyRunning) await advance(context, { kind: 'start', now: context.now }, source);
+    return { alreadyRunning };
+  };
+}
+
+/** Resolves to the drive to review: null if none was running, or a detected one was too short to keep. */
+export function stopDrive(): Command<string | null> {
+  return async (context) => {
+    const { recording } = context.draft.read('tracker');
+    if (!recording) return null;
+    await advance(context, { kind: 'stop', now: context.now });
+    return (await context.draft.session(recording.sessionId))?.id ?? null;
+  };
+}
+
+/** The aligner that follows reads the permissions again and re-arms location. */
+export function comeToForeground(): Command {
+  return async (context) => {
+    if (!context.draft.read('settings').onboarded) return;
+    await context.draft.refillReserve();
+    updateTracker(context, { openedAt: context.now });
+    await tick()(context);
+    await purgeExpired(context);
+  };
+}
+
+export function deleteAllData(): Command {
+  return async ({ draft, device }) => {
+    // These live outside the database. If the phone refuses one, the aligner tries again.
+    await Promise.allSettled([device.location.stop(), device.notifier.withdrawAll()]);
+    await draft.erase();
+  };
+}

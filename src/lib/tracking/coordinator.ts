@@ -1,0 +1,74 @@
+import { MINUTE } from '../../constants/time';
+import type { Context } from '../app/command';
+import type { Span } from '../conditions/geo';
+import { detect } from '../detection/detector';
+import type { DetectorEvent, DetectorInput } from '../detection/types';
+import { beginRecording, finishRecording, reopenRecording } from '../logbook/recording';
+import type { Source } from '../logbook/types';
+import { purgeExpired } from '../logbook/upkeep';
+import type { Decision } from './status';
+import type { TrackerState } from './trackerState';
+
+const DECISIONS_KEPT = 6;
+
+export function updateTracker({ draft }: Context, change: Partial<TrackerState>): void {
+  draft.write('tracker', { ...draft.read('tracker'), ...change });
+}
+
+async function begin(context: Context, source: Source, startAt: number): Promise<void> {
+  const sessionId = await beginRecording(context, source, startAt);
+  updateTracker(context, { recording: { sessionId, source } });
+}
+
+/** A drive that the user has already dealt with stays as it is, and a new one starts where it ended. */
+async function resume(context: Context, endedAt: number): Promise<void> {
+  const [last, ...earlier] = context.draft.read('tracker').decisions;
+  if (last && (await reopenRecording(context, last.sessionId))) {
+    updateTracker(context, { recording: { sessionId: last.sessionId, source: 'auto' }, decisions: earlier });
+  } else {
+    await begin(context, 'auto', endedAt);
+  }
+}
+
+function conclude(context: Context, sessionId: string, span: Span, outcome: Decision['outcome']): void {
+  const decision: Decision = {
+    sessionId,
+    startAt: span.startAt,
+    offsetMin: context.device.clock.utcOffsetMin(span.startAt),
+    durationMin: (span.endAt - span.startAt) / MINUTE,
+    outcome,
+  };
+  const decisions = [decision, ...context.draft.read('tracker').decisions].slice(0, DECISIONS_KEPT);
+  updateTracker(context, { recording: null, decisions });
+}
+
+async function apply(context: Context, event: DetectorEvent, input: DetectorInput, source: Source) {
+  if (event.kind === 'started') return begin(context, source, event.startAt);
+  if (event.kind === 'resumed') return resume(context, event.endedAt);
+
+  const { draft } = context;
+  const sessionId = draft.read('tracker').recording?.sessionId;
+  if (!sessionId) return;
+  switch (event.kind) {
+    case 'points':
+      return draft.addPoints(sessionId, event.points);
+    case 'dropped':
+      draft.purgeSession(sessionId);
+      return conclude(context, sessionId, event, event.reason);
+    case 'ended': {
+      const span = { startAt: event.startAt, endAt: event.endAt };
+      const session = await finishRecording(context, sessionId, span, event.doubt);
+      await purgeExpired(context);
+      const outcome = session.doubt ?? (input.kind === 'stop' ? 'stopped' : 'logged');
+      return conclude(context, sessionId, session, outcome);
+    }
+  }
+}
+
+/** Gives the detector one input, and carries what it decides into the logbook. */
+export async function advance(context: Context, input: DetectorInput, source: Source = 'auto'): Promise<void> {
+  const before = context.draft.read('tracker').detector;
+  const { state, events } = detect(before, input);
+  if (state !== before) updateTracker(context, { detector: state });
+  for (const event of events) await apply(context, event, input, source);
+}

@@ -1,0 +1,48 @@
+import { DAY, MINUTE } from '../../constants/time';
+import type { Context } from '../app/command';
+import { metresBetween, type Position } from '../conditions/geo';
+import type { Access } from '../device/permissions';
+import { updateTracker } from './coordinator';
+import type { Health } from './status';
+import type { Heartbeat } from './trackerState';
+
+/** A parked Android phone sends nothing, so a weekend at home must not count as a fault. */
+export const LONG_SILENCE = 3 * DAY;
+
+/** With its service, Android reports every 100 m. Without, it reports a few times an hour. */
+const LEAP = { duration: 5 * MINUTE, metres: 3000 };
+
+function suggestsLostService(last: Heartbeat, next: Heartbeat): boolean {
+  const rebooted = next.uptime < last.uptime;
+  const leapt = next.at - last.at >= LEAP.duration && metresBetween(last.place, next.place) >= LEAP.metres;
+  return rebooted || leapt;
+}
+
+export async function recordHeartbeat(context: Context, { lat, lon }: Position): Promise<void> {
+  const { draft, device, now } = context;
+  const tracker = draft.read('tracker');
+  const place = { lat: Math.round(lat * 100) / 100, lon: Math.round(lon * 100) / 100 };
+  const heartbeat = { at: now, uptime: device.clock.uptime(), place };
+  const suspected =
+    tracker.serviceLost || (tracker.heartbeat !== null && suggestsLostService(tracker.heartbeat, heartbeat));
+  const serviceLost =
+    suspected &&
+    !device.lifecycle.isOnScreen() &&
+    (await device.location.serviceSeemsDown().catch(() => tracker.serviceLost));
+  updateTracker(context, { heartbeat, serviceLost });
+}
+
+export function healthOf({ draft, now }: Context, access: Access, running: boolean): Health {
+  const { heartbeat, serviceLost } = draft.read('tracker');
+  if (!draft.read('settings').autoDetect) return 'auto-detect-off';
+  // Before the permission, which iOS reports as denied while location services are off.
+  if (!access.locationServices) return 'services-off';
+  if (access.location !== 'granted') return 'no-location';
+  if (!access.preciseLocation) return 'approximate';
+  if (access.alwaysLocation !== 'granted') return 'only-while-open';
+  if (!running) return 'not-running';
+  if (serviceLost || (heartbeat && now - heartbeat.at >= LONG_SILENCE)) return 'silent';
+  if (access.notifications !== 'granted') return 'no-notifications';
+  if (access.motion !== 'granted') return 'no-motion';
+  return 'ok';
+}
