@@ -5,11 +5,10 @@ import { outlook } from '../detection/detector';
 import type { Device } from '../device/device';
 import type { Access } from '../device/permissions';
 import { healthOf } from './health';
-import type { Baseline } from './noticePlan';
 import { createNoticeAligner } from './noticeAligner';
 import { samplingFor } from './sampling';
+import type { Baseline, Situation } from './situation';
 import type { LiveDrive, TrackingStatus } from './status';
-import type { TrackerState } from './trackerState';
 
 /** Brings notifications and sampling into line with what a command left behind. */
 export interface Aligner {
@@ -28,9 +27,9 @@ const UNKNOWN_ACCESS: Access = {
   locationServices: true,
 };
 
-function liveDrive({ detector, recording }: TrackerState): LiveDrive | null {
-  const { drive, phase } = outlook(detector);
-  return drive && recording && { ...recording, startAt: drive.startAt, distanceM: drive.distanceM, phase };
+function liveDrive({ draft, outlook: { drive, phase } }: Situation): LiveDrive | null {
+  const { recording } = draft.read('tracker');
+  return drive && recording && { ...recording, distanceM: drive.distanceM, phase };
 }
 
 /** It remembers what it last told the phone, so that a usual wake makes no native call. */
@@ -55,8 +54,8 @@ export function createAligner(device: Device): Aligner {
     applied = null;
   }
 
-  async function alignSampling(context: Context): Promise<void> {
-    const sampling = samplingFor(context, access);
+  async function alignSampling(situation: Situation): Promise<void> {
+    const sampling = samplingFor(situation);
     if (sampling === applied) return;
     applied = sampling;
     if (sampling === 'off') await device.location.stop();
@@ -71,17 +70,18 @@ export function createAligner(device: Device): Aligner {
       if (context.draft.touched.erased) forget();
       let running = true;
       await refreshAccess(context.now).catch(() => {});
+      const tracker = context.draft.read('tracker');
+      const situation = { ...context, before, access, outlook: outlook(tracker.detector) };
       // Notices go first: once location stops, the system is free to suspend the app.
-      await notices.align(context, before, access).catch(notices.forget);
-      await alignSampling(context).catch(() => {
+      await notices.align(situation).catch(notices.forget);
+      await alignSampling(situation).catch(() => {
         applied = null;
         running = false;
       });
-      const tracker = context.draft.read('tracker');
       return {
         access,
-        live: liveDrive(tracker),
-        health: healthOf(context, access, running),
+        live: liveDrive(situation),
+        health: healthOf(situation, running),
         lastFixAt: tracker.heartbeat?.at ?? null,
         decisions: tracker.decisions,
       };

@@ -17,7 +17,8 @@ export function receiveFixes(fixes: readonly Fix[]): Command {
 
 export function receiveActivity(activity: Activity): Command {
   return async (context) => {
-    if (wantsLocation(context.draft)) await advance(context, { kind: 'activity', activity, now: context.now });
+    if (wantsLocation(context.draft))
+      await advance(context, { kind: 'activity', activity, now: context.now });
   };
 }
 

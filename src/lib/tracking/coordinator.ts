@@ -17,14 +17,15 @@ export function updateTracker({ draft }: Context, change: Partial<TrackerState>)
 
 async function begin(context: Context, source: Source, startAt: number): Promise<void> {
   const sessionId = await beginRecording(context, source, startAt);
-  updateTracker(context, { recording: { sessionId, source } });
+  updateTracker(context, { recording: { sessionId, source, startAt } });
 }
 
 /** A drive that the user has already dealt with stays as it is, and a new one starts where it ended. */
 async function resume(context: Context, endedAt: number): Promise<void> {
   const [last, ...earlier] = context.draft.read('tracker').decisions;
   if (last && (await reopenRecording(context, last.sessionId))) {
-    updateTracker(context, { recording: { sessionId: last.sessionId, source: 'auto' }, decisions: earlier });
+    const { sessionId, startAt } = last;
+    updateTracker(context, { recording: { sessionId, source: 'auto', startAt }, decisions: earlier });
   } else {
     await begin(context, 'auto', endedAt);
   }
@@ -47,8 +48,9 @@ async function apply(context: Context, event: DetectorEvent, input: DetectorInpu
   if (event.kind === 'resumed') return resume(context, event.endedAt);
 
   const { draft } = context;
-  const sessionId = draft.read('tracker').recording?.sessionId;
-  if (!sessionId) return;
+  const { recording } = draft.read('tracker');
+  if (!recording) return;
+  const { sessionId, startAt } = recording;
   switch (event.kind) {
     case 'points':
       return draft.addPoints(sessionId, event.points);
@@ -56,7 +58,7 @@ async function apply(context: Context, event: DetectorEvent, input: DetectorInpu
       draft.purgeSession(sessionId);
       return conclude(context, sessionId, event, event.reason);
     case 'ended': {
-      const span = { startAt: event.startAt, endAt: event.endAt };
+      const span = { startAt: Math.max(startAt, event.startAt), endAt: event.endAt };
       const session = await finishRecording(context, sessionId, span, event.doubt);
       await purgeExpired(context);
       const outcome = session.doubt ?? (input.kind === 'stop' ? 'stopped' : 'logged');
@@ -66,7 +68,11 @@ async function apply(context: Context, event: DetectorEvent, input: DetectorInpu
 }
 
 /** Gives the detector one input, and carries what it decides into the logbook. */
-export async function advance(context: Context, input: DetectorInput, source: Source = 'auto'): Promise<void> {
+export async function advance(
+  context: Context,
+  input: DetectorInput,
+  source: Source = 'auto',
+): Promise<void> {
   const before = context.draft.read('tracker').detector;
   const { state, events } = detect(before, input);
   if (state !== before) updateTracker(context, { detector: state });

@@ -1,8 +1,8 @@
 import { DAY, MINUTE } from '../../constants/time';
 import type { Context } from '../app/command';
 import { metresBetween, type Position } from '../conditions/geo';
-import type { Access } from '../device/permissions';
 import { updateTracker } from './coordinator';
+import type { Situation } from './situation';
 import type { Health } from './status';
 import type { Heartbeat } from './trackerState';
 
@@ -32,7 +32,7 @@ export async function recordHeartbeat(context: Context, { lat, lon }: Position):
   updateTracker(context, { heartbeat, serviceLost });
 }
 
-export function healthOf({ draft, now }: Context, access: Access, running: boolean): Health {
+export function healthOf({ draft, now, access }: Situation, running: boolean): Health {
   const { heartbeat, serviceLost } = draft.read('tracker');
   if (!draft.read('settings').autoDetect) return 'auto-detect-off';
   // Before the permission, which iOS reports as denied while location services are off.

@@ -1,10 +1,9 @@
-import type { Context } from '../app/command';
 import type { HeldNotice, Notifier } from '../device/notifier';
-import type { Access } from '../device/permissions';
-import { planNotices, type Baseline, type PlannedNotice } from './noticePlan';
+import { planNotices, type PlannedNotice } from './noticePlan';
+import type { Situation } from './situation';
 
 interface NoticeAligner {
-  align(context: Context, before: Baseline, access: Access): Promise<void>;
+  align(situation: Situation): Promise<void>;
   forget(): void;
 }
 
@@ -32,10 +31,12 @@ export function createNoticeAligner(notifier: Notifier): NoticeAligner {
     forget() {
       known = null;
     },
-    async align(context, before, access) {
-      const mayHaveFired = known?.some(({ scheduledAt }) => scheduledAt !== null && scheduledAt <= context.now);
+    async align(situation) {
+      const mayHaveFired = known?.some(
+        ({ scheduledAt }) => scheduledAt !== null && scheduledAt <= situation.now,
+      );
       const held = known && !mayHaveFired ? known : await notifier.held();
-      const plan = await planNotices(context, before, access, held);
+      const plan = await planNotices(situation, held);
 
       for (const { id } of held) {
         if (!plan.some(({ notice }) => notice.id === id)) await notifier.withdraw(id);
@@ -43,7 +44,7 @@ export function createNoticeAligner(notifier: Notifier): NoticeAligner {
       known = [];
       for (const planned of plan) {
         const current = held.find(({ id }) => id === planned.notice.id);
-        const sent = await send(planned, current, context.now);
+        const sent = await send(planned, current, situation.now);
         if (sent) known.push(sent);
       }
     },

@@ -1,18 +1,11 @@
 import { HOUR, MINUTE } from '../../constants/time';
-import type { Context } from '../app/command';
 import { outlook } from '../detection/detector';
+import type { Outlook } from '../detection/types';
 import type { HeldNotice, Notice } from '../device/notifier';
-import type { Access } from '../device/permissions';
-import type { StorageLevel } from '../storage/draft';
 import { fallbackNotice, LEFT_RUNNING_NOTICE, REOPEN_NOTICE, reviewNotice, storageNotice } from './notices';
 import { LONG_SILENCE } from './health';
-import type { TrackerState } from './trackerState';
-
-/** How things stood before the command. */
-export interface Baseline {
-  tracker: TrackerState;
-  storage: StorageLevel;
-}
+import type { Situation } from './situation';
+import type { Recording } from './trackerState';
 
 export interface PlannedNotice {
   notice: Notice;
@@ -28,8 +21,7 @@ function roundUp(at: number, step: number): number {
 }
 
 /** What must show even if no more fixes come, and so no code runs. */
-function openDriveNotices({ detector, recording }: TrackerState): PlannedNotice[] {
-  const { drive } = outlook(detector);
+function openDriveNotices(recording: Recording | null, { drive }: Outlook): PlannedNotice[] {
   if (!drive || !recording) return [];
   return [
     { notice: fallbackNotice(recording.sessionId), at: drive.endsBySilenceAt },
@@ -37,9 +29,14 @@ function openDriveNotices({ detector, recording }: TrackerState): PlannedNotice[
   ].flatMap(({ notice, at }) => (at === null ? [] : { notice, at: roundUp(at, MINUTE) }));
 }
 
-async function reviewNotices(context: Context, before: Baseline, held: HeldNotice[]): Promise<PlannedNotice[]> {
-  const { draft, device, now } = context;
-  const { decisions, detector, recording } = draft.read('tracker');
+function fallbackWasDue({ before, now }: Situation, sessionId: string): boolean {
+  const scheduled = openDriveNotices(before.tracker.recording, outlook(before.tracker.detector));
+  return scheduled.some(({ notice, at }) => notice.sessionId === sessionId && at <= now);
+}
+
+async function reviewNotices(situation: Situation, held: HeldNotice[]): Promise<PlannedNotice[]> {
+  const { draft, device, now, before } = situation;
+  const { decisions, recording } = draft.read('tracker');
   const justEnded = decisions.filter((decision) => !before.tracker.decisions.includes(decision));
   const planned: PlannedNotice[] = [];
 
@@ -47,41 +44,36 @@ async function reviewNotices(context: Context, before: Baseline, held: HeldNotic
     if (id === null || id === recording?.sessionId) continue;
     const session = await draft.session(id);
     if (session?.status !== 'pending' || session.doubt === 'regular-trip') continue;
-    const fallback = openDriveNotices(before.tracker).find(({ notice }) => notice.sessionId === id);
-    const overdue = fallback !== undefined && fallback.at <= now;
-    const fresh = !overdue && justEnded.some(({ sessionId }) => sessionId === id);
+    const fresh = justEnded.some(({ sessionId }) => sessionId === id) && !fallbackWasDue(situation, id);
     // Only a drive seen to end means a parked car. Late news may come as the next drive sets off.
-    const parked = fresh && outlook(detector).phase === 'idle';
+    const parked = fresh && situation.outlook.phase === 'idle';
     planned.push({ notice: reviewNotice(session, !parked || device.lifecycle.isOnScreen()), at: now, fresh });
   }
   return planned;
 }
 
-function storageNotices({ draft, now }: Context, before: Baseline): PlannedNotice[] {
+function storageNotices({ draft, now, before }: Situation): PlannedNotice[] {
   const level = draft.level();
   return level === 'ok' ? [] : [{ notice: storageNotice(level), at: now, fresh: level !== before.storage }];
 }
 
 /** Scheduled ahead and put off by every sign of life, since a dead tracker can send nothing. */
-function reopenNotices({ draft, now }: Context, before: Baseline, access: Access): PlannedNotice[] {
+function reopenNotices({ draft, now, before, access }: Situation): PlannedNotice[] {
   const { onboarded, autoDetect } = draft.read('settings');
   if (!onboarded || !autoDetect || access.alwaysLocation !== 'granted') return [];
   const { heartbeat, openedAt, serviceLost } = draft.read('tracker');
   if (serviceLost) return [{ notice: REOPEN_NOTICE, at: now, fresh: !before.tracker.serviceLost }];
-  return [{ notice: REOPEN_NOTICE, at: roundUp(Math.max(heartbeat?.at ?? 0, openedAt) + LONG_SILENCE, HOUR) }];
+  return [
+    { notice: REOPEN_NOTICE, at: roundUp(Math.max(heartbeat?.at ?? 0, openedAt) + LONG_SILENCE, HOUR) },
+  ];
 }
 
 /** Every notification that should be showing or scheduled. Any other is to be withdrawn. */
-export async function planNotices(
-  context: Context,
-  before: Baseline,
-  access: Access,
-  held: HeldNotice[],
-): Promise<PlannedNotice[]> {
+export async function planNotices(situation: Situation, held: HeldNotice[]): Promise<PlannedNotice[]> {
   return [
-    ...(await reviewNotices(context, before, held)),
-    ...openDriveNotices(context.draft.read('tracker')),
-    ...storageNotices(context, before),
-    ...reopenNotices(context, before, access),
+    ...(await reviewNotices(situation, held)),
+    ...openDriveNotices(situation.draft.read('tracker').recording, situation.outlook),
+    ...storageNotices(situation),
+    ...reopenNotices(situation),
   ];
 }

@@ -11,10 +11,17 @@ export interface Heartbeat {
   place: Position;
 }
 
+/** The session that the detector's open drive is written to. */
+export interface Recording {
+  sessionId: string;
+  source: Source;
+  /** Later than the drive's own start when the first part of it has already been dealt with. */
+  startAt: number;
+}
+
 export interface TrackerState {
   detector: DetectorState;
-  /** The session that the detector's open drive is written to. */
-  recording: { sessionId: string; source: Source } | null;
+  recording: Recording | null;
   /** Newest first. */
   decisions: Decision[];
   heartbeat: Heartbeat | null;

@@ -1,4 +1,3 @@
-import type { Clock } from '../clock';
 import type { Device } from '../device';
 import { expoHaptics } from './haptics';
 import { expoLifecycle } from './lifecycle';
@@ -7,17 +6,28 @@ import { expoLocation } from './location';
 import type { ExpoModules } from './modules';
 import { expoNotifier } from './notifier';
 import { expoPermissions } from './permissions';
-import { openExpoDatabase } from './sqlite';
 
-export function expoDevice(modules: ExpoModules, system: Device['system'], clock: Clock): Device {
+type Services = Pick<
+  Device,
+  | 'system'
+  | 'lifecycle'
+  | 'newId'
+  | 'locale'
+  | 'openUrl'
+  | 'location'
+  | 'permissions'
+  | 'notifier'
+  | 'haptics'
+>;
+
+/** The adapters that every entry point shares, whether on Expo's modules or on doubles of them. */
+export function expoDevice(modules: ExpoModules, system: Device['system']): Services {
   const lifecycle = expoLifecycle(modules);
   return {
     system,
-    clock,
     lifecycle,
     newId: () => modules.Crypto.randomUUID(),
     locale: () => readLocale(modules),
-    openDatabase: () => openExpoDatabase(modules.SQLite),
     async openUrl(url) {
       await modules.Linking.openURL(url);
     },

@@ -3,7 +3,14 @@ import type { Fix } from '../../detection/types';
 import type { Device } from '../device';
 import type { Lifecycle } from '../lifecycle';
 import type { LocationListener, LocationSource } from '../locationSource';
-import { ANDROID_SERVICE, DRIVE_TASK, startAndroidTasks, startIosTask, stopTask, WATCH_TASK } from './locationTasks';
+import {
+  ANDROID_SERVICE,
+  DRIVE_TASK,
+  startAndroidTasks,
+  startIosTask,
+  stopTask,
+  WATCH_TASK,
+} from './locationTasks';
 import type { ExpoModules } from './modules';
 import { motionWatch } from './motion';
 
@@ -19,7 +26,11 @@ function toFix({ timestamp, coords }: LocationObject): Fix {
   };
 }
 
-export function expoLocation(modules: ExpoModules, system: Device['system'], lifecycle: Lifecycle): LocationSource {
+export function expoLocation(
+  modules: ExpoModules,
+  system: Device['system'],
+  lifecycle: Lifecycle,
+): LocationSource {
   let listener: LocationListener | undefined;
   let headless = true;
   const motion = motionWatch(modules, async (activity) => listener?.onActivity(activity));

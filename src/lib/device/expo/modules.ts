@@ -4,7 +4,6 @@ import type * as Linking from 'expo-linking';
 import type * as Localization from 'expo-localization';
 import type * as Location from 'expo-location';
 import type * as Notifications from 'expo-notifications';
-import type * as SQLite from 'expo-sqlite';
 import type * as TaskManager from 'expo-task-manager';
 import type { AppState } from 'react-native';
 
@@ -49,6 +48,5 @@ export interface ExpoModules {
     | 'setNotificationChannelAsync'
     | 'setNotificationHandler'
   >;
-  SQLite: Pick<typeof SQLite, 'openDatabaseAsync'>;
   TaskManager: Pick<typeof TaskManager, 'defineTask' | 'getTaskOptionsAsync'>;
 }

@@ -57,7 +57,11 @@ export function expoNotifier({ Notifications }: ExpoModules, system: Device['sys
       const trigger = { channelId: await channelFor(notice) };
       // On Android, posting leaves an alarm with the same id armed.
       await Notifications.cancelScheduledNotificationAsync(notice.id);
-      await Notifications.scheduleNotificationAsync({ identifier: notice.id, content: contentOf(notice, null), trigger });
+      await Notifications.scheduleNotificationAsync({
+        identifier: notice.id,
+        content: contentOf(notice, null),
+        trigger,
+      });
     },
     async schedule(notice, at) {
       const { DATE } = Notifications.SchedulableTriggerInputTypes;

@@ -1,7 +1,9 @@
+import type * as ExpoSQLite from 'expo-sqlite';
 import type { SqlDriver } from '../../storage/driver';
-import type { ExpoModules } from './modules';
 
-export async function openExpoDatabase(SQLite: ExpoModules['SQLite']): Promise<SqlDriver> {
+export async function openExpoDatabase(
+  SQLite: Pick<typeof ExpoSQLite, 'openDatabaseAsync'>,
+): Promise<SqlDriver> {
   // On Android, a cached connection can be dead after JavaScript restarts.
   const db = await SQLite.openDatabaseAsync('roadtally.db', { useNewConnection: true });
   return {
