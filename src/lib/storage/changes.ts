@@ -1,5 +1,7 @@
 import type { TrackPoint } from '../conditions/geo';
-import type { Changes } from './repository';
+import type { Changes, TrackChange } from './repository';
+
+export const UNCHANGED_TRACK: TrackChange = { keepUntil: Infinity, points: [] };
 
 export function noChanges(): Changes {
   return { records: {}, sessions: new Map(), supervisors: new Map(), tracks: new Map() };
@@ -25,6 +27,10 @@ export function overlay<Row extends { id: string }>(
 ): Row[] {
   const kept = stored.filter((row) => !changed.has(row.id));
   return kept.concat([...changed.values()].filter((row) => row !== null));
+}
+
+export function pointsUntil(points: TrackPoint[], until: number): TrackPoint[] {
+  return points.filter(({ t }) => t <= until);
 }
 
 /** Joins tracks in time order. Of two points at one instant the first stays, as in the table. */

@@ -1,6 +1,14 @@
 import { overlaps, type TrackPoint } from '../conditions/geo';
 import type { Session, StoredSession, Supervisor } from '../logbook/types';
-import { copyChanges, isEmpty, joinPoints, noChanges, overlay } from './changes';
+import {
+  copyChanges,
+  isEmpty,
+  joinPoints,
+  noChanges,
+  overlay,
+  pointsUntil,
+  UNCHANGED_TRACK,
+} from './changes';
 import { BLANK_RECORDS, type Changes, type Records, type Repository, type SessionQuery } from './repository';
 import { packPoint, unpackPoint } from './trackTable';
 
@@ -22,7 +30,8 @@ export interface Draft {
   purgeSession(id: string): void;
   points(sessionId: string): Promise<TrackPoint[]>;
   addPoints(sessionId: string, points: readonly TrackPoint[]): void;
-  dropPoints(sessionId: string): void;
+  /** Drops the points later than `after`, or all of them. */
+  dropPoints(sessionId: string, after?: number): void;
   /** Most recently used first. */
   supervisors(): Promise<Supervisor[]>;
   putSupervisor(supervisor: Supervisor): void;
@@ -73,6 +82,14 @@ export function beginDraft(store: Store): Draft {
     touched.supervisors.set(id, supervisor);
   }
 
+  function dropPoints(sessionId: string, after = 0): void {
+    const { keepUntil, points } = changes.tracks.get(sessionId) ?? UNCHANGED_TRACK;
+    changes.tracks.set(sessionId, {
+      keepUntil: Math.min(keepUntil, after),
+      points: pointsUntil(points, after),
+    });
+  }
+
   async function commitOrFail(): Promise<void> {
     if (isEmpty(changes)) return;
     await repository.write(changes);
@@ -98,22 +115,20 @@ export function beginDraft(store: Store): Draft {
     putSession: (session) => setSession(session.id, session),
     purgeSession(id) {
       setSession(id, null);
-      changes.tracks.set(id, { replace: true, points: [] });
+      dropPoints(id);
     },
     async points(sessionId) {
       const change = changes.tracks.get(sessionId);
-      const stored = change?.replace ? [] : await repository.points(sessionId);
-      return change ? joinPoints(stored, change.points) : stored;
+      const stored = await repository.points(sessionId);
+      return change ? joinPoints(pointsUntil(stored, change.keepUntil), change.points) : stored;
     },
     addPoints(sessionId, points) {
-      const change = changes.tracks.get(sessionId) ?? { replace: false, points: [] };
+      const change = changes.tracks.get(sessionId) ?? UNCHANGED_TRACK;
       // Rounded now, so that a figure is the same whether or not its points were written first.
       const rounded = points.map((point) => unpackPoint(packPoint(point)));
       changes.tracks.set(sessionId, { ...change, points: change.points.concat(rounded) });
     },
-    dropPoints(sessionId) {
-      changes.tracks.set(sessionId, { replace: true, points: [] });
-    },
+    dropPoints,
     async supervisors() {
       const all = overlay(await repository.supervisors(), changes.supervisors);
       return all.sort((a, b) => b.lastUsedAt - a.lastUsedAt);

@@ -33,8 +33,8 @@ export interface SessionQuery {
 }
 
 export interface TrackChange {
-  /** The stored points go first. */
-  replace: boolean;
+  /** Stored points later than this go, before the new ones are added. */
+  keepUntil: number;
   points: TrackPoint[];
 }
 

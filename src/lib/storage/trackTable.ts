@@ -26,7 +26,12 @@ export async function selectTrack(db: SqlDriver, sessionId: string): Promise<Tra
 }
 
 export async function writeTrack(db: SqlDriver, sessionId: string, change: TrackChange): Promise<void> {
-  if (change.replace) await db.run(`DELETE FROM trackPoints WHERE trackKey = ${KEY_OF_SESSION}`, [sessionId]);
+  if (change.keepUntil < Infinity) {
+    await db.run(`DELETE FROM trackPoints WHERE trackKey = ${KEY_OF_SESSION} AND t > ?`, [
+      sessionId,
+      change.keepUntil,
+    ]);
+  }
   if (change.points.length === 0) return;
   await db.run(
     `INSERT OR IGNORE INTO trackPoints

@@ -59,6 +59,8 @@ async function apply(context: Context, event: DetectorEvent, input: DetectorInpu
       return conclude(context, sessionId, event, event.reason);
     case 'ended': {
       const span = { startAt: Math.max(startAt, event.startAt), endAt: event.endAt };
+      // The walk away from the car is not part of the drive, so it is not kept.
+      draft.dropPoints(sessionId, span.endAt);
       const session = await finishRecording(context, sessionId, span, event.doubt);
       await purgeExpired(context);
       const outcome = session.doubt ?? (input.kind === 'stop' ? 'stopped' : 'logged');
