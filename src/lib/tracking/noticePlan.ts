@@ -21,12 +21,17 @@ function roundUp(at: number, step: number): number {
 }
 
 /** What must show even if no more fixes come, and so no code runs. */
-function openDriveNotices(recording: Recording | null, { drive }: Outlook): PlannedNotice[] {
+function openDriveNotices(recording: Recording | null, { drive, phase }: Outlook): PlannedNotice[] {
   if (!drive || !recording) return [];
-  return [
-    { notice: fallbackNotice(recording.sessionId), at: drive.endsBySilenceAt },
-    { notice: LEFT_RUNNING_NOTICE, at: drive.remindAt },
-  ].flatMap(({ notice, at }) => (at === null ? [] : { notice, at: roundUp(at, MINUTE) }));
+  const { endsBySilenceAt: endsAt, remindAt } = drive;
+  const planned: PlannedNotice[] = [];
+  if (endsAt !== null) {
+    // While fixes come from a parked car, the next one ends the drive. The fallback leaves it time to.
+    const at = phase === 'stopping' ? endsAt + MINUTE : roundUp(endsAt, MINUTE);
+    planned.push({ notice: fallbackNotice(recording.sessionId), at });
+  }
+  if (remindAt !== null) planned.push({ notice: LEFT_RUNNING_NOTICE, at: roundUp(remindAt, MINUTE) });
+  return planned;
 }
 
 function fallbackWasDue({ before, now }: Situation, sessionId: string): boolean {
