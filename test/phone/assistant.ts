@@ -1,18 +1,13 @@
-import type { Device } from '../../src/lib/device/device';
-import type { VoiceModule } from '../../src/lib/device/expo/voice';
+import type { ExpoModules } from '../../src/lib/device/expo/modules';
 import type { VoiceRequest } from '../../src/lib/device/voice';
+import type { System } from './system';
 
 export const SIRI_WITHOUT_PROGRESS = 'Open Roadtally first, then ask again.';
 
-interface Host {
-  system: Device['system'];
-  now(): number;
-  /** Brings the app to the screen, launching it if need be. */
-  openApp(): unknown;
-}
+export type Assistant = ReturnType<typeof createAssistant>;
 
 /** Siri or Google Assistant, with the code of plugins/native and the phone's speaker. */
-export function createAssistant({ system, now, openApp }: Host) {
+export function createAssistant(system: System, openApp: () => Promise<unknown>) {
   const requestListeners = new Set<() => void>();
   const replyListeners = new Set<(reply: string) => void>();
   const replies: string[] = [];
@@ -24,7 +19,12 @@ export function createAssistant({ system, now, openApp }: Host) {
     replyListeners.forEach((listener) => listener(reply));
   }
 
-  const native: VoiceModule = {
+  function post(phrase: string) {
+    waiting = { phrase, at: system.now };
+    requestListeners.forEach((listener) => listener());
+  }
+
+  const VoiceModule: ExpoModules['VoiceModule'] = {
     takeRequest() {
       const request = waiting;
       waiting = null;
@@ -40,20 +40,24 @@ export function createAssistant({ system, now, openApp }: Host) {
   };
 
   return {
-    modules: { VoiceModule: native, Speech: { speak } },
+    modules: { VoiceModule, Speech: { speak } },
     /** All that the phone has said aloud, oldest first. */
     replies,
-    progressFile: () => progressFile,
     onReply(listener: (reply: string) => void) {
       replyListeners.add(listener);
       return () => void replyListeners.delete(listener);
     },
+    /** Asks at the lock screen, and leaves the phone locked. */
+    sayWhileLocked: post,
     async say(phrase: string) {
-      if (system === 'ios' && phrase === 'check-progress')
-        return speak(progressFile ?? SIRI_WITHOUT_PROGRESS);
-      waiting = { phrase, at: now() };
-      requestListeners.forEach((listener) => listener());
+      const siri = system.manner !== 'android';
+      if (siri && phrase === 'check-progress') return speak(progressFile ?? SIRI_WITHOUT_PROGRESS);
+      post(phrase);
       await openApp();
+    },
+    forgetProcess() {
+      waiting = null;
+      requestListeners.clear();
     },
   };
 }

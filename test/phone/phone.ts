@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { MINUTE } from '../../src/constants/time';
+import { createAssistant } from './assistant';
 import { createDisk } from './disk';
 import { createLauncher } from './launcher';
 import { createLocationTasks, isDense } from './locationTasks';
@@ -43,7 +44,18 @@ export function createPhone({
   const centre = createNotificationCentre(system, tasks);
   const disk = createDisk(database);
   const sundries = createSundries(system, locale);
-  const launcher = createLauncher({ system, clock, tasks, centre, disk, sundries, overrides, beforeCall });
+  const assistant = createAssistant(system, () => phone.open());
+  const launcher = createLauncher({
+    system,
+    clock,
+    tasks,
+    centre,
+    disk,
+    sundries,
+    assistant,
+    overrides,
+    beforeCall,
+  });
 
   function runningApp() {
     const running = launcher.running();
@@ -159,6 +171,7 @@ export function createPhone({
     },
     setDisk: (state) => disk.set(state).then(system.changed),
 
+    assistant,
     vibrations: sundries.vibrations,
     openedLinks: sundries.openedLinks,
     subscribe(listener) {

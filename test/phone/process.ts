@@ -7,6 +7,7 @@ import type { Clock } from '../../src/lib/device/clock';
 import type { Device } from '../../src/lib/device/device';
 import { expoDevice } from '../../src/lib/device/expo/device';
 import type { ExpoModules } from '../../src/lib/device/expo/modules';
+import type { Assistant } from './assistant';
 import type { Disk } from './disk';
 import type { LocationTasks } from './locationTasks';
 import { createMotion } from './motion';
@@ -23,6 +24,7 @@ export interface Platform {
   centre: NotificationCentre;
   disk: Disk;
   sundries: Sundries;
+  assistant: Assistant;
   overrides: Partial<Device>;
   /** Runs before each call that the app makes to location, notifications or the database. */
   beforeCall(name: string, args: unknown[]): void;
@@ -46,6 +48,7 @@ export function startProcess({
   centre,
   disk,
   sundries,
+  assistant,
   overrides,
   beforeCall,
 }: Platform) {
@@ -74,6 +77,7 @@ export function startProcess({
 
   const modules: ExpoModules = {
     ...sundries.modules,
+    ...assistant.modules,
     AppState: {
       get currentState() {
         return appState();
@@ -109,6 +113,7 @@ export function startProcess({
     kill() {
       alive = false;
       centre.forgetProcess();
+      assistant.forgetProcess();
     },
     /** With no fixes, this is the error that iOS sends when it cannot find a position. */
     async runTask(taskName: string, fixes: Fix[]) {

@@ -6,6 +6,7 @@ import type { Device } from '../../src/lib/device/device';
 import type { Locale } from '../../src/lib/device/locale';
 import type { Access } from '../../src/lib/device/permissions';
 import type { SqlDriver } from '../../src/lib/storage/driver';
+import type { Assistant } from './assistant';
 import type { DiskState } from './disk';
 import type { Shown } from './notifications';
 import type { Manner, System } from './system';
@@ -74,6 +75,7 @@ export interface Phone {
   readonly disk: DiskState;
   setDisk(state: DiskState): Promise<void>;
 
+  readonly assistant: Assistant;
   readonly vibrations: readonly string[];
   /** The app's page in Settings is "app-settings:". */
   readonly openedLinks: readonly string[];

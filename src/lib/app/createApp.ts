@@ -4,6 +4,7 @@ import { OpenError } from '../storage/errors';
 import { openRepository } from '../storage/sqlRepository';
 import { createAligner } from '../tracking/aligner';
 import { receiveActivity, receiveFixes } from '../tracking/commands';
+import { createProgressKeeper } from '../voice/progress';
 import type { Command, Send } from './command';
 import { createPublisher, type Publisher } from './publisher';
 
@@ -19,6 +20,7 @@ export interface App {
 export function createApp(device: Device): App {
   const publisher = createPublisher();
   const aligner = createAligner(device);
+  const progressKeeper = createProgressKeeper();
   let store: Store | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -40,6 +42,7 @@ export function createApp(device: Device): App {
     await draft.commit();
     const tracking = await aligner.align(context, before);
     await publisher.publish(context, tracking);
+    await progressKeeper.follow(context, publisher.published.getState().snapshot);
     return result;
   }
 

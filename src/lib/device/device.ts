@@ -6,6 +6,7 @@ import type { Locale } from './locale';
 import type { LocationSource } from './locationSource';
 import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
+import type { Voice } from './voice';
 
 /** Everything that the app needs from the phone. Each entry point builds one and hands it in. */
 export interface Device {
@@ -21,4 +22,5 @@ export interface Device {
   permissions: Permissions;
   notifier: Notifier;
   haptics: Haptics;
+  voice: Voice;
 }

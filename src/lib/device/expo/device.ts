@@ -6,6 +6,7 @@ import { expoLocation } from './location';
 import type { ExpoModules } from './modules';
 import { expoNotifier } from './notifier';
 import { expoPermissions } from './permissions';
+import { expoVoice } from './voice';
 
 type Services = Pick<
   Device,
@@ -18,6 +19,7 @@ type Services = Pick<
   | 'permissions'
   | 'notifier'
   | 'haptics'
+  | 'voice'
 >;
 
 /** The adapters that every entry point shares, whether on Expo's modules or on doubles of them. */
@@ -35,5 +37,6 @@ export function expoDevice(modules: ExpoModules, system: Device['system']): Serv
     permissions: expoPermissions(modules),
     notifier: expoNotifier(modules, system),
     haptics: expoHaptics(modules),
+    voice: expoVoice(modules),
   };
 }

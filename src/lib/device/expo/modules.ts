@@ -4,8 +4,10 @@ import type * as Linking from 'expo-linking';
 import type * as Localization from 'expo-localization';
 import type * as Location from 'expo-location';
 import type * as Notifications from 'expo-notifications';
+import type * as Speech from 'expo-speech';
 import type * as TaskManager from 'expo-task-manager';
 import type { AppState } from 'react-native';
+import type { Voice } from '../voice';
 
 /** The parts of Expo and React Native that the adapters use. The entry point hands them in. */
 export interface ExpoModules {
@@ -48,5 +50,10 @@ export interface ExpoModules {
     | 'setNotificationChannelAsync'
     | 'setNotificationHandler'
   >;
+  Speech: Pick<typeof Speech, 'speak'>;
   TaskManager: Pick<typeof TaskManager, 'defineTask' | 'getTaskOptionsAsync'>;
+  /** Our own, from plugins/native. */
+  VoiceModule: Pick<Voice, 'takeRequest' | 'keepProgress'> & {
+    addListener(event: 'onVoiceRequest', listener: () => void): { remove(): void };
+  };
 }
