@@ -1,8 +1,6 @@
 import { parseArgs } from 'node:util';
-import { readTraceFile } from './files';
-import { replay } from './replay';
+import { replayFiles } from './replayFiles';
 import { tableRows } from './table';
-import { TraceError } from './trace';
 
 const USAGE = 'Usage: npm run -s replay -- [--json] [--phone ios|android] FILE...';
 
@@ -26,17 +24,12 @@ function readArguments() {
 async function main(): Promise<void> {
   const { paths, json, manner } = readArguments();
   const rows: object[] = [];
-  for (const path of paths) {
-    try {
-      const trace = await readTraceFile(path);
-      const result = await replay(trace, manner);
-      if (json) console.log(JSON.stringify(result));
-      else rows.push(...tableRows(result, trace.timeZone));
-    } catch (error) {
-      if (!(error instanceof TraceError)) throw error;
-      console.error(`Cannot replay ${path}: ${error.message}`);
+  for await (const outcome of replayFiles(paths, manner)) {
+    if ('problem' in outcome) {
+      console.error(outcome.problem);
       process.exitCode = 1;
-    }
+    } else if (json) console.log(JSON.stringify(outcome.replayed));
+    else rows.push(...tableRows(outcome.replayed, outcome.timeZone));
   }
   if (rows.length > 0) console.table(rows);
 }
