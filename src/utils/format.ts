@@ -14,6 +14,14 @@ export function formatDuration(minutes: number): string {
   return rest === 0 ? `${hours} h` : `${hours} h ${rest} min`;
 }
 
+/** A stopwatch's reading: "12:05" or "1:12:05". */
+export function formatElapsed(milliseconds: number): string {
+  return new Date(Math.max(0, milliseconds))
+    .toISOString()
+    .slice(11, 19)
+    .replace(/^(00:|0)/, '');
+}
+
 /** Minutes as hours, rounded down to a tenth: "68.4" or "50". */
 export function formatHours(minutes: number): string {
   return String(Math.floor(minutes / 6) / 10);

@@ -39,3 +39,11 @@ export function covers(span: Span, t: number): boolean {
 export function totalTime(spans: readonly Span[]): number {
   return spans.reduce((total, { startAt, endAt }) => total + endAt - startAt, 0);
 }
+
+export function sameSpan(a: Span, b: Span): boolean {
+  return a.startAt === b.startAt && a.endAt === b.endAt;
+}
+
+export function pointsIn(span: Span, track: readonly TrackPoint[]): TrackPoint[] {
+  return track.filter((point) => covers(span, point.t));
+}

@@ -1,6 +1,6 @@
 import { minuteFromIso, type LocalSpan } from '../../utils/localTime';
 import { distanceOf } from '../conditions/distance';
-import { covers, totalTime, type Position, type TrackPoint } from '../conditions/geo';
+import { covers, pointsIn, sameSpan, totalTime, type Position, type TrackPoint } from '../conditions/geo';
 import { highwayStretches } from '../conditions/highway';
 import { nightByClock, nightBySun, nightTime, SUNSET_TO_SUNRISE, type NightTest } from '../conditions/night';
 import { outlineOf } from '../conditions/plane';
@@ -43,7 +43,7 @@ export function nightMinutes(span: LocalSpan, startPlace: Position | null, logbo
 
 /** Measures the part of a track that lies within a span. */
 export function measure(span: LocalSpan, track: readonly TrackPoint[], logbook: Logbook): Measurement {
-  const points = track.filter((point) => covers(span, point.t));
+  const points = pointsIn(span, track);
   const startPlace = coarse(points[0]);
   return {
     ...distanceOf(points),
@@ -54,6 +54,16 @@ export function measure(span: LocalSpan, track: readonly TrackPoint[], logbook: 
     startPlace,
     endPlace: coarse(points.at(-1)),
   };
+}
+
+/** The computed figures that a form shows. A session left as it was keeps its own, as its points may be gone. */
+export function figuresAfterEdit(
+  session: Session | null,
+  span: LocalSpan,
+  track: readonly TrackPoint[],
+  logbook: Logbook,
+): Figures {
+  return session && !session.overridden && sameSpan(session, span) ? session : measure(span, track, logbook);
 }
 
 /** `measure` for commands. Other drives are read only when this one has no place of its own. */

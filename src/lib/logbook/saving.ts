@@ -2,13 +2,14 @@ import { MINUTE } from '../../constants/time';
 import { formatDuration } from '../../utils/format';
 import type { LocalSpan } from '../../utils/localTime';
 import { Refusal, type Command, type Context } from '../app/command';
-import { covers, type Span } from '../conditions/geo';
+import { pointsIn, sameSpan, type Span } from '../conditions/geo';
 import { measureIn } from './measure';
 import { reconsiderOverlaps, refuseClash } from './overlap';
+import { timeParts } from './parts';
 import { trustTrip } from './regularTrips';
 import { newSession, sessionInLog } from './session';
 import { withSupervisor } from './supervisors';
-import { partOf, readTimes, type TypedTimes } from './typedTimes';
+import { readTimes, type TypedTimes } from './typedTimes';
 import type { Session } from './types';
 
 export interface Details extends Pick<Session, 'notes' | 'lesson' | 'badWeather'> {
@@ -92,7 +93,7 @@ export function saveSession(id: string, edit: Edit = {}): Command {
     const { draft } = context;
     const before = await sessionInLog(context, id);
     const span = edit.times ? await spanOf(context, edit.times, id, before) : before;
-    const moved = span.startAt !== before.startAt || span.endAt !== before.endAt;
+    const moved = !sameSpan(span, before);
     const stale = moved || (before.overridden && edit.overrides);
     const figures = stale ? await measureIn(draft, span, await draft.points(id)) : {};
     const measured = { ...before, ...span, ...figures, edited: before.edited || (moved && !before.typedIn) };
@@ -102,22 +103,20 @@ export function saveSession(id: string, edit: Edit = {}): Command {
 }
 
 /** Saves each part as a session. The first keeps the id and the whole track, so the cut can be undone. */
-export function saveParts(id: string, parts: readonly Span[], details: Partial<Details>): Command {
+export function saveParts(id: string, chosen: readonly Span[], edit: Omit<Edit, 'overrides'>): Command {
   return async (context) => {
     const { draft, device } = context;
-    if (parts.length === 0) throw new Refusal('Tick at least one part.', 'times');
     const whole = await sessionInLog(context, id);
+    const { parts, problem } = timeParts(whole, chosen, edit.times, device.clock);
+    if (!parts) throw new Refusal(problem, 'times');
     const track = await draft.points(id);
     for (const [index, part] of parts.entries()) {
-      const span = partOf(whole, part, device.clock);
       const partId = index === 0 ? id : device.newId();
+      const span = await afterPreviousDrive(context, partId, part);
       const figures = await measureIn(draft, span, track);
-      await keep(context, { ...whole, ...span, ...figures, id: partId, overridden: false }, details);
-      if (index > 0)
-        draft.addPoints(
-          partId,
-          track.filter((point) => covers(span, point.t)),
-        );
+      const edited = whole.edited || !chosen.some((recorded) => sameSpan(recorded, span));
+      await keep(context, { ...whole, ...span, ...figures, id: partId, edited, overridden: false }, edit);
+      if (index > 0) draft.addPoints(partId, pointsIn(span, track));
     }
     await reconsiderOverlaps(context, whole);
   };

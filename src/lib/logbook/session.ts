@@ -57,3 +57,8 @@ export async function allSessions(draft: Draft): Promise<Session[]> {
     ...(await draft.sessions({ status: 'discarded' })),
   ];
 }
+
+/** Safe to dismiss in bulk. The other doubts are about drives that probably did take place. */
+export function probablyNotDriven({ doubt }: Session): boolean {
+  return doubt === 'bicycle' || doubt === 'regular-trip';
+}

@@ -23,7 +23,7 @@ export function bringForward(broughtForward: BroughtForward | null): Command {
   return async (context) => {
     const today = dayOf(context.now, context.device.clock.utcOffsetMin(context.now));
     if (broughtForward && dayFromIso(broughtForward.asOf) > today) {
-      throw new Refusal('That date is still in the future.', 'asOf');
+      throw new Refusal('The date of the hours brought forward is still in the future.');
     }
     await patchSettings({ broughtForward })(context);
   };
@@ -60,12 +60,16 @@ export function suggestedNight({ settings, requirementSet }: Setup): NightDefini
   return { nightMode: own ? 'region' : 'solar', nightWindow: wanted };
 }
 
-/** Changes no drive. A new region's rules all start switched on. */
-export function chooseRequirementSet(requirementSet: RequirementSet): Command {
+/** A new region's rules all start switched on. No drive changes, unless a new night comes with it. */
+export function chooseRequirementSet(
+  requirementSet: RequirementSet,
+  night: NightDefinition | null = null,
+): Command {
   return async (context) => {
     const moved = context.draft.read('requirementSet').region !== requirementSet.region;
     if (moved) await patchSettings({ rulesOff: [] })(context);
     context.draft.write('requirementSet', requirementSet);
+    if (night) await defineNight(night)(context);
   };
 }
 
@@ -77,12 +81,11 @@ export interface Onboarding {
 
 export function finishOnboarding({ requirementSet, learnerName, broughtForward }: Onboarding): Command {
   return async (context) => {
-    await chooseRequirementSet(requirementSet)(context);
+    const night = suggestedNight({ ...setupOf(context.draft), requirementSet });
+    await chooseRequirementSet(requirementSet, night)(context);
     await bringForward(broughtForward)(context);
     const country = presetById(requirementSet.id)?.country ?? context.device.locale().country;
     const units = isCountry(country) ? COUNTRIES[country].units : 'km';
-    await patchSettings({ ...suggestedNight(setupOf(context.draft)), learnerName, units, onboarded: true })(
-      context,
-    );
+    await patchSettings({ learnerName, units, onboarded: true })(context);
   };
 }

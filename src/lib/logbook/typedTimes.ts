@@ -1,6 +1,6 @@
-import { DAY, LONGEST_DRIVE, MINUTE } from '../../constants/time';
+import { DAY, HOUR, LONGEST_DRIVE, MINUTE } from '../../constants/time';
 import { dayOf, dayOfDrive, minuteOfDay, type Day, type LocalSpan } from '../../utils/localTime';
-import type { Span } from '../conditions/geo';
+import { sameSpan, type Span } from '../conditions/geo';
 import type { Clock } from '../device/clock';
 
 /** A drive's times as a form holds them. An end before the start is on the next day. */
@@ -81,11 +81,23 @@ export function readTimes(typed: TypedTimes, original: LocalSpan | null, clock: 
     .sort((a, b) => a.endAt - a.startAt - (b.endAt - b.startAt));
 
   if (!span) return { problem: 'The end must be after the start.' };
-  if (original && span.startAt === original.startAt && span.endAt === original.endAt) return { span };
+  if (original && sameSpan(span, original)) return { span };
   if (span.endAt - span.startAt > LONGEST_DRIVE) {
     const limit = 'A drive can last 12 hours at most.';
     return { problem: overMidnight ? `The end must be after the start. ${limit}` : limit };
   }
   if (span.endAt > clock.now()) return { problem: 'That end time is still in the future.' };
   return { span };
+}
+
+/** For a form with no date field: a start typed after midnight falls on the day that the drive ran into. */
+export function onNearestDay(times: TypedTimes, drive: LocalSpan): TypedTimes {
+  const middleOnTheWall = (drive.startAt + drive.endAt) / 2 + drive.startOffsetMin * MINUTE;
+  return { ...times, day: Math.round((middleOnTheWall - times.startMinute * MINUTE) / DAY) };
+}
+
+/** What a new entry starts from, ending on a round five minutes. */
+export function hourJustGone(clock: Clock): LocalSpan {
+  const endAt = Math.floor(clock.now() / (5 * MINUTE)) * 5 * MINUTE;
+  return inZone({ startAt: endAt - HOUR, endAt }, clock.utcOffsetMin);
 }

@@ -1,0 +1,64 @@
+import type { LocalSpan } from '../../utils/localTime';
+import { overlaps, type Span, type TrackPoint } from '../conditions/geo';
+import { PARKED_AFTER } from '../detection/thresholds';
+import type { Clock } from '../device/clock';
+import { measure, type Figures } from './measure';
+import { toTenth } from './minutes';
+import { partOf, readTimes, type TypedTimes } from './typedTimes';
+import type { Logbook } from './types';
+
+/** Joins neighbouring ticked legs, the stop between them included, unless the car was parked then. */
+export function runsOf(legs: readonly Span[], unticked: readonly number[]): Span[] {
+  const runs: Span[] = [];
+  for (const [index, leg] of legs.entries()) {
+    if (unticked.includes(index)) continue;
+    const run = unticked.includes(index - 1) ? undefined : runs.at(-1);
+    if (run && leg.startAt - run.endAt < PARKED_AFTER) run.endAt = leg.endAt;
+    else runs.push({ startAt: leg.startAt, endAt: leg.endAt });
+  }
+  return runs;
+}
+
+/** From the start of the first part to the end of the last, or the whole drive if there are none. */
+export function extentOf(drive: LocalSpan, parts: readonly Span[], clock: Clock): LocalSpan {
+  return partOf(drive, { startAt: (parts[0] ?? drive).startAt, endAt: (parts.at(-1) ?? drive).endAt }, clock);
+}
+
+/** Gives parts of a drive their local time. Typed times move the first one's start and the last one's end. */
+export function timeParts(
+  drive: LocalSpan,
+  chosen: readonly Span[],
+  times: TypedTimes | undefined,
+  clock: Clock,
+): { parts: LocalSpan[]; problem?: never } | { parts?: never; problem: string } {
+  if (chosen.length === 0) return { problem: 'Tick at least one part.' };
+  const extent = extentOf(drive, chosen, clock);
+  const { span, problem } = times ? readTimes(times, extent, clock) : { span: extent, problem: undefined };
+  if (!span) return { problem };
+
+  const within = chosen.filter((part) => overlaps(part, span));
+  if (within.length <= 1) return { parts: [span] };
+  const parts = within.map((part, index) => ({
+    startAt: index === 0 ? span.startAt : part.startAt,
+    endAt: index === within.length - 1 ? span.endAt : part.endAt,
+  }));
+  return { parts: parts.map((part) => partOf(drive, part, clock)) };
+}
+
+/** The figures that these parts would be saved with, added up. */
+export function figuresOf(
+  parts: readonly LocalSpan[],
+  track: readonly TrackPoint[],
+  logbook: Logbook,
+): Figures {
+  const each = parts.map((part) => measure(part, track, logbook));
+  const sum = (figure: Exclude<keyof Figures, 'distanceIncomplete'>): number =>
+    toTenth(each.reduce((total, figures) => total + figures[figure], 0));
+  return {
+    durationMin: sum('durationMin'),
+    distanceM: sum('distanceM'),
+    nightMin: sum('nightMin'),
+    highwayMin: sum('highwayMin'),
+    distanceIncomplete: each.some((figures) => figures.distanceIncomplete),
+  };
+}
