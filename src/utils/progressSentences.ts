@@ -1,0 +1,88 @@
+import type { Goal } from '../lib/logbook/goals';
+import { PACE_WEEKS, type Pace } from '../lib/logbook/pace';
+import { presetById } from '../lib/logbook/presets';
+import type { Totals } from '../lib/logbook/totals';
+import type { RegionRule, Setup } from '../lib/logbook/types';
+import { counted, formatDuration, formatHours, type DateFormats } from './format';
+import { dayFromIso, startOfMonth, type Day } from './localTime';
+import { exactHours, ruleSentence } from './requirementSentences';
+
+const FURTHEST_FORECAST_DAYS = 5 * 365;
+const DAYS_WITHOUT_YEAR = 300;
+
+export const targetOf = ({ targetMin }: Goal): string => exactHours(targetMin / 60);
+
+/** "68.4 of 120 hours" */
+export function goalSentence(goal: Goal): string {
+  const done = formatHours(goal.doneMin);
+  return goal.targetMin > 0
+    ? `${done} of ${counted(targetOf(goal), 'hour')}`
+    : `${counted(done, 'hour')}, not required`;
+}
+
+function whenWords(day: Day, today: Day, formats: DateFormats): string {
+  if (day - today <= 7) return 'within a week';
+  if (day - today > FURTHEST_FORECAST_DAYS) return 'in more than five years';
+  if (day - today > DAYS_WITHOUT_YEAR) return `in ${formats.monthAndYear(day)}`;
+  const third = Math.min(2, Math.floor((day - startOfMonth(day)) / 10));
+  return `in ${['early ', 'mid-', 'late '][third]}${formats.month(day)}`;
+}
+
+export function paceSentence(pace: Pace | null, today: Day, formats: DateFormats): string {
+  if (!pace) return `Drives from the last ${PACE_WEEKS} weeks will show when you’ll finish.`;
+  const weekly =
+    pace.weeklyMin < 60 ? formatDuration(pace.weeklyMin) : counted(formatHours(pace.weeklyMin), 'hour');
+  return `At your recent ${weekly} a week, you’ll finish ${whenWords(pace.finishOn, today, formats)}.`;
+}
+
+/** Why the counted hours are not the driven ones. Null when they are. */
+export function differenceSentence({
+  driven,
+  overCapMin,
+  lessonCreditMin,
+  broughtForward,
+}: Totals): string | null {
+  const reasons = [
+    overCapMin > 0 && `less ${formatDuration(overCapMin)} over the limit`,
+    lessonCreditMin > 0 && `plus ${formatDuration(lessonCreditMin)} of lesson credit`,
+    broughtForward.total > 0 && `plus ${formatDuration(broughtForward.total)} brought forward`,
+  ].filter(Boolean);
+  return reasons.length > 0 ? `${formatDuration(driven.total)} driven, ${reasons.join(', ')}` : null;
+}
+
+export interface ReckoningLine {
+  title: string;
+  detail?: string;
+  value: string;
+}
+
+/** The same difference as a sum, with each step's reason. Empty when there is none. */
+export function reckoningOf(
+  totals: Totals,
+  { settings, requirementSet }: Setup,
+  formats: DateFormats,
+): ReckoningLine[] {
+  const preset = presetById(requirementSet.id);
+  const because = (rule: RegionRule): string | undefined => (preset ? ruleSentence(rule, preset) : undefined);
+  const asOf = settings.broughtForward
+    ? `As of ${formats.date(dayFromIso(settings.broughtForward.asOf))}`
+    : undefined;
+  const steps = [
+    {
+      title: 'Over the limit',
+      detail: because(preset?.dailyCapHours ? 'dailyCap' : 'weeklyCap'),
+      minutes: -totals.overCapMin,
+    },
+    { title: 'Lesson credit', detail: because('lessonCredit'), minutes: totals.lessonCreditMin },
+    { title: 'Brought forward', detail: asOf, minutes: totals.broughtForward.total },
+  ].filter(({ minutes }) => minutes !== 0);
+  if (steps.length === 0) return [];
+  return [
+    { title: 'Driven', detail: counted(totals.drives, 'drive'), value: formatDuration(totals.driven.total) },
+    ...steps.map(({ minutes, ...line }) => ({
+      ...line,
+      value: `${minutes < 0 ? '−' : '+'} ${formatDuration(Math.abs(minutes))}`,
+    })),
+    { title: 'Counted', value: formatDuration(totals.counted.total) },
+  ];
+}
