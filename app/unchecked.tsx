@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../src/components/common/Button';
+import { EmptyState } from '../src/components/common/EmptyState';
+import { Screen } from '../src/components/common/Screen';
+import { PageHeader } from '../src/components/common/ScreenHeader';
+import { Section } from '../src/components/common/Section';
+import { Text } from '../src/components/common/Text';
+import { SupervisorChoice } from '../src/components/drive/SupervisorChoice';
+import { TriageList } from '../src/components/review/TriageList';
+import { useCommand } from '../src/hooks/useCommand';
+import { goBack } from '../src/hooks/useLeave';
+import { useRemoval } from '../src/hooks/useRemoval';
+import { useSnapshot } from '../src/hooks/useSnapshot';
+import { nameInput } from '../src/lib/logbook/inputs';
+import { saveSession } from '../src/lib/logbook/saving';
+
+export default function UncheckedScreen(): ReactNode {
+  const sessions = useSnapshot(({ saved }) => saved.filter((session) => session.unchecked));
+  const run = useCommand();
+  const { remove } = useRemoval();
+  const [name, setName] = useState('');
+  const { data: supervisor, error } = nameInput.safeParse(name);
+
+  return (
+    <Screen
+      list
+      header={<PageHeader title="Unchecked drives" />}
+      footer={sessions.length === 0 && <Button label="Done" onPress={goBack} />}
+    >
+      <TriageList
+        sessions={sessions}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title="All checked"
+            body="You have confirmed every drive in your logbook."
+          />
+        }
+        intro={
+          <>
+            <Text color="secondary">
+              These were saved for you and already count. A phone can’t tell who was driving, so confirm each
+              one.
+            </Text>
+            <Section title="Supervisor for the ones you confirm">
+              <SupervisorChoice name={name} onChange={setName} error={error?.issues[0].message} />
+            </Section>
+          </>
+        }
+        actionsFor={({ id }) => (
+          <>
+            <Button small kind="secondary" label="Discard" onPress={() => remove([id], 'discarded')} />
+            <Button
+              small
+              kind="tinted"
+              icon="checkmark"
+              label="I drove"
+              disabled={error !== undefined}
+              onPress={() => run(saveSession(id, { supervisor }), { haptic: 'saved' })}
+            />
+          </>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { useRequirement } from '../../hooks/useLogbook';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { nameInput, notesInput } from '../../lib/logbook/inputs';
+import type { Details } from '../../lib/logbook/saving';
+import type { Session } from '../../lib/logbook/types';
+import { Chip, ChipRow } from '../common/Chip';
+import type { IconName } from '../common/Icon';
+import { Section } from '../common/Section';
+import { FormField } from '../common/TextField';
+import { SupervisorChoice } from './SupervisorChoice';
+
+export const detailsSchema = z.object({
+  supervisor: nameInput,
+  notes: notesInput,
+  lesson: z.boolean(),
+  badWeather: z.boolean(),
+});
+
+/** `suggest` offers the last supervisor to a drive that has none. The two marks are never carried over. */
+export function useDetailsOf(session: Session | null, suggest: boolean): Details {
+  const lastSupervisor = useSnapshot(({ supervisors }) => supervisors[0]?.name ?? '');
+  return {
+    supervisor: session?.supervisorName || (suggest ? lastSupervisor : ''),
+    notes: session?.notes ?? '',
+    lesson: session?.lesson ?? false,
+    badWeather: session?.badWeather ?? false,
+  };
+}
+
+/** The supervisor, the marks that the region counts, and notes. */
+export function DetailsFields(): ReactNode {
+  const { lessonCredit, badWeatherHours } = useRequirement();
+  const { field, fieldState } = useController<Details, 'supervisor'>({ name: 'supervisor' });
+  return (
+    <>
+      <Section title="Supervisor">
+        <SupervisorChoice name={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+      </Section>
+      {(lessonCredit !== null || badWeatherHours > 0) && (
+        <Section title="This drive was">
+          <ChipRow label="This drive was">
+            {lessonCredit && <Mark name="lesson" label="A lesson with an instructor" icon="school-outline" />}
+            {badWeatherHours > 0 && <Mark name="badWeather" label="In bad weather" icon="rainy-outline" />}
+          </ChipRow>
+        </Section>
+      )}
+      <Section title="Notes">
+        <FormField name="notes" label="Notes" labelHidden multiline placeholder="What did you practise?" />
+      </Section>
+    </>
+  );
+}
+
+function Mark({
+  name,
+  label,
+  icon,
+}: {
+  name: 'lesson' | 'badWeather';
+  label: string;
+  icon: IconName;
+}): ReactNode {
+  const { value, onChange } = useController<Details, typeof name>({ name }).field;
+  return (
+    <Chip
+      role="checkbox"
+      label={label}
+      icon={value ? 'checkmark' : icon}
+      selected={value}
+      onPress={() => onChange(!value)}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { CATEGORIES } from '../../constants/categories';
+import { colors, space } from '../../constants/theme';
+import { useApp, useLargeText } from '../../hooks/useApp';
+import { useSettings } from '../../hooks/useLogbook';
+import { useToday } from '../../hooks/useSnapshot';
+import type { Session } from '../../lib/logbook/types';
+import { DOUBT_WORDS } from '../../utils/driveSentences';
+import { formatDistance, formatDuration } from '../../utils/format';
+import { dayOfDrive } from '../../utils/localTime';
+import { Badge, type BadgeProps } from '../common/Badge';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { RouteTile } from './RouteTile';
+
+export function openDrive({ id, status }: Session): void {
+  router.navigate(status === 'saved' ? `/session/${id}` : `/review/${id}`);
+}
+
+/** The one thing most worth knowing about a drive. */
+function badgeOf(session: Session, first: 'night' | 'highway'): (BadgeProps & { spoken?: string }) | null {
+  if (session.status === 'pending') {
+    return { label: session.doubt ? DOUBT_WORDS[session.doubt].short : 'Pending', tone: 'accent' };
+  }
+  if (session.status === 'saved' && session.unchecked) return { label: 'Unchecked' };
+  const kind = ([first, 'night', 'highway'] as const).find((each) => session[`${each}Min`] > 0);
+  if (!kind) return null;
+  const label = formatDuration(session[`${kind}Min`]);
+  return { ...CATEGORIES[kind], label, spoken: `${CATEGORIES[kind].label} ${label}` };
+}
+
+export interface DriveRowProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
+  session: Session;
+  /** The minutes to show when a drive has both kinds. */
+  highlight?: 'night' | 'highway';
+  onPress?(session: Session): void;
+}
+
+export function DriveRow({
+  session,
+  highlight = 'night',
+  onPress = openDrive,
+  ...actions
+}: DriveRowProps): ReactNode {
+  const { formats } = useApp();
+  const { units } = useSettings();
+  const stacked = useLargeText();
+  const date = formats.nearDate(dayOfDrive(session), useToday());
+  const distance = session.distanceM > 0 && formatDistance(session.distanceM, units);
+  const details = [formats.time(session.startAt, session.startOffsetMin), session.supervisorName || distance];
+  const duration = formatDuration(session.durationMin);
+  const badge = badgeOf(session, highlight);
+
+  return (
+    <Touchable
+      {...actions}
+      aria-label={[date, ...details, duration, badge?.spoken ?? badge?.label].filter(Boolean).join(', ')}
+      onPress={() => onPress(session)}
+      style={[styles.row, stacked && styles.stacked]}
+    >
+      {!stacked && <RouteTile session={session} />}
+      <View style={stacked ? styles.wide : styles.words}>
+        <Text variant="strong">{date}</Text>
+        <Text variant="caption" color="secondary">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <View style={[styles.figures, stacked && styles.stacked]}>
+        <Text variant="strong">{duration}</Text>
+        {badge && <Badge {...badge} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.md,
+    paddingHorizontal: space.lg - 2,
+    paddingVertical: space.md,
+    backgroundColor: colors.card,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  words: { flex: 1 },
+  wide: { alignSelf: 'stretch' },
+  figures: { alignItems: 'flex-end', gap: space.xxs },
+});

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORIES } from '../../constants/categories';
+import { space, type Color } from '../../constants/theme';
+import { useApp } from '../../hooks/useApp';
+import { useSettings } from '../../hooks/useLogbook';
+import { useToday } from '../../hooks/useSnapshot';
+import type { Span, TrackPoint } from '../../lib/conditions/geo';
+import type { Figures } from '../../lib/logbook/measure';
+import type { Session } from '../../lib/logbook/types';
+import { formatDistance, formatDuration } from '../../utils/format';
+import { dayOfDrive, type LocalSpan } from '../../utils/localTime';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { RouteSketch } from './RouteSketch';
+
+interface Props {
+  span: LocalSpan;
+  figures: Figures;
+  route: { session: Session; track: TrackPoint[]; counted: readonly Span[] } | null;
+  children?: ReactNode;
+}
+
+/** The sketch and figures at the head of Review and Session Detail. */
+export function DriveSummary({ span, figures, route, children }: Props): ReactNode {
+  const { formats } = useApp();
+  const { units } = useSettings();
+  const today = useToday();
+  const { durationMin, distanceM, distanceIncomplete, nightMin, highwayMin } = figures;
+  const distance = formatDistance(distanceM, units);
+  const night = formatDuration(nightMin);
+  const highway = formatDuration(highwayMin);
+
+  return (
+    <Card flush>
+      {route && route.track.length > 1 && (
+        <RouteSketch
+          {...route}
+          spoken={`Route sketch: ${distance}, with ${night} at night and ${highway} of highway.`}
+        />
+      )}
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <Text variant="hero">{formatDuration(durationMin)}</Text>
+          <View style={styles.shrinking}>
+            <Text variant="label">{formats.nearDate(dayOfDrive(span), today)}</Text>
+            <Text variant="caption" color="secondary">
+              {formats.times(span)}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.line}>
+          <Figure
+            label={distanceIncomplete ? 'Distance, incomplete' : 'Distance'}
+            value={distanceM > 0 ? distance : '–'}
+          />
+          <Figure label={CATEGORIES.night.label} value={night} color="night" />
+          <Figure label={CATEGORIES.highway.label} value={highway} color="highway" />
+        </View>
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+function Figure({ label, value, color }: { label: string; value: string; color?: Color }): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.shrinking}>
+      <Text variant="title" color={color}>
+        {value}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md, padding: space.lg },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useLeave } from '../../hooks/useLeave';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useRemoval } from '../../hooks/useRemoval';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { TrackPoint } from '../../lib/conditions/geo';
+import { saveParts, saveSession } from '../../lib/logbook/saving';
+import type { RemovalReason, Session } from '../../lib/logbook/types';
+import { DAYS_KEPT_AFTER_REMOVAL } from '../../lib/logbook/upkeep';
+import { DOUBT_WORDS } from '../../utils/driveSentences';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { PageHeader } from '../common/ScreenHeader';
+import { DetailsFields, detailsSchema, useDetailsOf } from '../drive/DetailsFields';
+import { DriveSummary } from '../drive/DriveSummary';
+import { ReviewActions } from './ReviewActions';
+import { TrimPanel } from './TrimPanel';
+import { UNTRIMMED, useSelection, type Trim } from './useSelection';
+
+const schema = detailsSchema.extend({ times: z.custom<Trim | null>() });
+
+const DISCARD = {
+  title: 'Discard this drive?',
+  body: `It won’t count. You can restore it from Recently removed for ${DAYS_KEPT_AFTER_REMOVAL} days.`,
+  yes: 'Discard drive',
+  destructive: true,
+};
+
+export function ReviewDrive({ session, track }: { session: Session; track: TrackPoint[] }): ReactNode {
+  const { id, doubt } = session;
+  const { confirm } = useOverlays();
+  const removal = useRemoval();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { ...useDetailsOf(session, true), times: doubt === 'left-running' ? UNTRIMMED : null },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'times' });
+  const refusal = fieldState.error?.message;
+  const trim = field.value ?? (refusal ? UNTRIMMED : null);
+  const selection = useSelection(session, track, trim);
+  const leave = useLeave(form.formState.isDirty);
+
+  const save = useSubmit(form, {
+    command: ({ times, ...details }) =>
+      trim || doubt === 'overlap'
+        ? saveParts(id, selection.chosen, { ...details, times: times?.times })
+        : saveSession(id, details),
+    toast: 'Drive saved',
+    onDone: leave,
+  });
+
+  async function remove(reason: RemovalReason): Promise<void> {
+    if (await removal.remove([id], reason)) leave();
+  }
+
+  async function discard(): Promise<void> {
+    if (await confirm(DISCARD)) await remove('discarded');
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={
+          <PageHeader
+            title="Review Drive"
+            closes
+            action={<Button kind="quietDanger" label="Discard" onPress={discard} />}
+          />
+        }
+        footer={
+          <ReviewActions
+            doubt={doubt}
+            trimmed={trim !== null}
+            selection={selection}
+            onSave={save}
+            onRemove={remove}
+          />
+        }
+      >
+        {doubt && (
+          <Banner
+            tone="accent"
+            icon="help-circle-outline"
+            title={DOUBT_WORDS[doubt].question}
+            detail={DOUBT_WORDS[doubt].reason}
+          />
+        )}
+        <DriveSummary
+          span={selection.extent}
+          figures={selection.figures}
+          route={{ session, track, counted: selection.parts }}
+        >
+          <Button
+            kind="secondary"
+            small
+            icon={trim ? 'arrow-undo-outline' : 'cut-outline'}
+            label={trim ? 'I drove all of this' : 'I drove part of this'}
+            onPress={() => field.onChange(trim ? null : UNTRIMMED)}
+          />
+        </DriveSummary>
+        {trim && (
+          <TrimPanel
+            session={session}
+            track={track}
+            selection={selection}
+            trim={trim}
+            onChange={field.onChange}
+            error={selection.problem ?? refusal}
+          />
+        )}
+        <DetailsFields />
+      </Screen>
+    </FormProvider>
+  );
+}
