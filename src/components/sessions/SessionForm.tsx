@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, type ReactNode } from 'react';
+import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useApp } from '../../hooks/useApp';
+import { useLeave } from '../../hooks/useLeave';
+import { useLogbook } from '../../hooks/useLogbook';
+import { useRemoval } from '../../hooks/useRemoval';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { TrackPoint } from '../../lib/conditions/geo';
+import { minutesInput } from '../../lib/logbook/inputs';
+import { figuresAfterEdit } from '../../lib/logbook/measure';
+import { addSession, saveSession } from '../../lib/logbook/saving';
+import { readTimes, typedTimesOf, type TypedTimes } from '../../lib/logbook/typedTimes';
+import type { Session } from '../../lib/logbook/types';
+import type { LocalSpan } from '../../utils/localTime';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { PageHeader } from '../common/ScreenHeader';
+import { DetailsFields, detailsSchema, useDetailsOf } from '../drive/DetailsFields';
+import { DriveSummary } from '../drive/DriveSummary';
+import { NO_OVERRIDES, OverrideFields } from './OverrideFields';
+import { SessionMarks } from './SessionMarks';
+import { WhenFields } from './WhenFields';
+
+const schema = detailsSchema.extend({
+  times: z.custom<TypedTimes>(),
+  overrides: z.object({ nightMin: minutesInput, highwayMin: minutesInput }),
+});
+
+interface Props {
+  /** Null for a new entry. */
+  session: Session | null;
+  /** The times that the form opens with. */
+  initial: LocalSpan;
+  track: TrackPoint[];
+}
+
+/** Session Detail, which is also where a drive is typed in. */
+export function SessionForm({ session, initial, track }: Props): ReactNode {
+  const { clock } = useApp().device;
+  const logbook = useLogbook();
+  const { remove } = useRemoval();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      ...useDetailsOf(session, !session),
+      times: typedTimesOf(initial),
+      overrides: session?.overridden
+        ? { nightMin: String(session.nightMin), highwayMin: String(session.highwayMin) }
+        : NO_OVERRIDES,
+    },
+  });
+  const { control } = form;
+  const leave = useLeave(form.formState.isDirty);
+  const save = useSubmit(form, {
+    command: (values) => (session ? saveSession(session.id, values) : addSession(values)),
+    toast: 'Drive saved',
+    onDone: leave,
+  });
+
+  const { field: times, fieldState } = useController({ control, name: 'times' });
+  const { span, problem, computed, route } = useMemo(() => {
+    const { span = initial, problem } = readTimes(times.value, session, clock);
+    const route = session && { session, track, counted: [span] };
+    return { span, problem, route, computed: figuresAfterEdit(session, span, track, logbook) };
+  }, [times.value, session, initial, track, logbook, clock]);
+  const typed = schema.shape.overrides.safeParse(useWatch({ control, name: 'overrides' })).data;
+  const figures = {
+    ...computed,
+    nightMin: typed?.nightMin ?? computed.nightMin,
+    highwayMin: typed?.highwayMin ?? computed.highwayMin,
+  };
+
+  const deleteButton = session && (
+    <Button
+      kind="quietDanger"
+      label="Delete"
+      onPress={async () => (await remove([session.id], 'deleted')) && leave()}
+    />
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={
+          <PageHeader
+            title={session ? 'Session Detail' : 'Add a drive'}
+            closes={!session}
+            action={deleteButton}
+          />
+        }
+        footer={<Button label={session?.unchecked ? 'Confirm and save' : 'Save'} onPress={save} />}
+      >
+        {session && (
+          <DriveSummary span={span} figures={figures} route={route}>
+            <SessionMarks session={session} />
+          </DriveSummary>
+        )}
+        <WhenFields
+          isNew={!session}
+          times={times.value}
+          onChange={times.onChange}
+          error={fieldState.error?.message ?? problem}
+        />
+        <DetailsFields />
+        <OverrideFields computed={computed} />
+      </Screen>
+    </FormProvider>
+  );
+}

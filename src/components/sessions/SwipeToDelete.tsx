@@ -1,0 +1,72 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { colors, space } from '../../constants/theme';
+import { useRemoval } from '../../hooks/useRemoval';
+import type { Session } from '../../lib/logbook/types';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { DriveRow, openDrive } from '../drive/DriveRow';
+
+const DELETES_PAST = 96;
+const ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+function renderBackdrop(): ReactNode {
+  return (
+    <View aria-hidden style={styles.backdrop}>
+      <Icon name="trash-outline" color="onAccent" />
+      <Text variant="action" color="onAccent">
+        Delete
+      </Text>
+    </View>
+  );
+}
+
+/** A drive's row, deleted by a swipe to the left or by a screen reader's action. */
+export function SwipeToDelete({
+  session,
+  highlight,
+}: {
+  session: Session;
+  highlight?: 'highway';
+}): ReactNode {
+  const { remove } = useRemoval();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A pointer that drags the row also presses it.
+  const dragged = useRef(false);
+
+  async function deleteSession(): Promise<void> {
+    if (!(await remove([session.id], 'deleted'))) swipeable.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      rightThreshold={DELETES_PAST}
+      renderRightActions={renderBackdrop}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableClose={() => (dragged.current = false)}
+      onSwipeableOpen={deleteSession}
+    >
+      <DriveRow
+        session={session}
+        highlight={highlight}
+        onPress={() => !dragged.current && openDrive(session)}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={deleteSession}
+      />
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.danger,
+  },
+});
