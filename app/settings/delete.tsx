@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+import { Banner } from '../../src/components/common/Banner';
+import { Button } from '../../src/components/common/Button';
+import { Screen } from '../../src/components/common/Screen';
+import { PageHeader } from '../../src/components/common/ScreenHeader';
+import { Text } from '../../src/components/common/Text';
+import { FormField } from '../../src/components/common/TextField';
+import { useSnapshot } from '../../src/hooks/useSnapshot';
+import { useSubmit } from '../../src/hooks/useSubmit';
+import { deleteAllData } from '../../src/lib/tracking/commands';
+import { counted } from '../../src/utils/format';
+
+const schema = z.object({
+  word: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^DELETE$/, 'That isn’t the word DELETE, so nothing was deleted.'),
+});
+
+export default function DeleteScreen(): ReactNode {
+  const drives = useSnapshot(({ saved, pending }) => saved.length + pending.length);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { word: '' } });
+  const erase = useSubmit(form, {
+    command: deleteAllData,
+    toast: 'All data deleted',
+    onDone: Keyboard.dismiss,
+  });
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<PageHeader title="Delete all data" />}
+        footer={<Button kind="danger" label="Delete everything" onPress={erase} />}
+      >
+        <Banner
+          tone="danger"
+          icon="warning-outline"
+          title="This can’t be undone"
+          detail={`It removes ${counted(drives, 'drive')}, your supervisors and your settings from this phone.`}
+        />
+        <Text color="secondary">If you might want your hours again, go back and make a backup first.</Text>
+        <FormField
+          name="word"
+          label="Type DELETE to confirm"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Screen>
+    </FormProvider>
+  );
+}
