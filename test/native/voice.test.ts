@@ -89,12 +89,12 @@ describe.each(['ios', 'android'] as const)('on %s', (manner) => {
       expect(phone.snapshot().tracking.live?.startAt).toBe(replies.length > 0 ? phone.now : undefined);
     });
 
-    it('does not claim a drive when the logbook will not open', async () => {
+    it('does not claim a drive when the logbook cannot be read', async () => {
       const phone = newPhone({
         manner,
         overrides: { openDatabase: () => Promise.reject(new Error('Locked')) },
       });
-      expect(await say(phone, 'log-driving')).toEqual(['Roadtally couldn’t open your logbook.']);
+      expect(await say(phone, 'log-driving')).toEqual(['Roadtally couldn’t read your logbook.']);
     });
   });
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { colors } from '../../constants/theme';
 import { useNotificationTaps } from '../../hooks/useNotificationTaps';
 import { useSnapshot } from '../../hooks/useSnapshot';
+import { useVoice } from '../../hooks/useVoice';
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
@@ -30,6 +31,7 @@ const PAGES = [
 export function Routes(): ReactNode {
   const onboarded = useSnapshot(({ settings }) => settings.onboarded);
   useNotificationTaps();
+  useVoice();
   return (
     <ThemeProvider value={THEME}>
       <Stack screenOptions={{ headerShown: false }}>

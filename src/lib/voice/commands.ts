@@ -6,24 +6,33 @@ import { readTotals } from '../logbook/totals';
 import { startDrive } from '../tracking/commands';
 import { progressReply } from './progress';
 
+export interface Reply {
+  text: string;
+  failed?: true;
+}
+
 /** Enough for an unlock and a cold start. A request left at the lock screen must not start a drive later. */
 const REQUEST_LIFE = MINUTE;
 
-const logDriving: Command<string> = async (context) => {
+const NOT_SET_UP: Reply = { text: 'Finish setting up Roadtally first.', failed: true };
+const NOT_UNDERSTOOD: Reply = { text: 'Say “Log driving” or “Check progress”.', failed: true };
+
+const logDriving: Command<Reply> = async (context) => {
   const { alreadyRunning } = await startDrive('voice')(context);
-  return alreadyRunning ? 'This drive is already being logged.' : 'Drive started.';
+  return { text: alreadyRunning ? 'This drive is already being logged.' : 'Drive started.' };
 };
 
-const checkProgress: Command<string> = async ({ draft }) =>
-  progressReply(await readTotals(draft), setupOf(draft));
+const checkProgress: Command<Reply> = async ({ draft }) => ({
+  text: progressReply(await readTotals(draft), setupOf(draft)),
+});
 
 /** Does what was asked and gives the reply. A stale request gets neither. */
-export function answer({ phrase, at }: VoiceRequest): Command<string | null> {
+export function answer({ phrase, at }: VoiceRequest): Command<Reply | null> {
   return async (context) => {
     if (Math.abs(context.now - at) > REQUEST_LIFE) return null;
-    if (!context.draft.read('settings').onboarded) return 'Finish setting up Roadtally first.';
+    if (!context.draft.read('settings').onboarded) return NOT_SET_UP;
     if (phrase === 'log-driving') return logDriving(context);
     if (phrase === 'check-progress') return checkProgress(context);
-    return 'Say “Log driving” or “Check progress”.';
+    return NOT_UNDERSTOOD;
   };
 }

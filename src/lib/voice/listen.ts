@@ -1,15 +1,17 @@
 import type { App } from '../app/createApp';
-import { answer } from './commands';
+import { answer, type Reply } from './commands';
+
+const UNREADABLE: Reply = { text: 'Roadtally couldn’t read your logbook.', failed: true };
 
 /** Answers each request aloud, the one that launched the app included. Returns a function that stops. */
-export function listenForVoice({ device, send }: App, showReply: (reply: string) => void): () => void {
+export function listenForVoice({ device, send }: App, showReply: (reply: Reply) => void): () => void {
   async function answerWaiting(): Promise<void> {
     // Android lets the location service start only while the app is on screen.
     const request = device.lifecycle.isOnScreen() ? device.voice.takeRequest() : null;
     if (!request) return;
-    const reply = await send(answer(request)).catch(() => 'Roadtally couldn’t open your logbook.');
+    const reply = await send(answer(request)).catch(() => UNREADABLE);
     if (!reply) return;
-    device.voice.speak(reply);
+    device.voice.speak(reply.text);
     showReply(reply);
   }
 
