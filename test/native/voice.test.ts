@@ -46,7 +46,7 @@ describe.each(['ios', 'android'] as const)('on %s', (manner) => {
       const phone = await onboardedPhone({ manner });
       const shown = new Promise((resolve) => listenForVoice(phone.app, resolve));
       await phone.assistant.say('log-driving');
-      expect(await shown).toBe('Drive started.');
+      expect(await shown).toEqual({ text: 'Drive started.' });
       expect(phone.assistant.replies).toEqual(['Drive started.']);
     });
 
