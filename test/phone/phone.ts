@@ -2,6 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { MINUTE } from '../../src/constants/time';
 import { createAssistant } from './assistant';
 import { createDisk } from './disk';
+import { createFileStore } from './files';
 import { createLauncher } from './launcher';
 import { createLocationTasks, isDense } from './locationTasks';
 import { createNotificationCentre } from './notifications';
@@ -45,6 +46,7 @@ export function createPhone({
   const disk = createDisk(database);
   const sundries = createSundries(system, locale);
   const assistant = createAssistant(system, () => phone.open());
+  const files = createFileStore(system, disk);
   const launcher = createLauncher({
     system,
     clock,
@@ -53,6 +55,7 @@ export function createPhone({
     disk,
     sundries,
     assistant,
+    files,
     overrides,
     beforeCall,
   });
@@ -172,6 +175,7 @@ export function createPhone({
     setDisk: (state) => disk.set(state).then(system.changed),
 
     assistant,
+    files,
     vibrations: sundries.vibrations,
     openedLinks: sundries.openedLinks,
     subscribe(listener) {

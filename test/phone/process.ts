@@ -9,6 +9,7 @@ import { expoDevice } from '../../src/lib/device/expo/device';
 import type { ExpoModules } from '../../src/lib/device/expo/modules';
 import type { Assistant } from './assistant';
 import type { Disk } from './disk';
+import type { FileStore } from './files';
 import type { LocationTasks } from './locationTasks';
 import { createMotion } from './motion';
 import type { NotificationCentre } from './notifications';
@@ -25,6 +26,7 @@ export interface Platform {
   disk: Disk;
   sundries: Sundries;
   assistant: Assistant;
+  files: FileStore;
   overrides: Partial<Device>;
   /** Runs before each call that the app makes to location, notifications or the database. */
   beforeCall(name: string, args: unknown[]): void;
@@ -49,6 +51,7 @@ export function startProcess({
   disk,
   sundries,
   assistant,
+  files,
   overrides,
   beforeCall,
 }: Platform) {
@@ -78,6 +81,7 @@ export function startProcess({
   const modules: ExpoModules = {
     ...sundries.modules,
     ...assistant.modules,
+    ...files.modules,
     AppState: {
       get currentState() {
         return appState();

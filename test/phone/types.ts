@@ -8,6 +8,7 @@ import type { Access } from '../../src/lib/device/permissions';
 import type { SqlDriver } from '../../src/lib/storage/driver';
 import type { Assistant } from './assistant';
 import type { DiskState } from './disk';
+import type { FileStore } from './files';
 import type { Shown } from './notifications';
 import type { Manner, System } from './system';
 
@@ -76,6 +77,7 @@ export interface Phone {
   setDisk(state: DiskState): Promise<void>;
 
   readonly assistant: Assistant;
+  readonly files: FileStore;
   readonly vibrations: readonly string[];
   /** The app's page in Settings is "app-settings:". */
   readonly openedLinks: readonly string[];

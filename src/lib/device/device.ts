@@ -1,5 +1,6 @@
 import type { SqlDriver } from '../storage/driver';
 import type { Clock } from './clock';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
 import type { Locale } from './locale';
@@ -23,4 +24,5 @@ export interface Device {
   notifier: Notifier;
   haptics: Haptics;
   voice: Voice;
+  files: Files;
 }

@@ -66,6 +66,7 @@ export function deleteAllData(): Command {
   return async ({ draft, device }) => {
     // These live outside the database. If the phone refuses one, the aligner tries again.
     await Promise.allSettled([device.location.stop(), device.notifier.withdrawAll()]);
+    await device.files.purge();
     await draft.erase();
   };
 }

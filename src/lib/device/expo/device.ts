@@ -1,4 +1,5 @@
 import type { Device } from '../device';
+import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoLifecycle } from './lifecycle';
 import { readLocale } from './locale';
@@ -20,6 +21,7 @@ type Services = Pick<
   | 'notifier'
   | 'haptics'
   | 'voice'
+  | 'files'
 >;
 
 /** The adapters that every entry point shares, whether on Expo's modules or on doubles of them. */
@@ -38,5 +40,6 @@ export function expoDevice(modules: ExpoModules, system: Device['system']): Serv
     notifier: expoNotifier(modules, system),
     haptics: expoHaptics(modules),
     voice: expoVoice(modules),
+    files: expoFiles(modules, system),
   };
 }

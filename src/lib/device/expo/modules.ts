@@ -1,9 +1,12 @@
 import type * as Crypto from 'expo-crypto';
+import type * as FileSystem from 'expo-file-system';
 import type * as Haptics from 'expo-haptics';
 import type * as Linking from 'expo-linking';
 import type * as Localization from 'expo-localization';
 import type * as Location from 'expo-location';
 import type * as Notifications from 'expo-notifications';
+import type * as Print from 'expo-print';
+import type * as Sharing from 'expo-sharing';
 import type * as Speech from 'expo-speech';
 import type * as TaskManager from 'expo-task-manager';
 import type { AppState } from 'react-native';
@@ -13,6 +16,7 @@ import type { Voice } from '../voice';
 export interface ExpoModules {
   AppState: Pick<AppState, 'currentState' | 'addEventListener'>;
   Crypto: Pick<typeof Crypto, 'randomUUID'>;
+  FileSystem: Pick<typeof FileSystem, 'Directory' | 'File' | 'Paths'>;
   Haptics: Pick<typeof Haptics, 'NotificationFeedbackType' | 'notificationAsync'>;
   Linking: Pick<typeof Linking, 'openSettings' | 'openURL'>;
   Localization: Pick<typeof Localization, 'getCalendars' | 'getLocales'>;
@@ -50,6 +54,8 @@ export interface ExpoModules {
     | 'setNotificationChannelAsync'
     | 'setNotificationHandler'
   >;
+  Print: Pick<typeof Print, 'printToFileAsync'>;
+  Sharing: Pick<typeof Sharing, 'isAvailableAsync' | 'shareAsync'>;
   Speech: Pick<typeof Speech, 'speak'>;
   TaskManager: Pick<typeof TaskManager, 'defineTask' | 'getTaskOptionsAsync'>;
   /** Our own, from plugins/native. */
