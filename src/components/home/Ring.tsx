@@ -1,8 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
 import { colors, radius, type Color } from '../../constants/theme';
 
 interface Props {
@@ -14,10 +13,13 @@ interface Props {
 }
 
 export function Ring({ progress, size, thickness, color, children }: Props): ReactNode {
-  const [shown, setShown] = useState(0);
-  const still = useReducedMotion();
+  const [{ shown, still }, show] = useState({ shown: 0, still: false });
   // A drive is saved on another screen, so the ring waits to move until it can be seen.
-  useFocusEffect(useCallback(() => setShown(progress), [progress]));
+  useFocusEffect(
+    useCallback(() => {
+      void AccessibilityInfo.isReduceMotionEnabled().then((still) => show({ shown: progress, still }));
+    }, [progress]),
+  );
 
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
