@@ -1,0 +1,34 @@
+import { hoursInput, minutesInput, nameInput, notesInput } from './inputs';
+
+const problemWith = (input, typed) => input.safeParse(typed).error?.issues[0].message;
+
+test.each(['7.5', '7,5', ' 7.5 ', '7,50', '7:30', '7h30', '7 h 30 min', '7.5 Hours', '450 mins', '７．５'])(
+  '"%s" is seven and a half hours',
+  (typed) => expect(hoursInput.parse(typed)).toBe(450),
+);
+
+test('a bare number of minutes is minutes, and an empty field is nothing', () => {
+  expect(['45', '1:15', '1 h', ' '].map((typed) => minutesInput.parse(typed))).toEqual([45, 75, 60, null]);
+});
+
+test.each([
+  ['-2', /negative/],
+  ['seven', /such as 7\.5/],
+  ['7 30', /such as 7\.5/],
+  ['7:75', /such as 7\.5/],
+  ['1e3', /such as 7\.5/],
+  ['1,000', /thousands or decimals/],
+  ['2001', /2000 hours at most/],
+])('"%s" hours is refused with its cause', (typed, message) => {
+  expect(problemWith(hoursInput, typed)).toMatch(message);
+});
+
+test('names are tidied, and counted in characters of any script', () => {
+  expect(nameInput.parse(' Me\u0300re \t ')).toBe('Mère');
+  expect(nameInput.parse('𠮷'.repeat(60))).toHaveLength(120);
+  expect(problemWith(nameInput, 'a'.repeat(62))).toMatch(/2 too many/);
+});
+
+test('notes keep their lines and lose control characters', () => {
+  expect(notesInput.parse('one\r\ntwo\u0000')).toBe('one\ntwo');
+});
