@@ -48,7 +48,7 @@ export function expoFiles({ FileSystem, Print, Sharing }: ExpoModules, system: D
       if (!result) return null;
       // iOS hands over a copy. Android hands over the user's own file, which must stay where it is.
       const reading = system === 'ios' ? readCopy(result, mostBytes) : read(result, mostBytes);
-      return reading.catch(() => ({ problem: 'unreadable' }));
+      return reading.catch((): PickedFile => ({ problem: 'unreadable' }));
     },
     async purge() {
       for (const name of [OUR_FOLDER, PRINT_FOLDER]) {
