@@ -1,7 +1,8 @@
 import type { Device } from '../device/device';
-import { beginDraft, loadStore, type Store } from '../storage/draft';
+import { beginDraft } from '../storage/draft';
 import { OpenError } from '../storage/errors';
 import { openRepository } from '../storage/sqlRepository';
+import { storeOver, type Store } from '../storage/store';
 import { createAligner } from '../tracking/aligner';
 import { receiveActivity, receiveFixes } from '../tracking/commands';
 import { createProgressKeeper } from '../voice/progress';
@@ -26,7 +27,7 @@ export function createApp(device: Device): App {
 
   async function open(): Promise<Store> {
     try {
-      return await loadStore(await openRepository(device.openDatabase));
+      return storeOver(await openRepository(device.openDatabase));
     } catch (error) {
       publisher.fail(error instanceof OpenError ? error.failure : 'unreadable');
       throw error;

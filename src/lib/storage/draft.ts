@@ -9,7 +9,8 @@ import {
   pointsUntil,
   UNCHANGED_TRACK,
 } from './changes';
-import { BLANK_RECORDS, type Changes, type Records, type Repository, type SessionQuery } from './repository';
+import type { Changes, Records, SessionQuery } from './repository';
+import type { Store } from './store';
 import { packPoint, unpackPoint } from './trackTable';
 
 /** `low`: the disk filled, and writes now use the reserve. `full`: some changes are only in memory. */
@@ -47,17 +48,6 @@ export interface Draft {
   erase(): Promise<void>;
 }
 
-/** What outlives a draft, for as long as the process does. */
-export interface Store {
-  repository: Repository;
-  records: Records;
-  unwritten: Changes | null;
-}
-
-export async function loadStore(repository: Repository): Promise<Store> {
-  return { repository, records: { ...BLANK_RECORDS, ...(await repository.records()) }, unwritten: null };
-}
-
 export function newestFirst(a: StoredSession, b: StoredSession): number {
   return b.startAt - a.startAt;
 }
@@ -90,10 +80,11 @@ export function beginDraft(store: Store): Draft {
     });
   }
 
-  async function commitOrFail(): Promise<void> {
+  async function flush(): Promise<void> {
     if (isEmpty(changes)) return;
     await repository.write(changes);
     store.records = { ...store.records, ...changes.records };
+    if (store.unwritten) await repository.refillReserve();
     store.unwritten = null;
     changes = noChanges();
   }
@@ -136,10 +127,15 @@ export function beginDraft(store: Store): Draft {
     putSupervisor: (supervisor) => setSupervisor(supervisor.id, supervisor),
     deleteSupervisor: (id) => setSupervisor(id, null),
     commit: () =>
-      commitOrFail().catch(() => {
+      flush().catch(() => {
         store.unwritten = copyChanges(changes);
       }),
-    commitOrFail,
+    commitOrFail: () =>
+      flush().catch(async (error: unknown) => {
+        // The reserve was released for work that is now given up.
+        await repository.refillReserve();
+        throw error;
+      }),
     level() {
       if (store.unwritten) return 'full';
       return repository.holdsReserve() ? 'ok' : 'low';

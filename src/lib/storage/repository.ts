@@ -47,7 +47,7 @@ export interface Changes {
 }
 
 export interface Repository {
-  records(): Promise<Partial<Records>>;
+  recordsAtOpen: Partial<Records>;
   session(id: string): Promise<StoredSession | null>;
   sessions(query: SessionQuery): Promise<Session[]>;
   points(sessionId: string): Promise<TrackPoint[]>;
@@ -58,6 +58,6 @@ export interface Repository {
   holdsReserve(): boolean;
   /** Holds that room back again, if the disk has it. */
   refillReserve(): Promise<void>;
-  /** Leaves an empty logbook, with no byte of the old one in the file or its log. */
+  /** Leaves an empty logbook, with no byte of the old one in the file or its journal. */
   erase(): Promise<void>;
 }

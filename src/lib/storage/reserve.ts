@@ -20,9 +20,11 @@ export async function openReserve(db: SqlDriver): Promise<Reserve> {
         () => true,
         () => false,
       );
+      // Rewriting the padding stretches the journal, which needs its room held back as well.
+      if (held) await db.exec(`UPDATE reserve SET padding = randomblob(${RESERVE_BYTES})`).catch(() => {});
     },
     async release() {
-      // Scrubbing the freed pages would copy them all into a log that has no room to grow.
+      // Scrubbing the freed pages would copy them all into a journal that has no room to grow.
       await db.exec('PRAGMA secure_delete = OFF');
       try {
         await db.exec('DELETE FROM reserve');

@@ -1,20 +1,25 @@
 import type { Session } from '../logbook/types';
 import { inTransaction, type SqlDriver } from './driver';
+import { eraseDatabase } from './erase';
 import { OpenError, StorageError } from './errors';
-import { migrate, rebuild, schemaVersion } from './migrations';
+import { KEEP_JOURNAL } from './journal';
+import { migrate, schemaVersion } from './migrations';
 import type { Changes, Repository } from './repository';
 import { openReserve } from './reserve';
 import { sessionTable, supervisorTable } from './tables';
 import { selectTrack, writeTrack } from './trackTable';
+
+/** Without `secure_delete` a deleted row stays readable, and without `temp_store` rows spill into other files. */
+const CONNECTION_SETTINGS = `PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA foreign_keys = ON;
+  ${KEEP_JOURNAL}`;
 
 /** Opens and migrates the logbook. Throws an OpenError, and never replaces what is there. */
 export async function openRepository(connect: () => Promise<SqlDriver>): Promise<Repository> {
   let db: SqlDriver | undefined;
   try {
     db = await connect();
+    await db.exec(CONNECTION_SETTINGS);
     const version = await schemaVersion(db);
-    // Rows deleted while secure_delete is off stay readable for good, so it is set at every open.
-    await db.exec('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON');
     await migrate(db, version);
     return await sqlRepository(db, version === 0);
   } catch (error) {
@@ -40,18 +45,10 @@ function writeChanges(db: SqlDriver, changes: Changes): Promise<void> {
 async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository> {
   let reserve = await openReserve(db);
   if (isNew) await reserve.hold();
-
-  async function makeRoom(): Promise<void> {
-    // After a checkpoint the log is written from its start again, so it need not grow.
-    await db.exec('PRAGMA wal_checkpoint(RESTART)').catch(() => {});
-    if (reserve.isHeld()) await reserve.release();
-  }
+  const records = await db.all<{ name: string; body: string }>('SELECT name, body FROM records', []);
 
   return {
-    async records() {
-      const rows = await db.all<{ name: string; body: string }>('SELECT name, body FROM records', []);
-      return Object.fromEntries(rows.map(({ name, body }) => [name, JSON.parse(body)]));
-    },
+    recordsAtOpen: Object.fromEntries(records.map(({ name, body }) => [name, JSON.parse(body)])),
     async session(id) {
       const [session] = await sessionTable.select(db, 'id = ?', [id]);
       return session ?? null;
@@ -65,8 +62,9 @@ async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository>
     supervisors: () => supervisorTable.select(db, 'true', []),
     async write(changes) {
       try {
-        await writeChanges(db, changes).catch(async () => {
-          await makeRoom();
+        await writeChanges(db, changes).catch(async (error: unknown) => {
+          if (!reserve.isHeld()) throw error;
+          await reserve.release();
           await writeChanges(db, changes);
         });
       } catch (error) {
@@ -77,11 +75,9 @@ async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository>
     refillReserve: () => reserve.hold(),
     async erase() {
       try {
-        await rebuild(db);
-        await db.exec('VACUUM');
+        await eraseDatabase(db);
         reserve = await openReserve(db);
         await reserve.hold();
-        await db.exec('PRAGMA wal_checkpoint(TRUNCATE)');
       } catch (error) {
         throw new StorageError(error);
       }

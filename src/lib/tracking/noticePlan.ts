@@ -59,7 +59,8 @@ async function reviewNotices(situation: Situation, held: HeldNotice[]): Promise<
 
 function storageNotices({ draft, now, before }: Situation): PlannedNotice[] {
   const level = draft.level();
-  return level === 'ok' ? [] : [{ notice: storageNotice(level), at: now, fresh: level !== before.storage }];
+  if (level === 'ok' || !draft.read('settings').onboarded) return [];
+  return [{ notice: storageNotice(level), at: now, fresh: level !== before.storage }];
 }
 
 /** Scheduled ahead and put off by every sign of life, since a dead tracker can send nothing. */
