@@ -20,7 +20,12 @@ describe.each(MANNERS)('with the app closed (%s)', (manner) => {
     await phone.feed(script(phone.now).move(3, 15).still(10).fixes());
 
     expect(phone.shown).toEqual([]);
-    expect(await relaunched(phone)).toMatchObject({ pending: [], saved: [], discarded: [], tracking: { live: null } });
+    expect(await relaunched(phone)).toMatchObject({
+      pending: [],
+      saved: [],
+      discarded: [],
+      tracking: { live: null },
+    });
   });
 
   test('acceptance check 4: a two-minute stop stays inside one session', async () => {
@@ -40,7 +45,7 @@ describe.each(MANNERS)('with the app closed (%s)', (manner) => {
 
     await phone.wait(HOUR);
     expect((await relaunched(phone)).saved).toMatchObject([{ autoSaved: true }]);
-    expect((await phone.send(({ draft }) => readTotals(draft))).totalMin).toBeCloseTo(20, 0);
+    expect((await phone.send(({ draft }) => readTotals(draft))).counted.total).toBeCloseTo(20, 0);
     expect(phone.tray).toEqual([]);
   });
 });

@@ -42,7 +42,10 @@ describe.each(['ios', 'android'])('on %s', (manner) => {
   test('without motion access, drives are detected by speed', async () => {
     const phone = await closedPhone({ manner, access: { motion: 'blocked' } });
     await usualDrive(phone);
-    expect(await relaunched(phone)).toMatchObject({ pending: [TWENTY_MINUTES], tracking: { health: 'no-motion' } });
+    expect(await relaunched(phone)).toMatchObject({
+      pending: [TWENTY_MINUTES],
+      tracking: { health: 'no-motion' },
+    });
   });
 
   test('without location, detection is off and Start and Stop still log a drive', async () => {
@@ -51,20 +54,30 @@ describe.each(['ios', 'android'])('on %s', (manner) => {
     await phone.wait(20 * MINUTE);
     expect(phone.sampling).toBe('off');
     await phone.send(stopDrive());
-    expect(phone.snapshot()).toMatchObject({ pending: [TWENTY_MINUTES], tracking: { health: 'no-location' } });
+    expect(phone.snapshot()).toMatchObject({
+      pending: [TWENTY_MINUTES],
+      tracking: { health: 'no-location' },
+    });
   });
 
   test('without notifications, the drive waits in the app', async () => {
     const phone = await closedPhone({ manner, access: { notifications: 'blocked' } });
     await usualDrive(phone);
-    expect(await relaunched(phone)).toMatchObject({ pending: [TWENTY_MINUTES], tracking: { health: 'no-notifications' } });
+    expect(await relaunched(phone)).toMatchObject({
+      pending: [TWENTY_MINUTES],
+      tracking: { health: 'no-notifications' },
+    });
     expect(phone.shown).toEqual([]);
   });
 
   test('approximate location is named, and its jumps make no drive of a walk', async () => {
     const phone = await closedPhone({ manner, access: { preciseLocation: false } });
     await phone.feed(script(phone.now).move(90, 1.4).still(10).fixes());
-    expect(await relaunched(phone)).toMatchObject({ pending: [], saved: [], tracking: { health: 'approximate' } });
+    expect(await relaunched(phone)).toMatchObject({
+      pending: [],
+      saved: [],
+      tracking: { health: 'approximate' },
+    });
   });
 
   test('location services being off is named, and detection starts once they are on', async () => {

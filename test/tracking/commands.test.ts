@@ -25,7 +25,7 @@ test('starting or stopping twice changes nothing the second time', async () => {
 
 test('starting a drive first ends one that fell silent, and auto-saves it', async () => {
   const phone = await onboardedPhone();
-  await phone.feed(script(phone.now).move(10, 12).fixes());
+  await phone.feed(script(phone.now).move(10, 15).fixes());
   await phone.wait(HOUR);
   expect(await phone.send(startDrive('manual'))).toEqual({ alreadyRunning: false });
   expect(phone.snapshot().saved).toMatchObject([{ source: 'auto', autoSaved: true }]);

@@ -26,7 +26,9 @@ test.each([
   await phone.send(setPreferences({ learnerName: 'The Learner' }));
   const road = script(phone.now, PLACE);
   await phone.deliver(road.move(300, 15).still(10).fixes());
-  await phone.send(saveSession(phone.snapshot().pending[0].id, { supervisor: 'Mum and Dad', notes: 'Stalled twice' }));
+  await phone.send(
+    saveSession(phone.snapshot().pending[0].id, { supervisor: 'Mum and Dad', notes: 'Stalled twice' }),
+  );
   await limitDisk(phone);
   await phone.deliver(road.move(60, 15).fixes());
   expect(secretsOnDisk()).toEqual(SECRETS);
@@ -35,7 +37,13 @@ test.each([
   await phone.send(receiveFixes(road.move(1, 15).fixes()));
 
   expect(secretsOnDisk()).toEqual([]);
-  const blank = { saved: [], pending: [], supervisors: [], settings: { onboarded: false }, tracking: { live: null } };
+  const blank = {
+    saved: [],
+    pending: [],
+    supervisors: [],
+    settings: { onboarded: false },
+    tracking: { live: null },
+  };
   expect(phone.snapshot()).toMatchObject(blank);
   expect(await relaunched(phone)).toMatchObject(blank);
   await phone.wait(7 * DAY);

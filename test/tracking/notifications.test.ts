@@ -43,7 +43,14 @@ describe("a drive's notification", () => {
 
   test('is withdrawn when a background wake auto-saves the drive', async () => {
     const phone = await closedPhone();
-    await phone.feed(script(phone.now).move(20, 15).still(10).silence(24 * 60).still(1).fixes());
+    await phone.feed(
+      script(phone.now)
+        .move(20, 15)
+        .still(10)
+        .silence(24 * 60)
+        .still(1)
+        .fixes(),
+    );
     expect(phone.shown).toHaveLength(1);
     expect(phone.tray).toEqual([]);
   });
@@ -82,7 +89,7 @@ describe("a drive's notification", () => {
 describe('when fixes stop', () => {
   test.each(MANNERS)('one silent notification shows with no code running (%s)', async (manner) => {
     const phone = await closedPhone({ manner });
-    await phone.feed(script(phone.now).move(20, 12).fixes());
+    await phone.feed(script(phone.now).move(20, 15).fixes());
     phone.kill();
     await phone.wait((manner === 'android' ? 20 : 10) * MINUTE);
     expect(phone.shown).toMatchObject([{ title: 'Drive finished', silent: true }]);
@@ -94,7 +101,7 @@ describe('when fixes stop', () => {
 
   test("a wake posts the notification that Android's alarm is late with", async () => {
     const phone = await closedPhone({ manner: 'android' });
-    await phone.feed(script(phone.now).move(20, 12).silence(11).still(2).fixes());
+    await phone.feed(script(phone.now).move(20, 15).silence(11).still(2).fixes());
     expect(phone.shown).toHaveLength(1);
     await phone.wait(HOUR);
     expect(phone.shown).toHaveLength(1);
@@ -103,7 +110,7 @@ describe('when fixes stop', () => {
   test('the notification is withdrawn if the drive turns out to go on', async () => {
     const phone = await closedPhone();
     const road = script(phone.now);
-    await phone.feed(road.move(10, 12).silence(15, 12).move(3, 12).fixes());
+    await phone.feed(road.move(10, 15).silence(15, 15).move(3, 15).fixes());
     expect(phone.shown).toMatchObject([{ silent: true }]);
     expect(phone.tray).toEqual([]);
 
@@ -114,10 +121,10 @@ describe('when fixes stop', () => {
   test('a drive that was saved meanwhile stays closed, and the rest follows on from it', async () => {
     const phone = await closedPhone();
     const road = script(phone.now);
-    await phone.feed(road.move(10, 12).fixes());
+    await phone.feed(road.move(10, 15).fixes());
     await phone.wait(12 * MINUTE);
     await phone.send(saveSession((await relaunched(phone)).pending[0].id));
-    await phone.feed(road.silence(15, 12).move(10, 12).still(10).fixes());
+    await phone.feed(road.silence(15, 15).move(10, 15).still(10).fixes());
 
     const { saved, pending } = phone.snapshot();
     expect(pending).toMatchObject([{ startAt: saved[0].endAt, doubt: null }]);

@@ -21,7 +21,12 @@ test('any text is read back as it was written', async () => {
   const text = fc.oneof(awkward, fc.string({ unit: 'binary' }));
   await fc.assert(
     fc.asyncProperty(text, async (notes) => {
-      const written = session('a', { notes, supervisorName: notes, nightMin: 0.1, startPlace: { lat: 1.5, lon: -2 } });
+      const written = session('a', {
+        notes,
+        supervisorName: notes,
+        nightMin: 0.1,
+        startPlace: { lat: 1.5, lon: -2 },
+      });
       draft.putSession(written);
       await draft.commitOrFail();
       expect(await draft.session('a')).toEqual(written);
@@ -33,12 +38,28 @@ test('any text is read back as it was written', async () => {
 test('a draft answers the same before its changes are written as after', async () => {
   const id = fc.constantFrom('a', 'b', 'c');
   const time = fc.integer({ min: 1, max: 20 });
-  const fields = fc.record({ status: fc.constantFrom('saved', 'pending'), doubt: fc.constantFrom(null, 'bicycle'), endAt: time });
+  const fields = fc.record({
+    status: fc.constantFrom('saved', 'pending'),
+    doubt: fc.constantFrom(null, 'bicycle'),
+    endAt: time,
+  });
   const change = fc.oneof(
-    fc.tuple(id, fields).map(([id, fields]) => (draft) => draft.putSession(session(id, { ...fields, startAt: -id.charCodeAt(0) }))),
+    fc.tuple(id, fields).map(
+      ([id, fields]) =>
+        (draft) =>
+          draft.putSession(session(id, { ...fields, startAt: -id.charCodeAt(0) })),
+    ),
     id.map((id) => (draft) => draft.purgeSession(id)),
-    fc.tuple(id, fc.array(time)).map(([id, times]) => async (draft) => (await draft.session(id)) && draft.addPoints(id, times.map(point))),
-    fc.tuple(id, time).map(([id, after]) => (draft) => draft.dropPoints(id, after)),
+    fc.tuple(id, fc.array(time)).map(
+      ([id, times]) =>
+        async (draft) =>
+          (await draft.session(id)) && draft.addPoints(id, times.map(point)),
+    ),
+    fc.tuple(id, time).map(
+      ([id, after]) =>
+        (draft) =>
+          draft.dropPoints(id, after),
+    ),
     fc.constant((draft) => draft.commitOrFail()),
   );
   const answers = async (draft) => [
@@ -67,7 +88,10 @@ test('a write that fails part of the way leaves nothing behind', async () => {
   const draft = await draftOver(database);
   await database.exec('PRAGMA max_page_count = 1');
   draft.putSession(session('a'));
-  draft.addPoints('a', Array.from({ length: 30_000 }, (_, index) => point(index + 1)));
+  draft.addPoints(
+    'a',
+    Array.from({ length: 30_000 }, (_, index) => point(index + 1)),
+  );
 
   await expect(draft.commitOrFail()).rejects.toThrow(StorageError);
   const next = await draftOver(database);

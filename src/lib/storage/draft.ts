@@ -9,7 +9,7 @@ import {
   pointsUntil,
   UNCHANGED_TRACK,
 } from './changes';
-import type { Changes, Records, SessionQuery } from './repository';
+import { BLANK_RECORDS, type Changes, type Records, type SessionQuery } from './repository';
 import type { Store } from './store';
 import { packPoint, unpackPoint } from './trackTable';
 
