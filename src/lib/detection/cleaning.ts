@@ -1,29 +1,23 @@
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import type { Sighting } from './inbox';
-import { derivedMps, sureMps } from './speed';
-import { FASTEST_CAR_MPS, GAP, MOVING_MPS, RELOCATION, SURPRISE_MPS, TRAIL } from './thresholds';
+import { derivedMps, isGap, isReachable, sureMetres, sureMps } from './steps';
+import { DETOUR, ELSEWHERE_M, PROBATION, SURPRISE_MPS, TRAIL } from './thresholds';
 
 /** Turns sightings into track points: jumps are left out and missing speeds filled in. */
 export interface Cleaner {
   /** The latest points, oldest first. */
   trail: TrackPoint[];
-  /** Sightings in an unexpected place, waiting to be borne out or refuted. */
+  /** A sighting in an unexpected place and those after it, held until it is clear whether it was a jump. */
   suspects: Sighting[];
 }
 
 interface Cleaned {
   cleaner: Cleaner;
-  points: TrackPoint[];
+  /** For each point accepted, the trail that ends in it. */
+  trails: TrackPoint[][];
 }
 
 export const EMPTY_CLEANER: Cleaner = { trail: [], suspects: [] };
-
-function isExpected(from: Sighting, to: Sighting): boolean {
-  if (to.t - from.t > GAP) return sureMps(from, to) < MOVING_MPS;
-  return sureMps(from, to) <= (from.speedMps ?? 0) + SURPRISE_MPS;
-}
-
-const isReachable = (from: Sighting, to: Sighting): boolean => sureMps(from, to) <= FASTEST_CAR_MPS;
 
 /** Keeps one point from before the trail's span: after a silence it says where the car stood. */
 export function trimTrail(trail: TrackPoint[], at: number): TrackPoint[] {
@@ -31,31 +25,47 @@ export function trimTrail(trail: TrackPoint[], at: number): TrackPoint[] {
   return oldest > 0 ? trail.slice(oldest) : trail;
 }
 
-function accept(before: TrackPoint[], sightings: readonly Sighting[]): Cleaned {
-  let trail = before;
-  const points = sightings.map((sighting) => {
-    trail = trimTrail(trail, sighting.t);
-    const speedMps = sighting.speedMps ?? derivedMps(trail, sighting);
-    const point = { ...sighting, speedMps: Math.round(speedMps * 100) / 100 };
-    trail = [...trail, point];
-    return point;
-  });
-  return { cleaner: { trail, suspects: [] }, points };
+function isExpected(last: TrackPoint, sighting: Sighting): boolean {
+  if (isGap(last, sighting)) return sureMetres(last, sighting) <= ELSEWHERE_M;
+  return sureMps(last, sighting) <= Math.max(last.speedMps, sighting.speedMps ?? 0) + SURPRISE_MPS;
+}
+
+function wasJump(last: TrackPoint | undefined, suspect: Sighting, next: Sighting): boolean {
+  if (!isReachable(suspect, next)) return true;
+  if (!last || !isExpected(last, next)) return false;
+  return sureMetres(last, suspect) + sureMetres(suspect, next) > DETOUR * metresBetween(last, next);
+}
+
+function append(before: TrackPoint[], sighting: Sighting): TrackPoint[] {
+  const trail = trimTrail(before, sighting.t);
+  const speedMps = sighting.speedMps ?? derivedMps(trail, sighting);
+  return [...trail, { ...sighting, speedMps: Math.round(speedMps * 100) / 100 }];
+}
+
+/** Accepts the first sighting, and judges the others afresh from there. */
+function accept(before: TrackPoint[], [first, ...others]: readonly Sighting[]): Cleaned {
+  let cleaner: Cleaner = { trail: append(before, first), suspects: [] };
+  const trails = [cleaner.trail];
+  for (const sighting of others) {
+    const next = clean(cleaner, sighting);
+    cleaner = next.cleaner;
+    trails.push(...next.trails);
+  }
+  return { cleaner, trails };
 }
 
 export function clean({ trail, suspects }: Cleaner, sighting: Sighting): Cleaned {
-  const hold = (...held: Sighting[]): Cleaned => ({ cleaner: { trail, suspects: held }, points: [] });
+  const hold = (held: Sighting[]): Cleaned => ({ cleaner: { trail, suspects: held }, trails: [] });
   const last = trail.at(-1);
-  const suspect = suspects.at(-1);
-  if (!suspect) return last && isExpected(last, sighting) ? accept(trail, [sighting]) : hold(sighting);
+  const suspect = suspects.at(0);
+  if (!suspect) return last && isExpected(last, sighting) ? accept(trail, [sighting]) : hold([sighting]);
+  if (wasJump(last, suspect, sighting)) return clean({ trail, suspects: [] }, sighting);
+  if (sighting.t - suspect.t < PROBATION) return hold([...suspects, sighting]);
 
-  const cameBack = last && metresBetween(last, sighting) < metresBetween(last, suspect) / 2;
-  if (cameBack || !isReachable(suspect, sighting)) return clean({ trail, suspects: [] }, sighting);
-  if (!last || isReachable(last, suspects[0])) {
-    const borneOut = accept(trail, suspects);
-    const next = clean(borneOut.cleaner, sighting);
-    return { cleaner: next.cleaner, points: [...borneOut.points, ...next.points] };
-  }
-  if (sighting.t - suspects[0].t >= RELOCATION) return accept([], [...suspects, sighting]);
-  return hold(...suspects, sighting);
+  // Fixes that persist in a place that could not be reached are right, and the trail was stale.
+  const joinsTrail = last && isReachable(last, suspect);
+  // With no fix just before it, its speed is best told by the fix after it.
+  const alone = !joinsTrail || isGap(last, suspect);
+  const speedMps = suspect.speedMps ?? (alone ? derivedMps([suspect], sighting) : null);
+  return accept(joinsTrail ? trail : [], [{ ...suspect, speedMps }, ...suspects.slice(1), sighting]);
 }

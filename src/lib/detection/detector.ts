@@ -1,89 +1,96 @@
-import { LONGEST_DRIVE } from '../../constants/time';
-import { receiveFixes, receiveReport } from './inbox';
-import { endManual, onStart, onStop, remindAt } from './manual';
-import { apply, EMPTY_PIPELINE, passTime, readUntil, type Pipeline, type Reading } from './reading';
-import { CANDIDATE_PATIENCE, LATE_ARRIVAL, STOPPING_AFTER } from './thresholds';
-import { givenUpAt, movedAt, verdictOn } from './trip';
-import type { DetectorEvent, DetectorInput, OpenDrive, Outlook, Phase } from './types';
-import type { Journey } from './journey';
+import { onStart, onStop } from './buttons';
+import { offsetFor, shifted, type DriveClock } from './clock';
+import { receiveFixes, receiveReport, type Inbox } from './inbox';
+import { lookAhead } from './outlook';
+import {
+  apply,
+  awaitedSighting,
+  EMPTY_PIPELINE,
+  passTime,
+  readUntil,
+  type Pipeline,
+  type Reading,
+} from './pipeline';
+import { DRIVING_MPS, GAP, LATE_ARRIVAL } from './thresholds';
+import { onTime } from './transitions';
+import type { DetectorEvent, DetectorInput, Outlook } from './types';
 
-export interface DetectorState extends Pipeline {
-  phase: Phase;
+/** Plain JSON of a few kilobytes, however long the drive. */
+export interface DetectorState extends Pipeline, Outlook {
+  /** When the phase last changed. */
   since: number;
+  clock: DriveClock;
 }
 
-export const IDLE_DETECTOR: DetectorState = { phase: 'idle', since: 0, ...EMPTY_PIPELINE };
+export const IDLE_DETECTOR: DetectorState = {
+  phase: 'idle',
+  since: 0,
+  wantsDenseFixes: false,
+  drive: null,
+  clock: { offset: 0, shownAt: 0 },
+  ...EMPTY_PIPELINE,
+};
 
-function phaseOf({ journey, report }: Pipeline, at: number): Phase {
-  switch (journey.mode) {
-    case 'resting':
-      return report?.kind === 'automotive' && at - report.t < CANDIDATE_PATIENCE ? 'candidate' : 'idle';
-    case 'candidate':
-      return 'candidate';
-    case 'detected':
-      return at - movedAt(journey.trip) >= STOPPING_AFTER ? 'stopping' : 'driving';
-    case 'manual':
-      return 'driving';
-    default:
-      return 'idle';
-  }
+export function outlook({ phase, wantsDenseFixes, drive }: DetectorState): Outlook {
+  return { phase, wantsDenseFixes, drive };
 }
 
+function receive(inbox: Inbox, input: DetectorInput): Inbox {
+  if (input.kind === 'fixes') return receiveFixes(inbox, input.fixes, input.now);
+  if (input.kind === 'activity') return receiveReport(inbox, input.activity, input.now);
+  return inbox;
+}
+
+/** It is no silence while a backlog of driving is coming in, or a fix from beyond a gap waits its turn. */
+function isSilent(reading: Reading, settledAt: number): boolean {
+  const { inbox, cleaner } = reading;
+  const backlog = inbox.heardAt > settledAt && inbox.sightings.length === 0;
+  if (backlog && (cleaner.trail.at(-1)?.speedMps ?? 0) > DRIVING_MPS) return false;
+  const awaited = awaitedSighting(reading);
+  return !awaited || settledAt >= awaited.t + GAP;
+}
+
+function read(state: DetectorState, input: DetectorInput): Reading {
+  const { kind, now } = input;
+  const settledAt = now - LATE_ARRIVAL;
+  // A button cannot wait for stragglers.
+  const until = kind === 'start' || kind === 'stop' ? now : settledAt;
+  let reading = readUntil({ ...state, inbox: receive(state.inbox, input) }, until);
+  if (isSilent(reading, settledAt)) reading = passTime(reading, settledAt);
+  // No late fix can put off the end of a drive that the user started.
+  if (reading.journey.mode === 'manual') reading = apply(reading, onTime(reading.journey, now));
+  if (kind === 'start') return apply(reading, onStart(reading.journey, now));
+  if (kind === 'stop') return apply(reading, onStop(reading.journey, now));
+  return reading;
+}
+
+/** After a jump of the phone's clock, a journey under way keeps its own time. Otherwise all starts afresh. */
+function withClockFor(input: DetectorInput, state: DetectorState): DetectorState {
+  const { clock, inbox, journey } = state;
+  const offset = offsetFor(clock, input, inbox.sightings.at(-1) ?? state.cleaner.trail.at(-1));
+  const open = journey.mode === 'detected' || journey.mode === 'manual';
+  const followed = (journey.mode === 'candidate' || journey.mode === 'dismissed') && input.kind !== 'start';
+  if (offset !== 0 && !open && !followed) return IDLE_DETECTOR;
+  return offset === clock.offset ? state : { ...state, clock: { ...clock, offset } };
+}
+
+/** Pure. It returns the very same state when the input changes nothing. */
 export function detect(
   state: DetectorState,
   input: DetectorInput,
 ): { state: DetectorState; events: DetectorEvent[] } {
-  const { now } = input;
-  const settled = now - LATE_ARRIVAL;
-  let { inbox } = state;
-  if (input.kind === 'fixes') inbox = receiveFixes(inbox, input.fixes, now);
-  if (input.kind === 'activity') inbox = receiveReport(inbox, input.activity, now);
-  const tapped = input.kind === 'start' || input.kind === 'stop';
-  let reading: Reading = readUntil({ ...state, inbox, events: [] }, tapped ? now : settled);
-  reading = passTime(reading, settled);
-  if (input.kind === 'start') reading = apply(reading, onStart(reading.journey, now));
-  if (input.kind === 'stop') reading = apply(reading, onStop(reading.journey, now));
-  if (reading.journey.mode === 'manual' && now >= reading.journey.startAt + LONGEST_DRIVE)
-    reading = apply(reading, endManual(reading.journey, now));
-  const { events, ...pipeline } = reading;
-  const phase = phaseOf(pipeline, settled);
-  const next = { ...pipeline, phase, since: phase === state.phase ? state.since : now };
-  const changed = (Object.keys(next) as (keyof DetectorState)[]).some((key) => next[key] !== state[key]);
-  return { state: changed ? next : state, events };
-}
+  const before = withClockFor(input, state);
+  const { offset } = before.clock;
+  const clock = { offset, shownAt: input.now + offset };
+  const { events, ...pipeline } = read(before, shifted(input, offset));
+  const nothingNew =
+    pipeline.inbox === before.inbox &&
+    pipeline.cleaner === before.cleaner &&
+    pipeline.journey === before.journey;
+  if (nothingNew && input.kind !== 'tick') return { state: before, events };
 
-function openDrive(journey: Journey): OpenDrive | null {
-  if (journey.mode === 'manual') {
-    const { startAt, trip } = journey;
-    return {
-      startAt,
-      distanceM: trip?.distanceM ?? 0,
-      startedByUser: true,
-      lastMovedAt: trip && trip.travelledM > 0 ? movedAt(trip) : null,
-      endsBySilenceAt: startAt + LONGEST_DRIVE,
-      remindAt: remindAt(journey),
-    };
-  }
-  if (journey.mode !== 'detected') return null;
-  const { trip } = journey;
-  return {
-    startAt: trip.startAt,
-    distanceM: trip.distanceM,
-    startedByUser: false,
-    lastMovedAt: movedAt(trip),
-    endsBySilenceAt: verdictOn(trip).kind === 'ended' ? givenUpAt(trip) + LATE_ARRIVAL : null,
-    remindAt: null,
-  };
-}
-
-export function outlook(state: DetectorState): Outlook {
-  const ahead = readUntil({ ...state, events: [] }, Infinity);
-  const settled = openDrive(state.journey);
-  const latest = openDrive(ahead.journey);
-  const drive = latest?.startAt === settled?.startAt ? latest : settled;
-  const stirring =
-    ['candidate', 'detected'].includes(ahead.journey.mode) ||
-    (ahead.journey.mode === 'resting' && state.inbox.reports.at(-1)?.kind === 'automotive');
-  const phase = state.phase === 'idle' && stirring ? 'candidate' : state.phase;
-  return { phase, wantsDenseFixes: phase !== 'idle', drive };
+  const ahead = lookAhead(pipeline, clock);
+  const samePhase = ahead.phase === before.phase;
+  if (nothingNew && samePhase) return { state: before, events };
+  return { state: { ...ahead, since: samePhase ? before.since : input.now, clock, ...pipeline }, events };
 }

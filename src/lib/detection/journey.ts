@@ -53,6 +53,8 @@ export interface Moment {
   point: TrackPoint;
   trail: readonly TrackPoint[];
   activity: ActivityKind | null;
+  /** Since when that has been reported. */
+  activitySince: number;
 }
 
 export function become(journey: Journey, ...events: DetectorEvent[]): Transition {
@@ -61,4 +63,9 @@ export function become(journey: Journey, ...events: DetectorEvent[]): Transition
 
 export function resting(notBefore: number): Resting {
   return { mode: 'resting', notBefore };
+}
+
+/** Where Stop leads. A car that never moved has no journey to sit out. */
+export function afterStop(trip: Trip | null, stoppedAt: number): Journey {
+  return trip && trip.travelledM > 0 ? { mode: 'dismissed', trip, stoppedAt } : resting(stoppedAt);
 }

@@ -13,8 +13,8 @@ export function legsOf(points: readonly TrackPoint[], span: Span): Span[] {
     movement = follow(before, point, null);
     if (movement.moved === before.moved) continue;
     const leg = legs.at(-1);
-    if (leg && movement.movedOffAt - leg.endAt < SEAT_SWAP) leg.endAt = movement.moved.t;
-    else legs.push({ startAt: movement.movedOffAt, endAt: movement.moved.t });
+    if (leg && movement.setOffAt - leg.endAt < SEAT_SWAP) leg.endAt = movement.moved.t;
+    else legs.push({ startAt: movement.setOffAt, endAt: movement.moved.t });
   }
   return legs;
 }

@@ -1,52 +1,89 @@
-import type { TrackPoint } from '../conditions/geo';
+import { metresBetween, type TrackPoint } from '../conditions/geo';
 import { arrivedAt, leftAt } from './dating';
-import { sureMetres, sureMps } from './speed';
-import { DRIVING_MPS, GAP, LEFT_THE_SPOT_M, MOVING_MPS, STROLLING_MPS, WALKED_AWAY } from './thresholds';
+import type { Sighting } from './inbox';
+import { isGap, isReachable, sureMetres, sureMps } from './steps';
+import {
+  CREEPING_MPS,
+  CREPT_M,
+  DRIVING_MPS,
+  GAP,
+  LONGEST_GAP,
+  BEYOND_WALKING_MPS,
+  MOVING_MPS,
+  STROLLING_MPS,
+  WALKED_AWAY,
+} from './thresholds';
 import type { ActivityKind } from './types';
 
 /** Follows the car, which stays where it is when the phone is carried away from it. */
 export interface Movement {
   /** The phone's latest point. */
   last: TrackPoint;
+  /** Whether that point had the pace of a car. */
+  underWay: boolean;
+  /** When the phone last got under way. */
+  setOffAt: number;
   /** Where and when the car last moved. */
   moved: TrackPoint;
-  /** When the car last got under way. */
-  movedOffAt: number;
-  /** Time at a walking pace since the car was last seen to drive. */
+  /** Time at a walking pace since then. */
   walkedMs: number;
 }
 
 export function movementFrom(point: TrackPoint): Movement {
-  return { last: point, moved: point, movedOffAt: point.t, walkedMs: 0 };
+  const underWay = point.speedMps >= MOVING_MPS;
+  return { last: point, underWay, setOffAt: point.t, moved: point, walkedMs: 0 };
 }
 
-/** How long the car stood before the movement that `after` has just seen. */
-export function standBetween(before: Movement, after: Movement): number {
-  return Math.max(0, after.movedOffAt - before.moved.t);
+/** Whether a sighting after a gap is as far on as a car that never parked would be. */
+export function keptTravelling({ last, underWay }: Movement, next: Sighting): boolean {
+  return underWay && isGap(last, next) && sureMps(last, next) > DRIVING_MPS && isReachable(last, next);
+}
+
+/** The slowest pace that can be taken for the car's. */
+function slowestCarMps({ walkedMs }: Movement, activity: ActivityKind | null): number {
+  if (activity === 'automotive') return CREEPING_MPS;
+  if (activity === 'walking' || activity === 'running') return DRIVING_MPS;
+  return walkedMs >= WALKED_AWAY ? BEYOND_WALKING_MPS : MOVING_MPS;
+}
+
+/** Below the pace of a car, a walker keeps going and a jam moves in short bursts. */
+function followSlowly(movement: Movement, previous: TrackPoint): Movement {
+  const { last, moved } = movement;
+  if (movement.walkedMs >= WALKED_AWAY) return movement;
+  const strolling = isGap(previous, last) ? sureMetres(previous, last) > 0 : last.speedMps >= STROLLING_MPS;
+  if (!strolling) return { ...movement, walkedMs: 0 };
+  const walkedMs = movement.walkedMs + last.t - previous.t;
+  const crept = walkedMs < WALKED_AWAY && sureMetres(moved, last) >= CREPT_M;
+  return { ...movement, walkedMs, moved: crept ? last : moved };
+}
+
+/** With the signal lost at speed, a phone that still feels a car is still in a moving one. */
+export function feelMovement(movement: Movement, at: number): Movement {
+  const { last, moved } = movement;
+  const unseen = last.speedMps > DRIVING_MPS && at - last.t > GAP && at - last.t <= LONGEST_GAP;
+  return unseen && at > moved.t ? { ...movement, moved: { ...moved, t: at } } : movement;
 }
 
 export function follow(movement: Movement, point: TrackPoint, activity: ActivityKind | null): Movement {
-  const { last, moved, walkedMs } = movement;
-  const rolling = moved.t === last.t && last.speedMps >= MOVING_MPS;
-  const gap = point.t - last.t > GAP;
-  const onFoot = walkedMs >= WALKED_AWAY || activity === 'walking' || activity === 'running';
-  if (gap && rolling && sureMps(last, point) > DRIVING_MPS) {
-    const t = point.speedMps >= MOVING_MPS ? point.t : arrivedAt(last, point);
-    return { ...movement, last: point, moved: { ...point, t }, walkedMs: 0 };
-  }
-  const fastEnough = onFoot
-    ? Math.min(point.speedMps, gap ? 99 : last.speedMps) > DRIVING_MPS
-    : point.speedMps >= MOVING_MPS;
-  const continuing = rolling && !gap;
-  if (fastEnough && (continuing || sureMetres(moved, point) >= LEFT_THE_SPOT_M)) {
+  const { last, moved } = movement;
+  const underWay = point.speedMps >= slowestCarMps(movement, activity);
+  const next = { ...movement, last: point, underWay };
+
+  if (keptTravelling(movement, point)) {
     return {
-      last: point,
-      moved: point,
-      movedOffAt: continuing ? movement.movedOffAt : leftAt(last, point),
+      ...next,
+      moved: underWay ? point : { ...point, t: Math.max(moved.t, arrivedAt(last, point)) },
       walkedMs: 0,
     };
   }
-  const walking =
-    !gap && point.speedMps >= STROLLING_MPS && activity !== 'automotive' && sureMetres(moved, point) > 0;
-  return { ...movement, last: point, walkedMs: walkedMs + (walking ? point.t - last.t : 0) };
+  if (!underWay) return followSlowly(next, last);
+  // One quick step may be a wobble of the fix. Two in a row that lead somewhere are the car.
+  if (!movement.underWay || isGap(last, point)) return { ...next, setOffAt: leftAt(last, point) };
+  return metresBetween(moved, point) > point.accuracyM ? { ...next, moved: point, walkedMs: 0 } : next;
+}
+
+/** How long the car had stood, as shown by the point that led from `before` to `after`. */
+export function restBetween(before: Movement, after: Movement): number {
+  const setOff = after.underWay || after.moved.t > before.moved.t;
+  return Math.max(0, (setOff ? after.setOffAt : after.last.t) - before.moved.t);
 }

@@ -1,28 +1,41 @@
-import { sinceMovingOff } from './dating';
-import { become, type Candidate, type Moment, type Resting, type Transition } from './journey';
-import { CANDIDATE_PATIENCE, PARKED_AFTER, SUSTAINED, SUSTAINED_M } from './thresholds';
-import { extend, isDriving, tripFrom, type Trip } from './trip';
+import { feltMovingOffAt, sinceMovingOff } from './dating';
+import { become, resting, type Candidate, type Moment, type Resting, type Transition } from './journey';
+import { CANDIDATE_PATIENCE, SUSTAINED, SUSTAINED_M } from './thresholds';
+import { extend, givenUpAt, hasParked, isDriving, movedAt, tripFrom, type Trip } from './trip';
+import type { DetectorEvent } from './types';
 
-export function watchForMovement(journey: Resting, { point, trail, activity }: Moment): Transition {
-  if (!isDriving(point, activity)) return become(journey);
+export function watchForMovement(journey: Resting, moment: Moment): Transition {
+  const { point, trail, activity, activitySince } = moment;
+  if (!isDriving(point, activity) || point.t < journey.notBefore) return become(journey);
   const points = sinceMovingOff(trail).filter(({ t }) => t >= journey.notBefore);
-  if (points.length === 0) return become(journey);
   const trip = points.slice(1).reduce((sum, next) => extend(sum, next, null), tripFrom(points[0]));
-  return become({ mode: 'candidate', trip: { ...trip, drivenAt: point.t }, points });
+  const movedOffAt =
+    activity === 'automotive' ? feltMovingOffAt(trail, trip.startAt, activitySince) : trip.startAt;
+  const startAt = Math.max(movedOffAt, journey.notBefore);
+  return become({ mode: 'candidate', trip: { ...trip, startAt, drivenAt: point.t }, points });
 }
 
+/** Whether it has gone further at driving speed than a wobble of the fix or a sprint for the bus. */
+export function hasDriven(trip: Trip): boolean {
+  return trip.drivenM >= SUSTAINED_M;
+}
+
+/** A car that has driven may wait as long as in any drive. A false alarm is let go sooner, to spare the battery. */
 export function lapsesAt(trip: Trip): number {
-  return trip.drivenAt + (trip.drivenM >= SUSTAINED_M ? PARKED_AFTER : CANDIDATE_PATIENCE);
+  return hasDriven(trip) ? givenUpAt(trip) : trip.drivenAt + CANDIDATE_PATIENCE;
 }
 
-export function weighCandidate(candidate: Candidate, { point, activity }: Moment): Transition {
-  const trip = extend(candidate.trip, point, activity);
-  const points = [...candidate.points, point];
-  const sustained = trip.drivenAt - trip.startAt >= SUSTAINED && trip.drivenM >= SUSTAINED_M;
-  if (!sustained) return become({ mode: 'candidate', trip, points });
-  return become(
-    { mode: 'detected', trip },
+export function openingEvents({ trip, points }: Candidate): DetectorEvent[] {
+  return [
     { kind: 'started', startAt: trip.startAt },
     { kind: 'points', points },
-  );
+  ];
+}
+
+export function weighCandidate(before: Candidate, moment: Moment): Transition {
+  const trip = extend(before.trip, moment.point, moment.activity);
+  if (hasParked(before.trip, trip)) return watchForMovement(resting(movedAt(before.trip)), moment);
+  const candidate: Candidate = { mode: 'candidate', trip, points: [...before.points, moment.point] };
+  const sustained = hasDriven(trip) && movedAt(trip) - trip.startAt >= SUSTAINED;
+  return sustained ? become({ mode: 'detected', trip }, ...openingEvents(candidate)) : become(candidate);
 }

@@ -16,15 +16,15 @@ export const ASSUMED_ACCURACY_M = 50;
 export const WORST_ACCURACY_M = 500;
 export const FASTEST_CAR_MPS = 70;
 /** A step this much faster than the speed before it must be borne out by the next fix. */
-export const SURPRISE_MPS = 10;
+export const SURPRISE_MPS = 5;
 /** Fixes that stay this long in a place that could not be reached are right, and the old place was wrong. */
-export const RELOCATION = 30 * SECOND;
+export const PROBATION = 20 * SECOND;
 /** Speed is derived over enough time for position error to amount to no more than this. */
-export const SPEED_ERROR_MPS = 2.5;
+export const SPEED_ERROR_MPS = 5;
 
 // Motion reports
 export const CONFIDENT = 50;
-export const REPORT_LIFE = 2 * MINUTE;
+export const REPORT_LIFE = 5 * MINUTE;
 
 // Paces
 export const STROLLING_MPS = 0.5;
@@ -35,12 +35,16 @@ export const TOWN_MPS = 8;
 export const TUNNEL_MPS = 60 / 3.6;
 
 // Moving and resting
-export const LEFT_THE_SPOT_M = 30;
+export const ELSEWHERE_M = 200;
+export const LONGEST_CRAWL = 20 * MINUTE;
+export const UNSTEADY_WEIGHT = 4;
+export const WINDING = 1.2;
+export const DETOUR = 1.5;
 export const WALKED_AWAY = 40 * SECOND;
 /** A pause this short, on the way out of a driveway or car park, is part of moving off. */
 export const MANOEUVRE_PAUSE = 45 * SECOND;
 /** A sleeping phone wakes within this long of moving off. */
-export const LATEST_WAKE = 5 * MINUTE;
+export const LATEST_WAKE = 8 * MINUTE;
 
 // Phases
 export const SUSTAINED = 2 * MINUTE;
@@ -61,4 +65,19 @@ export const LONGEST_REST = HOUR;
 export const LONGEST_UNSEEN = 3 * HOUR;
 
 // Bicycles
-export const BEYOND_PEDALLING_MPS = 13;
+export const FAST_MPS = 45 / 3.6;
+export const FAST_SHARE = 0.25;
+export const BEYOND_PEDALLING_MPS = 80 / 3.6;
+export const BEYOND_PEDALLING = 30 * SECOND;
+export const ENGINE_WATTS_PER_KG = 5;
+export const ENGINE_SHARE = 0.08;
+export const HALTED_MPS = 3;
+export const CRUISING_MPS = 6.5;
+export const LAUNCH = 17 * SECOND;
+export const LAUNCH_EVERY = 2 * MINUTE;
+export const FEWEST_LAUNCHES = 3;
+export const AUTOMOTIVE_SHARE = 0.25;
+export const CREEPING_MPS = 2;
+export const CREPT_M = 100;
+export const BEYOND_WALKING_MPS = 5;
+export const ENGINE_SCORE = 1;

@@ -10,21 +10,28 @@ import {
   type Transition,
 } from './journey';
 import { endManual, followManual } from './manual';
+import { feelMovement } from './movement';
+import { parkedForRunAt } from './running';
 import { lapsesAt, watchForMovement, weighCandidate } from './starting';
-import { LONGEST_GAP, PARKED_AFTER } from './thresholds';
-import { extend, givenUpAt, movedAt, restBetween, verdictOn } from './trip';
-import type { DetectorEvent } from './types';
+import { LONGEST_GAP } from './thresholds';
+import { extend, givenUpAt, hasParked, movedAt, verdictOn } from './trip';
+import type { Activity, DetectorEvent } from './types';
 
-function followDetected({ trip: before }: Detected, { point, activity }: Moment): Transition {
-  if (point.t - before.startAt > LONGEST_DRIVE) return become(resting(movedAt(before)), verdictOn(before));
+function followDetected({ trip: before }: Detected, moment: Moment): Transition {
+  const { point, activity } = moment;
   const trip = extend(before, point, activity);
+  const parkedAt = parkedForRunAt(trip.crawl);
+  if (parkedAt !== null) return become(resting(point.t), verdictOn(trip, parkedAt));
+  if (hasParked(before, trip) || point.t - trip.startAt > LONGEST_DRIVE) {
+    return become(watchForMovement(resting(movedAt(before)), moment).journey, verdictOn(before));
+  }
   return become({ mode: 'detected', trip }, { kind: 'points', points: [point] });
 }
 
 function followInterrupted({ trip: before }: Interrupted, moment: Moment): Transition {
   const trip = extend(before, moment.point, moment.activity);
   const endedAt = movedAt(before);
-  if (restBetween(before, trip) >= PARKED_AFTER) return watchForMovement(resting(endedAt), moment);
+  if (hasParked(before, trip)) return watchForMovement(resting(endedAt), moment);
   if (movedAt(trip) === endedAt) return become({ mode: 'interrupted', trip });
   const reopened: DetectorEvent =
     verdictOn(before).kind === 'ended'
@@ -35,7 +42,7 @@ function followInterrupted({ trip: before }: Interrupted, moment: Moment): Trans
 
 function followDismissed(journey: Dismissed, moment: Moment): Transition {
   const trip = extend(journey.trip, moment.point, moment.activity);
-  const parked = restBetween(journey.trip, trip) >= PARKED_AFTER;
+  const parked = hasParked(journey.trip, trip);
   return parked ? watchForMovement(resting(journey.stoppedAt), moment) : become({ ...journey, trip });
 }
 
@@ -55,6 +62,11 @@ export function onPoint(journey: Journey, moment: Moment): Transition {
     case 'dismissed':
       return followDismissed(journey, moment);
   }
+}
+
+export function onReport(journey: Journey, { kind, t }: Activity): Transition {
+  if (journey.mode !== 'detected' || kind !== 'automotive') return become(journey);
+  return become({ ...journey, trip: { ...journey.trip, movement: feelMovement(journey.trip.movement, t) } });
 }
 
 /** What the passing of time does to the journey. One long wait has the same effect as many short ones. */

@@ -1,7 +1,8 @@
 import { isMeasurable, stepMetres } from '../conditions/distance';
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import { addSigns, looksPedalled, NO_SIGNS, type Signs } from './bicycle';
-import { follow, movementFrom, type Movement } from './movement';
+import { follow, movementFrom, restBetween, type Movement } from './movement';
+import { followCrawl, type Crawl } from './running';
 import {
   DRIVING_MPS,
   MOVING_MPS,
@@ -25,6 +26,7 @@ export interface Trip {
   /** The part of it covered at driving speed, and when that last grew. */
   drivenM: number;
   drivenAt: number;
+  crawl: Crawl | null;
   signs: Signs;
 }
 
@@ -37,6 +39,7 @@ export function tripFrom(point: TrackPoint): Trip {
     travelledM: 0,
     drivenM: 0,
     drivenAt: point.t,
+    crawl: null,
     signs: NO_SIGNS,
   };
 }
@@ -58,7 +61,8 @@ export function extend(trip: Trip, point: TrackPoint, activity: ActivityKind | n
     travelledM: trip.travelledM + metres,
     drivenM: trip.drivenM + (driven ? metres : 0),
     drivenAt: driven ? point.t : trip.drivenAt,
-    signs: addSigns(trip.signs, point, activity),
+    crawl: followCrawl(trip.crawl, trip.movement, point, activity),
+    signs: addSigns(trip.signs, trip.movement.last, point, activity),
   };
 }
 
@@ -66,17 +70,15 @@ export function movedAt(trip: Trip): number {
   return trip.movement.moved.t;
 }
 
-/** How long the car had stood, as shown by the point that took a trip from `before` to `after`. */
-export function restBetween(before: Trip, after: Trip): number {
-  const { moved, movedOffAt, last } = after.movement;
-  return (moved.t > movedAt(before) ? movedOffAt : last.t) - movedAt(before);
+export function hasParked(before: Trip, after: Trip): boolean {
+  return restBetween(before.movement, after.movement) >= PARKED_AFTER;
 }
 
 /** When the trip is given up if no point follows. Nobody parks at speed, so that silence is a tunnel. */
 export function givenUpAt(trip: Trip): number {
   const { last, moved } = trip.movement;
-  const inTunnel = moved.t === last.t && last.speedMps >= TUNNEL_MPS;
-  return moved.t + (inTunnel ? TUNNEL_PATIENCE : PARKED_AFTER);
+  const inTunnel = moved.t >= last.t && last.speedMps >= TUNNEL_MPS;
+  return Math.max(moved.t + PARKED_AFTER, inTunnel ? last.t + TUNNEL_PATIENCE : 0);
 }
 
 /** What becomes of a detected drive that ends at `endAt`. */

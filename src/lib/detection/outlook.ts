@@ -1,0 +1,69 @@
+import { LONGEST_DRIVE } from '../../constants/time';
+import type { DriveClock } from './clock';
+import { remindAt } from './manual';
+import { awaitedSighting, readUntil, type Pipeline } from './pipeline';
+import { CANDIDATE_PATIENCE, GAP, LATE_ARRIVAL, STOPPING_AFTER } from './thresholds';
+import { givenUpAt, movedAt, verdictOn } from './trip';
+import type { OpenDrive, Outlook, Phase } from './types';
+
+function phaseOf({ journey, motion }: Pipeline, now: number): Phase {
+  switch (journey.mode) {
+    case 'resting': {
+      const feelsLikeCar = motion?.kind === 'automotive' && now - motion.firstAt < CANDIDATE_PATIENCE;
+      return feelsLikeCar ? 'candidate' : 'idle';
+    }
+    case 'candidate':
+      return 'candidate';
+    case 'detected':
+      return now - movedAt(journey.trip) >= STOPPING_AFTER ? 'stopping' : 'driving';
+    case 'manual':
+      return 'driving';
+    case 'interrupted':
+    case 'dismissed':
+      return 'idle';
+  }
+}
+
+/** Its deadlines are by the phone's clock, which is `offset` behind the drive's. */
+function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
+  const { journey } = pipeline;
+  if (journey.mode === 'manual') {
+    const { startAt, trip } = journey;
+    return {
+      startAt,
+      distanceM: trip?.distanceM ?? 0,
+      startedByUser: true,
+      lastMovedAt: trip && trip.travelledM > 0 ? movedAt(trip) : null,
+      endsBySilenceAt: startAt + LONGEST_DRIVE - offset,
+      remindAt: remindAt(journey) - offset,
+    };
+  }
+  if (journey.mode !== 'detected') return null;
+  const { trip } = journey;
+  const endsAt = Math.max(givenUpAt(trip), (awaitedSighting(pipeline)?.t ?? 0) + GAP) + LATE_ARRIVAL;
+  return {
+    startAt: trip.startAt,
+    distanceM: trip.distanceM,
+    startedByUser: false,
+    lastMovedAt: movedAt(trip),
+    endsBySilenceAt: verdictOn(trip).kind === 'ended' ? endsAt - offset : null,
+    remindAt: null,
+  };
+}
+
+/**
+ * Sampling and deadlines cannot wait for late fixes, so this reads ahead through the inbox.
+ * Whether a drive is open still follows the events given so far.
+ */
+export function lookAhead(pipeline: Pipeline, { offset, shownAt: now }: DriveClock): Outlook {
+  const ahead = readUntil(pipeline, Infinity);
+  const settled = openDrive(pipeline, offset);
+  if (!settled) {
+    const stirring = phaseOf(ahead, now) !== 'idle';
+    return { phase: stirring ? 'candidate' : 'idle', wantsDenseFixes: stirring, drive: null };
+  }
+  const latest = openDrive(ahead, offset);
+  return latest?.startAt === settled.startAt
+    ? { phase: phaseOf(ahead, now), wantsDenseFixes: true, drive: latest }
+    : { phase: 'stopping', wantsDenseFixes: true, drive: settled };
+}

@@ -1,0 +1,37 @@
+import { SECOND } from '../../constants/time';
+import { metresBetween } from '../conditions/geo';
+import type { Sighting } from './inbox';
+import { FASTEST_CAR_MPS, GAP, SPEED_ERROR_MPS } from './thresholds';
+
+export function secondsBetween(from: Sighting, to: Sighting): number {
+  return (to.t - from.t) / SECOND;
+}
+
+export function isGap(from: Sighting, to: Sighting): boolean {
+  return to.t - from.t > GAP;
+}
+
+/** How far apart two fixes are at the least, if each is as wrong as it admits. */
+export function sureMetres(from: Sighting, to: Sighting): number {
+  return Math.max(0, metresBetween(from, to) - from.accuracyM - to.accuracyM);
+}
+
+export function sureMps(from: Sighting, to: Sighting): number {
+  return sureMetres(from, to) / secondsBetween(from, to);
+}
+
+export function isReachable(from: Sighting, to: Sighting): boolean {
+  return sureMps(from, to) <= FASTEST_CAR_MPS;
+}
+
+/** The position error that the time between two fixes is too short to even out. */
+function excessErrorM(from: Sighting, to: Sighting): number {
+  return Math.max(0, from.accuracyM + to.accuracyM - SPEED_ERROR_MPS * secondsBetween(from, to));
+}
+
+/** Speed from positions. The coarser the fixes, the further back along the trail it looks. */
+export function derivedMps(trail: readonly Sighting[], to: Sighting): number {
+  const from = trail.findLast((point) => excessErrorM(point, to) === 0) ?? trail.at(0);
+  if (!from) return 0;
+  return Math.max(0, metresBetween(from, to) - excessErrorM(from, to)) / secondsBetween(from, to);
+}
