@@ -1,4 +1,4 @@
-const LINK_TO_TAB = /^roadtally:\/*(sessions|progress|export|settings)\/?(?:[?#]|$)/;
+const LINK_TO_TAB = /^(?:roadtally:)?\/*(sessions|progress|export|settings)\/?(?:[?#]|$)/;
 
 /**
  * Any web page can fire a link, so one may only name a tab, and its parameters are dropped. Any other

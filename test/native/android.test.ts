@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
-import { prebuild } from './prebuild';
+import { autolink, prebuild } from './prebuild';
 
 const VOICE_ACTIVITY = 'com.roadtally.voice.VoiceActivity';
 
@@ -91,6 +91,19 @@ describe('the generated Android project', () => {
       );
       expect(readXml(`main/res/${icon.replace('@', '')}.xml`)).toHaveProperty('vector');
     }
+  });
+
+  it('compiles the voice activity and registers our module', () => {
+    const properties = readFileSync(path.join(project, 'android/gradle.properties'), 'utf8');
+    autolink(project, 'mirror-kotlin-inline-modules', {
+      'watched-directories-serialized': /watchedDirectories=(.*)/.exec(properties)[1],
+      'kotlin-files-mirror-directory': source('kotlin'),
+      'inline-modules-list-directory': source('list'),
+    });
+    expect(existsSync(source('kotlin/VoiceActivity.kt'))).toBe(true);
+    expect(readFileSync(source('list/ExpoInlineModulesList.java'), 'utf8')).toContain(
+      'VoiceModule.class, "VoiceModule"',
+    );
   });
 
   it('gives a link no way to reach the voice activity', () => {

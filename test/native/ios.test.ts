@@ -3,7 +3,7 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
 import { SIRI_WITHOUT_PROGRESS } from '../phone/assistant';
-import { prebuild } from './prebuild';
+import { autolink, prebuild } from './prebuild';
 
 let project;
 let info;
@@ -68,6 +68,16 @@ describe('the generated iOS project', () => {
     expect(swift).toContain('"Log driving in \\(.applicationName)"');
     expect(swift).toContain('"Check progress in \\(.applicationName)"');
     expect(swift).toContain(SIRI_WITHOUT_PROGRESS);
+  });
+
+  it('registers our modules', () => {
+    autolink(project, 'generate-modules-provider', {
+      target: 'ios/Provider.swift',
+      'target-name': 'Roadtally',
+      'podfile-properties-file-path': 'ios/Podfile.properties.json',
+    });
+    expect(read('Provider.swift')).toContain('VoiceModule.self');
+    expect(read('Provider.swift')).toContain('LogbookFolder.self');
   });
 
   it('excludes from backups the folder that expo-sqlite uses', () => {

@@ -22,3 +22,10 @@ export function prebuild(platform: 'ios' | 'android'): string {
   });
   return copy;
 }
+
+/** Runs the step of a native build that lists the modules which JavaScript can ask for. */
+export function autolink(project: string, command: string, options: Record<string, string>): void {
+  const script = path.join(ROOT, 'node_modules/expo/bin/autolinking');
+  const flags = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
+  execFileSync(process.execPath, [script, command, ...flags], { cwd: project, stdio: 'pipe' });
+}

@@ -26,9 +26,10 @@ export function meanwhile(action: () => unknown): Promise<void> {
 }
 
 /** Opens the app, unless a notification tap just did, and mounts its real routes. */
-export async function mountApp(phone: Phone) {
+export async function mountApp(phone: Phone, link = '/') {
   const app = (phone.onScreen && phone.app) || (await phone.open());
   const routes = renderRouter('./app', {
+    initialUrl: link,
     wrapper: ({ children }) => (
       <AppProvider app={app} controls={controls}>
         {children}
