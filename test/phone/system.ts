@@ -1,7 +1,9 @@
 import type { Access } from '../../src/lib/device/permissions';
 
 /** `plain` delivers every fix and activity while the app asks for any. The others act as that system does. */
-export type Manner = 'plain' | 'ios' | 'android';
+export const MANNERS = ['plain', 'ios', 'android'] as const;
+
+export type Manner = (typeof MANNERS)[number];
 
 /** What the parts of the phone share. It outlives the app's process. */
 export interface System {

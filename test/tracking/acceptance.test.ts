@@ -2,7 +2,8 @@ import { HOUR } from '../../src/constants/time';
 import { readTotals } from '../../src/lib/logbook/totals';
 import { closedPhone } from '../phone/nodePhone';
 import { script } from '../phone/script';
-import { MANNERS, relaunched, usualDrive } from './helpers';
+import { MANNERS } from '../phone/system';
+import { relaunched, usualDrive } from './helpers';
 
 describe.each(MANNERS)('with the app closed (%s)', (manner) => {
   test('acceptance check 2: a drive is notified and left pending', async () => {

@@ -40,14 +40,15 @@ async function expectAsUndisturbed(phone: Phone, fixes: Fix[]) {
 }
 
 /** Where in a wake the process dies: at its nth call from the start of the transaction, or just after the commit. */
-const killPoint = fc.oneof(fc.nat(5), fc.constantFrom('committed', 'committed', 'never'));
+const killPoint = fc.oneof(fc.nat(5), fc.constant('committed'));
 
 test('killing the process before or after any write loses only the fix that was being written', async () => {
   const property = fc.asyncProperty(
     journey,
     fc.array(killPoint, { maxLength: 5 }),
     async (fixesFrom, some) => {
-      const kills = ['committed', ...some];
+      // Some wakes must live, or nothing could ever reach the notifications.
+      const kills = ['committed', 'never', ...some];
       let wake = { killAt: 'never', calls: 0, committed: false };
       const phone = await closedPhone({
         beforeCall(_name, [sql]) {

@@ -3,8 +3,6 @@ import type { Shown } from '../phone/notifications';
 import { script } from '../phone/script';
 import type { Phone } from '../phone/types';
 
-export const MANNERS = ['plain', 'ios', 'android'] as const;
-
 /** What a new process reads from the database. */
 export async function relaunched(phone: Phone) {
   phone.kill();

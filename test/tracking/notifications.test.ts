@@ -4,7 +4,8 @@ import { saveSession } from '../../src/lib/logbook/saving';
 import { startDrive, stopDrive } from '../../src/lib/tracking/commands';
 import { closedPhone, onboardedPhone } from '../phone/nodePhone';
 import { script } from '../phone/script';
-import { MANNERS, relaunched, titles, usualDrive } from './helpers';
+import { MANNERS } from '../phone/system';
+import { relaunched, titles, usualDrive } from './helpers';
 
 describe("a drive's notification", () => {
   test('reaches the app once from a cold start, with the drive it is for', async () => {
