@@ -5,7 +5,7 @@ import type { System } from './system';
 const STATUS = { granted: 'granted', askable: 'undetermined', blocked: 'denied' };
 
 /** The permission calls of expo-location and expo-notifications, for one process. */
-export function permissionCalls(system: System) {
+export function permissionCalls(system: System, onPrompt: () => void) {
   const asked = new Set<Permission>();
 
   function grantOf(permission: Permission) {
@@ -27,6 +27,7 @@ export function permissionCalls(system: System) {
     asked.add(permission);
     if (system.access[permission] === 'askable') {
       system.access = { ...system.access, [permission]: system.promptAnswer };
+      onPrompt();
       system.changed();
     }
     return read(permission);

@@ -57,9 +57,11 @@ export function startProcess({
 }: Platform) {
   const executors = new Map<string, TaskManagerTaskExecutor>();
   const stateListeners = new Set<(state: AppStateStatus) => void>();
-  const permissions = permissionCalls(system);
   const motion = createMotion(system);
   const appState = (): AppStateStatus => (system.onScreen ? 'active' : 'background');
+  const announceState = (): void => stateListeners.forEach((listener) => listener(appState()));
+  // A prompt takes the app off the screen and back.
+  const permissions = permissionCalls(system, announceState);
   let alive = true;
 
   /** A killed process cannot be halted here, so instead none of its calls reaches the phone. */
@@ -113,7 +115,7 @@ export function startProcess({
   return {
     app,
     reportMotion: motion.report,
-    announceState: () => stateListeners.forEach((listener) => listener(appState())),
+    announceState,
     kill() {
       alive = false;
       centre.forgetProcess();

@@ -168,6 +168,23 @@ test('an automotive report on iOS asks for dense fixes before the phone has move
   expect(phone.sampling).toBe('dense');
 });
 
+test('asking again for an "always" that iOS has forgotten was refused opens Settings', async () => {
+  const phone = await onboardedPhone({ manner: 'ios', access: { alwaysLocation: 'askable' } });
+  phone.answerPrompts('blocked');
+  await phone.app.device.permissions.request('alwaysLocation');
+  expect(phone.openedLinks).toEqual([]);
+
+  await relaunched(phone);
+  await phone.app.device.permissions.request('alwaysLocation');
+  expect(phone.openedLinks).toEqual(['app-settings:']);
+});
+
+test('an app that never gets a fix after onboarding still asks to be opened', async () => {
+  const phone = await closedPhone();
+  await phone.wait(4 * DAY);
+  expect(titles(phone.shown)).toEqual([REOPEN]);
+});
+
 test('a location error from iOS changes nothing', async () => {
   const phone = await closedPhone({ manner: 'ios' });
   await phone.deliver([]);

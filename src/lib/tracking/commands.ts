@@ -1,8 +1,8 @@
 import type { Command } from '../app/command';
 import type { Activity, Fix } from '../detection/types';
 import { autoSaveDue, purgeExpired } from '../logbook/upkeep';
-import { advance, updateTracker } from './coordinator';
-import { recordHeartbeat } from './health';
+import { advance } from './coordinator';
+import { recordHeartbeat, recordVisit } from './health';
 import { wantsLocation } from './sampling';
 
 /** Fixes can still arrive after tracking was turned off or the data deleted. Those are not kept. */
@@ -26,6 +26,7 @@ export function receiveActivity(activity: Activity): Command {
 export function tick(): Command {
   return async (context) => {
     if (!context.draft.read('settings').onboarded) return;
+    recordVisit(context);
     await advance(context, { kind: 'tick', now: context.now });
     await autoSaveDue(context);
   };
@@ -56,7 +57,6 @@ export function comeToForeground(): Command {
   return async (context) => {
     if (!context.draft.read('settings').onboarded) return;
     await context.draft.refillReserve();
-    updateTracker(context, { openedAt: context.now });
     await tick()(context);
     await purgeExpired(context);
   };

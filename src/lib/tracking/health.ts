@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../../constants/time';
+import { DAY, HOUR, MINUTE } from '../../constants/time';
 import type { Context } from '../app/command';
 import { metresBetween, type Position } from '../conditions/geo';
 import { updateTracker } from './coordinator';
@@ -30,6 +30,12 @@ export async function recordHeartbeat(context: Context, { lat, lon }: Position):
     !device.lifecycle.isOnScreen() &&
     (await device.location.serviceSeemsDown().catch(() => tracker.serviceLost));
   updateTracker(context, { heartbeat, serviceLost });
+}
+
+export function recordVisit(context: Context): void {
+  const { draft, device, now } = context;
+  const recorded = Math.abs(now - draft.read('tracker').openedAt) < HOUR;
+  if (!recorded && device.lifecycle.isOnScreen()) updateTracker(context, { openedAt: now });
 }
 
 export function healthOf({ draft, now, access }: Situation, running: boolean): Health {

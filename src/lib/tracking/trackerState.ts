@@ -25,7 +25,7 @@ export interface TrackerState {
   /** Newest first. */
   decisions: Decision[];
   heartbeat: Heartbeat | null;
-  /** When the app last came to the screen. */
+  /** When the app was last on screen, to within an hour. */
   openedAt: number;
   /** Android is delivering fixes without the service that keeps them frequent. */
   serviceLost: boolean;

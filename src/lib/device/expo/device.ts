@@ -36,7 +36,7 @@ export function expoDevice(modules: ExpoModules, system: Device['system']): Serv
       await modules.Linking.openURL(url);
     },
     location: expoLocation(modules, system, lifecycle),
-    permissions: expoPermissions(modules),
+    permissions: expoPermissions(modules, system),
     notifier: expoNotifier(modules, system),
     haptics: expoHaptics(modules),
     voice: expoVoice(modules),

@@ -1,4 +1,5 @@
 import type { PermissionResponse } from 'expo-location';
+import type { Device } from '../device';
 import type { Grant, Permission, Permissions } from '../permissions';
 import type { ExpoModules } from './modules';
 
@@ -7,11 +8,25 @@ function grantOf({ granted, canAskAgain }: PermissionResponse): Grant {
   return canAskAgain ? 'askable' : 'blocked';
 }
 
-export function expoPermissions({ Location, Notifications, Linking }: ExpoModules): Permissions {
+export function expoPermissions(modules: ExpoModules, system: Device['system']): Permissions {
+  const { AppState, Linking, Location, Notifications } = modules;
+
+  /**
+   * iOS asks for "always" once, yet reports it as unasked after a relaunch. A prompt makes the app
+   * inactive, so if that does not happen there was none, and Settings is the only way on.
+   */
+  async function askAlwaysOnIos(): Promise<void> {
+    if (grantOf(await Location.getBackgroundPermissionsAsync()) !== 'askable') return;
+    let prompted = false;
+    const watch = AppState.addEventListener('change', () => (prompted = true));
+    const { granted } = await Location.requestBackgroundPermissionsAsync().finally(() => watch.remove());
+    if (!granted && !prompted) await Linking.openSettings();
+  }
+
   const prompts: Record<Permission, () => Promise<unknown>> = {
     motion: () => Location.requestMotionActivityPermissionsAsync(),
     location: () => Location.requestForegroundPermissionsAsync(),
-    alwaysLocation: () => Location.requestBackgroundPermissionsAsync(),
+    alwaysLocation: system === 'ios' ? askAlwaysOnIos : () => Location.requestBackgroundPermissionsAsync(),
     notifications: () => Notifications.requestPermissionsAsync(),
   };
 
