@@ -29,7 +29,7 @@ const NEW_PHONE: Memory = {
   promptAnswer: 'granted',
   lastFix: null,
   drivesPlayed: 0,
-  speed: 500,
+  speed: 400,
   closeAppFirst: true,
   width: 390,
   textScale: 1,

@@ -1,29 +1,23 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { SECOND } from '../../src/constants/time';
-import type { App } from '../../src/lib/app/createApp';
+import { tzOffset } from '@date-fns/tz';
+import type { StoreApi } from 'zustand/vanilla';
 import type { SqlDriver } from '../../src/lib/storage/driver';
 import { dateFormats, type DateFormats } from '../../src/utils/format';
 import { createPhone } from '../../test/phone/phone';
 import type { Phone } from '../../test/phone/types';
+import type { Zone } from '../drives/localSky';
+import { browserFiles } from '../files/browserFiles';
 import { browserLocale, browserTimeZone } from './browserLocale';
+import { keepTime } from './clock';
 import { openMemory, type Memory } from './memory';
-
-/** What the page shows of the phone. */
-export interface Status extends Pick<Phone, 'now' | 'tray' | 'disk' | 'sampling'> {
-  /** Null unless it is on screen. */
-  app: App | null;
-}
+import { watchPhone, type Status } from './status';
 
 export interface Simulator {
   phone: Phone;
-  timeZone: string;
+  database: SqlDriver;
+  zone: Zone;
   formats: DateFormats;
   memory: StoreApi<Memory>;
   status: StoreApi<Status>;
-}
-
-function statusOf({ now, tray, disk, sampling, app, onScreen }: Phone): Status {
-  return { now, tray, disk, sampling, app: onScreen ? app : null };
 }
 
 /** The phone double, in the browser's language and time zone, as it was left. */
@@ -32,15 +26,26 @@ export function createSimulator(database: SqlDriver): Simulator {
   const { clockAhead, access, promptAnswer } = memory.getState();
   const locale = browserLocale();
   const timeZone = browserTimeZone();
-  const phone = createPhone({ database, locale, timeZone, access, startAt: Date.now() + clockAhead });
-  const status = createStore(() => statusOf(phone));
-
-  phone.answerPrompts(promptAnswer);
-  phone.subscribe(() => {
-    status.setState(statusOf(phone));
-    memory.setState({ clockAhead: phone.now - Date.now(), access: phone.access });
+  const phone = createPhone({
+    database,
+    locale,
+    timeZone,
+    access,
+    startAt: Date.now() + clockAhead,
+    overrides: { files: browserFiles },
   });
-  setInterval(() => phone.wait(SECOND), SECOND);
+  phone.answerPrompts(promptAnswer);
+  memory.subscribe((changed) => phone.answerPrompts(changed.promptAnswer));
+  phone.subscribe(() => memory.setState({ clockAhead: phone.now - Date.now(), access: phone.access }));
 
-  return { phone, timeZone, formats: dateFormats(locale), memory, status };
+  const simulator: Simulator = {
+    phone,
+    database,
+    zone: (at) => tzOffset(timeZone, new Date(at)),
+    formats: dateFormats(locale),
+    memory,
+    status: watchPhone(phone),
+  };
+  keepTime(simulator);
+  return simulator;
 }

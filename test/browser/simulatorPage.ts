@@ -12,10 +12,12 @@ export class SimulatorPage {
   /** The phone's screen. */
   readonly app: Locator;
   readonly panel: Locator;
+  readonly notifications: Locator;
 
   constructor(readonly page: Page) {
     this.app = page.getByRole('main', { name: 'Phone' });
     this.panel = page.getByRole('complementary', { name: 'Simulator' });
+    this.notifications = this.panelButton(/^Notification:/);
   }
 
   /** A button on the phone. */
@@ -63,5 +65,59 @@ export class SimulatorPage {
     await this.tap(new RegExp(`^${field},`));
     await this.app.getByRole('dialog').locator('input').fill(value);
     await this.tap('Done');
+  }
+
+  /** Presses one of the panel's folded controls: `set('Permissions', 'Location', 'Denied')`. */
+  async set(fold: string, group: string, option: string) {
+    await this.unfold(fold);
+    await this.panel
+      .getByRole('group', { name: group, exact: true })
+      .getByLabel(option, { exact: true })
+      .click();
+  }
+
+  async unfold(fold: string) {
+    const heading = this.panelButton(fold);
+    if ((await heading.getAttribute('aria-expanded')) !== 'true') await heading.click();
+  }
+
+  panelButton(name: string | RegExp) {
+    return this.panel.getByRole('button', { name, exact: true });
+  }
+
+  /** Plays a scripted drive to its end. That closes the app, unless Playback says that it stays open. */
+  async play(drive: string) {
+    await this.panelButton(new RegExp(`^${drive},`)).click();
+    await this.jobDone();
+  }
+
+  async openFile(name: string, content: string) {
+    const choosing = this.page.waitForEvent('filechooser');
+    await this.panelButton('Open a GPX or trace file').click();
+    await (await choosing).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  }
+
+  /** The newest, as the panel lists it. */
+  tapNotification() {
+    return this.notifications.first().click();
+  }
+
+  moveClock(by: '10 minutes' | '1 hour' | '1 day' | '1 week') {
+    return this.set('Clock', 'Move on by', by);
+  }
+
+  /** Sets the app up for New South Wales first, if it is not set up. */
+  async loadSample(count: 90 | 300 | 3000 = 90) {
+    await this.set('Sample logbook', 'Add', `${count.toLocaleString('en')} drives`);
+    await this.jobDone();
+  }
+
+  async startOver() {
+    await this.unfold('Start over');
+    await Promise.all([this.page.waitForEvent('load'), this.panelButton('Erase and start over').click()]);
+  }
+
+  private jobDone() {
+    return expect(this.panelButton('Cancel')).toBeHidden({ timeout: 100_000 });
   }
 }

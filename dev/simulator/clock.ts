@@ -1,0 +1,24 @@
+import { SECOND } from '../../src/constants/time';
+import { tick } from '../../src/lib/tracking/commands';
+import { homeIn } from '../drives/localSky';
+import type { Simulator } from './simulator';
+
+/** Runs the phone's clock in real time, except while a job has the phone. */
+export function keepTime({ phone, status }: Simulator): void {
+  let lastAt = Date.now();
+  setInterval(() => {
+    const elapsed = Date.now() - lastAt;
+    lastAt += elapsed;
+    if (!status.getState().job) void phone.wait(elapsed);
+  }, SECOND);
+}
+
+/** The phone lies where it is meanwhile, and reports that once at the end. */
+export async function moveClockOn({ phone, memory, zone }: Simulator, duration: number): Promise<void> {
+  await phone.wait(duration);
+  const { lat, lon } = memory.getState().lastFix ?? homeIn(zone);
+  const lastFix = { t: phone.now, lat, lon, speedMps: 0, accuracyM: 10 };
+  memory.setState({ lastFix });
+  await phone.deliver([lastFix]);
+  await phone.app?.send(tick());
+}
