@@ -26,7 +26,12 @@ export default function WelcomeScreen(): ReactNode {
         lead={<Brand />}
         title="Where are you learning?"
         body="This sets the hours you need."
-        footer={<Button label="Continue" onPress={next} />}
+        footer={
+          <>
+            <Button label="Continue" onPress={next} />
+            <Button kind="quiet" label="Restore a backup" onPress={() => router.navigate('/restore')} />
+          </>
+        }
       >
         <TargetFields />
       </Step>

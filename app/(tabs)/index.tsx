@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { BackupBanner } from '../../src/components/backup/BackupBanner';
 import { Badge } from '../../src/components/common/Badge';
 import { Banner } from '../../src/components/common/Banner';
 import { Button } from '../../src/components/common/Button';
@@ -64,6 +65,7 @@ export default function HomeScreen(): ReactNode {
       )}
       <PendingBanners />
       <UncheckedBanner minutes={totals.driven.unchecked} />
+      {!driving && <BackupBanner goals={goals} totals={totals} />}
       <RecentDrives />
     </Screen>
   );

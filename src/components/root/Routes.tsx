@@ -14,6 +14,7 @@ const PAGES = [
   'session/[id]',
   'unchecked',
   'questions',
+  'no-supervisor',
   'settings/name',
   'settings/requirement',
   'settings/region',
@@ -22,6 +23,7 @@ const PAGES = [
   'settings/supervisors',
   'settings/supervisor/[id]',
   'settings/detection',
+  'settings/backup',
   'settings/removed',
   'settings/privacy',
   'settings/delete',
@@ -47,6 +49,7 @@ export function Routes(): ReactNode {
         <Stack.Protected guard={!onboarded}>
           <Stack.Screen name="(onboarding)" />
         </Stack.Protected>
+        <Stack.Screen name="restore" />
       </Stack>
     </ThemeProvider>
   );

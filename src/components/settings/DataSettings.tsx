@@ -11,6 +11,11 @@ export function DataSettings(): ReactNode {
     <Section title="Your data">
       <RowGroup>
         <Row
+          icon="save-outline"
+          title="Backup and restore"
+          onPress={() => router.navigate('/settings/backup')}
+        />
+        <Row
           icon="arrow-undo-outline"
           title="Recently removed"
           value={String(removed)}

@@ -1,0 +1,73 @@
+import type { Outcome } from '../../lib/backup/outcome';
+import type { Setup } from '../../lib/logbook/types';
+import { counted, formatDuration } from '../../utils/format';
+import { targetSentence } from '../../utils/requirementSentences';
+import { requirementOf } from '../../lib/logbook/requirement';
+import { sameNight } from '../../lib/backup/mergeSetup';
+import type { RowProps } from '../common/Row';
+
+const earlierMin = ({ settings }: Setup): number => settings.broughtForward?.totalMin ?? 0;
+
+function driveRows({ added, updated, removed, overlapping }: Outcome): (RowProps | false)[] {
+  return [
+    added > 0 && { icon: 'add-circle-outline', title: `Add ${counted(added, 'drive')}` },
+    updated > 0 && {
+      icon: 'sync-outline',
+      title: `Update ${counted(updated, 'drive')}`,
+      detail: 'The backup has the later changes.',
+    },
+    removed > 0 && {
+      icon: 'arrow-undo-outline',
+      title: `Put ${counted(removed, 'drive')} in Recently removed`,
+      detail: 'As in the backup.',
+    },
+    overlapping > 0 && {
+      icon: 'help-circle-outline',
+      title: `Hold ${counted(overlapping, 'overlapping drive')} for review`,
+      detail: 'No minute counts twice.',
+    },
+  ];
+}
+
+function earlierHoursRow({ before, after }: Outcome, backup: Setup): RowProps | false {
+  const offered = earlierMin(backup);
+  if (offered === 0 || offered === earlierMin(before)) return false;
+  const hours = `${formatDuration(offered)} brought forward`;
+  return offered === earlierMin(after)
+    ? { icon: 'archive-outline', title: `Add ${hours}` }
+    : {
+        icon: 'archive-outline',
+        title: `Leave out its ${hours}`,
+        detail: 'This phone’s figure stays. You can change it in Settings.',
+      };
+}
+
+function settingsRow({ kinship, before, after }: Outcome): RowProps {
+  const requirement = requirementOf(after);
+  const filled = [
+    before.settings.learnerName !== after.settings.learnerName && 'the learner’s name',
+    !sameNight(before, after) && 'the hours of night',
+    before.settings.rulesOff.length !== after.settings.rulesOff.length && 'which rules are off',
+  ].filter(Boolean);
+  const target = `${requirement.label}: ${targetSentence(requirement)}.`;
+  if (kinship === 'blank')
+    return { icon: 'flag-outline', title: 'Use the backup’s settings', detail: target };
+  return {
+    icon: 'flag-outline',
+    title: 'Keep this phone’s settings',
+    detail: filled.length > 0 ? `${target} The backup fills in ${filled.join(' and ')}.` : target,
+  };
+}
+
+/** Each row finishes the heading "Restoring will". */
+export function outcomeRows(outcome: Outcome, backup: Setup): RowProps[] {
+  const nothing: RowProps = {
+    icon: 'checkmark-done-outline',
+    title: 'Change nothing',
+    detail: 'This phone already has these drives, or later copies of them.',
+  };
+  const rows = outcome.changesAnything
+    ? [...driveRows(outcome), earlierHoursRow(outcome, backup), settingsRow(outcome)]
+    : [nothing, earlierHoursRow(outcome, backup)];
+  return rows.filter((row) => row !== false);
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useApp } from '../../hooks/useApp';
+import type { ExportChoices } from '../../lib/export/exportFile';
+import type { Extract } from '../../lib/export/extract';
+import { rangeWords } from '../../lib/export/ranges';
+import { counted, formatDuration } from '../../utils/format';
+import { differenceSentence } from '../../utils/progressSentences';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { HoursCard } from './HoursCard';
+
+interface Props extends Pick<ExportChoices, 'format'> {
+  extract: Extract | null;
+  allDates: boolean;
+}
+
+export function ExportSummary({ extract, format, allDates }: Props): ReactNode {
+  const { formats } = useApp();
+  if (!extract) {
+    return (
+      <Card flush>
+        <EmptyState
+          icon="calendar-clear-outline"
+          title="No sessions in this range."
+          body={allDates ? 'Once a drive is saved, you can export it here.' : 'Try other dates.'}
+        />
+      </Card>
+    );
+  }
+  const { totals, days } = extract;
+  const difference = differenceSentence(totals);
+  const drivesOnly = `A CSV lists drives only. The PDF shows the ${formatDuration(totals.counted.total)} that count`;
+  return (
+    <HoursCard
+      heading="In this export"
+      minutes={format === 'pdf' ? totals.counted : totals.driven}
+      note={difference && (format === 'pdf' ? difference : drivesOnly)}
+      detail={`${counted(totals.drives, 'drive')} · ${rangeWords(days, formats)}`}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { lacksSupervisor, sessionsIn } from '../../lib/export/extract';
+import { counted } from '../../utils/format';
+import type { DayRange } from '../../utils/localTime';
+import { RowGroup } from '../common/Card';
+import { Row } from '../common/Row';
+import { Section } from '../common/Section';
+import { openDrive } from '../drive/DriveRow';
+
+/** The drives of these dates that are best settled before anyone signs. */
+export function LooseEnds({ range }: { range?: DayRange }): ReactNode {
+  const lists = useSnapshot(({ saved, pending }) => [saved, pending]);
+  const [saved, pending] = lists.map((sessions) => sessionsIn(range, sessions));
+  const unchecked = saved.filter((session) => session.unchecked).length;
+  const unnamed = saved.filter(lacksSupervisor).length;
+  if (unchecked + pending.length + unnamed === 0) return null;
+
+  const next = pending.length === 1 ? pending[0] : pending.findLast(({ doubt }) => !doubt);
+  return (
+    <Section title="Before you export">
+      <RowGroup>
+        {unchecked > 0 && (
+          <Row
+            icon="checkbox-outline"
+            color="accent"
+            title={counted(unchecked, 'unchecked drive')}
+            detail="Marked in the PDF until confirmed."
+            onPress={() => router.navigate('/unchecked')}
+          />
+        )}
+        {pending.length > 0 && (
+          <Row
+            icon="flag-outline"
+            color="accent"
+            title={counted(pending.length, 'pending drive')}
+            detail="Left out until saved."
+            onPress={() => (next ? openDrive(next) : router.navigate('/questions'))}
+          />
+        )}
+        {unnamed > 0 && (
+          <Row
+            icon="person-outline"
+            color="accent"
+            title={`${counted(unnamed, 'drive')} without a supervisor`}
+            detail="Add who sat beside you."
+            onPress={() => router.navigate('/no-supervisor')}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useApp } from '../../hooks/useApp';
+import { Refusal } from '../../lib/app/command';
+import { StorageError } from '../../lib/storage/errors';
+import type { OnProgress } from '../../utils/inBatches';
+
+/** Work that can take a while, and whose failure stays on the screen. */
+export interface Job {
+  busy: boolean;
+  /** Null until the work turns out to be long. */
+  percent: number | null;
+  problem: string | null;
+  /** `otherwise` is said of a failure that has no message for the user. */
+  start(work: (onProgress: OnProgress) => Promise<void>, otherwise: string): Promise<void>;
+}
+
+export function useJob(): Job {
+  const { haptics } = useApp().device;
+  const [busy, setBusy] = useState(false);
+  const [percent, setPercent] = useState<number | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  return {
+    busy,
+    percent,
+    problem,
+    async start(work, otherwise) {
+      setBusy(true);
+      setProblem(null);
+      try {
+        await work((fraction) => setPercent(Math.floor(fraction * 20) * 5));
+      } catch (error) {
+        haptics.refused();
+        setProblem(error instanceof Refusal || error instanceof StorageError ? error.message : otherwise);
+      }
+      setBusy(false);
+      setPercent(null);
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { suggestedNight } from '../logbook/settings';
+import { tally } from '../logbook/totals';
+import type { Settings, Setup } from '../logbook/types';
+import { byId, logbookOf } from './holdings';
+import type { Holdings } from './types';
+
+/**
+ * What the phone is to the backup. `blank`: not set up. `separate`: set up, but with none of its drives,
+ * like a new phone that went through onboarding first. `same`: it already holds this logbook.
+ */
+export type Kinship = 'blank' | 'separate' | 'same';
+
+export function kinshipOf(phone: Holdings, backup: Holdings): Kinship {
+  if (!phone.settings.onboarded) return 'blank';
+  const held = byId(phone.sessions);
+  return backup.sessions.some(({ id }) => held.has(id)) ? 'same' : 'separate';
+}
+
+function nightOf({ nightMode, nightStart, nightEnd, nightWindow }: Settings): Partial<Settings> {
+  return { nightMode, nightStart, nightEnd, nightWindow };
+}
+
+export function sameNight(a: Setup, b: Setup): boolean {
+  return JSON.stringify(nightOf(a.settings)) === JSON.stringify(nightOf(b.settings));
+}
+
+/** What was chosen on the phone stays. The backup fills in what was not. */
+function fillBlanks(phone: Setup, backup: Setup): Settings {
+  const [ours, theirs] = [phone.settings, backup.settings];
+  const sameRegion = phone.requirementSet.region === backup.requirementSet.region;
+  const nightUntouched = ours.nightMode !== 'fixed' && !suggestedNight(phone);
+  return {
+    ...ours,
+    ...(sameRegion && nightUntouched && nightOf(theirs)),
+    rulesOff: sameRegion && ours.rulesOff.length === 0 ? theirs.rulesOff : ours.rulesOff,
+    learnerName: ours.learnerName || theirs.learnerName,
+    // Never added together, since both are probably the same hours.
+    broughtForward: ours.broughtForward ?? theirs.broughtForward,
+  };
+}
+
+export function mergeSetup(phone: Holdings, backup: Holdings, kinship: Kinship): Setup {
+  // Here a blank may be one that the user has cleared since the backup was made.
+  if (kinship === 'same') return { settings: phone.settings, requirementSet: phone.requirementSet };
+  const backupOfferedAtMin = tally(logbookOf(backup)).driven.total;
+  return kinship === 'blank'
+    ? { settings: { ...backup.settings, backupOfferedAtMin }, requirementSet: backup.requirementSet }
+    : {
+        settings: { ...fillBlanks(phone, backup), backupOfferedAtMin },
+        requirementSet: phone.requirementSet,
+      };
+}

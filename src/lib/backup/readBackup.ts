@@ -1,0 +1,67 @@
+import type { z } from 'zod';
+import { inBatches, type OnProgress } from '../../utils/inBatches';
+import { Refusal } from '../app/command';
+import type { Files } from '../device/files';
+import { checksumOf, FORMAT, LARGEST_BACKUP_BYTES, LARGEST_BACKUP_MB } from './format';
+import { checksumLine, driveLine, labelLine, setupLine } from './schema';
+import type { Backup } from './types';
+
+const PROBLEMS = {
+  'too-large': `That file is over ${LARGEST_BACKUP_MB} MB, which is more than any backup.`,
+  unreadable: 'That file couldn’t be read as a backup. If it is in a cloud folder, download it first.',
+  foreign: 'That isn’t a Roadtally backup. Look for a file whose name starts with roadtally-backup.',
+  newer: 'That backup is from a newer version of Roadtally. Update the app first.',
+};
+
+const damaged = (cause: string): Refusal =>
+  new Refusal(`That backup is damaged: ${cause}. Try another copy.`);
+
+function jsonOf(line = ''): unknown {
+  try {
+    return JSON.parse(line);
+  } catch {
+    return undefined;
+  }
+}
+
+function parse<Value>(schema: z.ZodType<Value>, line: string, subject: string): Value {
+  const { data, error } = schema.safeParse(jsonOf(line));
+  if (!error) return data;
+  const field = error.issues[0].path.findLast((step) => typeof step === 'string');
+  throw damaged(field ? `${subject} has an impossible value (${field})` : `${subject} can’t be read`);
+}
+
+/** Throws a Refusal that names the cause, unless the whole file is sound. */
+export async function readBackup(text: string, onProgress?: OnProgress): Promise<Backup> {
+  // Trimming forgives a byte order mark and Windows line endings.
+  const lines = text
+    .split(/[\r\n]+/)
+    .map((line) => line.trim())
+    .filter(Boolean);
+  if (lines.length === 0) throw damaged('the file is empty');
+  const label = labelLine.safeParse(jsonOf(lines[0])).data;
+  if (!label) throw new Refusal(PROBLEMS.foreign);
+  if (label.format > FORMAT) throw new Refusal(PROBLEMS.newer);
+  const ending = checksumLine.safeParse(jsonOf(lines.at(-1))).data;
+  if (!ending) throw damaged('its end is missing');
+
+  const setup = parse(setupLine, lines[1], 'its setup');
+  let crc32 = checksumOf(lines.slice(0, 2));
+  function read(batch: string[]): z.infer<typeof driveLine>[] {
+    crc32 = checksumOf(batch, crc32);
+    return batch.map((line) => parse(driveLine, line, 'a drive'));
+  }
+  const drives = await inBatches(lines.slice(2, -1), read, onProgress);
+  if (crc32 !== ending.crc32) throw damaged('it has changed since it was made');
+
+  const tracks = new Map(drives.map(({ session, route }) => [session.id, route]));
+  if (tracks.size < drives.length) throw damaged('it holds the same drive twice');
+  return { ...setup, sessions: drives.map(({ session }) => session), tracks };
+}
+
+/** Asks the user for a file. Null if they back out. */
+export async function pickBackup(files: Files, onProgress?: OnProgress): Promise<Backup | null> {
+  const picked = await files.pick(LARGEST_BACKUP_BYTES);
+  if (picked && 'problem' in picked) throw new Refusal(PROBLEMS[picked.problem]);
+  return picked && readBackup(picked.text, onProgress);
+}

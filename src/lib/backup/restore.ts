@@ -1,0 +1,49 @@
+import type { OnProgress } from '../../utils/inBatches';
+import type { Command, Context } from '../app/command';
+import { holdingsOf } from './holdings';
+import { outcomeOf, type Outcome } from './outcome';
+import { planRestore, type Plan } from './plan';
+import { trackOf } from './steps';
+import type { Backup } from './types';
+
+async function planFor({ draft, now }: Context, backup: Backup): Promise<Plan> {
+  // A drive that was pending in the backup may have been reopened since.
+  const inProgress = draft.read('tracker').recording?.sessionId;
+  const sessions = backup.sessions.filter(({ id }) => id !== inProgress);
+  return planRestore(await holdingsOf(draft), { ...backup, sessions }, now);
+}
+
+function changed<Row>(before: readonly Row[], after: readonly Row[]): Row[] {
+  const untouched = new Set(before);
+  return after.filter((row) => !untouched.has(row));
+}
+
+/** Says what `restoreBackup` would do, and changes nothing. */
+export function previewRestore(backup: Backup): Command<Outcome> {
+  return async (context) => outcomeOf(await planFor(context, backup));
+}
+
+/** Merges a backup into the logbook in one transaction. If that fails, it throws and nothing has changed. */
+export function restoreBackup(backup: Backup, onProgress?: OnProgress): Command {
+  return async (context) => {
+    const { draft } = context;
+    const { before, after, taken } = await planFor(context, backup);
+    for (const record of ['settings', 'requirementSet', 'rejectedTrips'] as const) {
+      if (after[record] !== before[record]) draft.write(record, after[record]);
+    }
+    changed(before.supervisors, after.supervisors).forEach(draft.putSupervisor);
+
+    const sessions = changed(before.sessions, after.sessions);
+    for (const [index, session] of sessions.entries()) {
+      if (taken.has(session.id)) {
+        // This read also lets the screen draw. A timer would not do: Android halts them in the background.
+        if (await draft.session(session.id)) draft.dropPoints(session.id);
+        draft.addPoints(session.id, trackOf(backup.tracks.get(session.id) ?? []));
+      }
+      draft.putSession(session);
+      onProgress?.(index / sessions.length);
+    }
+    // A write that does not fit gives up the room held back for the next drive.
+    await draft.commitOrFail().finally(draft.refillReserve);
+  };
+}

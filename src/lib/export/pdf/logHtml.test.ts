@@ -1,0 +1,90 @@
+import { exported, madeUpLogbook, PAPER_HOURS } from '../../../../test/export/madeUp';
+import { dayFromIso } from '../../../utils/localTime';
+
+async function pdf(recipe, request = {}, range = undefined) {
+  const file = await exported(madeUpLogbook(recipe), request, range);
+  const body = file.content.slice(file.content.indexOf('<body>'));
+  return { ...file, words: body.replace(/(<[^>]*>|\s)+/g, ' ') };
+}
+
+test('it has the header, the table, the totals and a line to sign', async () => {
+  const { words } = await pdf({ drives: 3, settings: { learnerName: 'Zoë' } });
+  expect(words).toContain('Learner Zoë Requirement Custom target 50 hours');
+  expect(words).toContain('2 1 Jan 2023 7:30 pm – 7:52 pm – 22.7 22.7 – 15.9 Dad');
+  expect(words).toContain('Total of 3 drives 45.4 22.7 68.1 18.2 47.7');
+  expect(words).toContain('Mum 12345678 2 45 min 0 min 45 min');
+  expect(words).toContain('Highway time is an estimate');
+  expect(words).toContain('Signature of parent or supervisor');
+  expect(words).toContain('Page 1 of 1');
+});
+
+test.each([
+  ['AU-NSW', 'US', 595],
+  ['US-TX', 'AU', 612],
+  ['', 'US', 612],
+  ['', 'GB', 595],
+])('for region %j on a phone from %s, the paper is %i points wide', async (preset, country, width) => {
+  const locale = { languageTag: 'en', country, uses24HourClock: true };
+  expect((await pdf({ drives: 1, preset }, { locale })).paper.width).toBe(width);
+});
+
+test('counted hours stand beside driven ones, with the hours brought forward', async () => {
+  const recipe = { drives: 1, preset: 'US-TX', each: () => ({ durationMin: 180 }) };
+  const { words } = await pdf({ ...recipe, settings: { broughtForward: PAPER_HOURS } });
+  expect(words).toContain('Brought forward, 20 Dec 2022 1080.0 240.0 1320.0 60.0');
+  expect(words).toMatch(/Driven 1 drive 3 h Over the limit .* − 1 h Brought forward .* \+ 22 h Counted 24 h/);
+  expect((await pdf({ drives: 1 })).words).not.toMatch(/Counted|Brought forward/);
+});
+
+test('a range says that it is only a part, and leaves out hours from before it', async () => {
+  const range = { from: dayFromIso('2023-01-01'), to: dayFromIso('2023-01-31') };
+  const { words } = await pdf({ drives: 2, settings: { broughtForward: PAPER_HOURS } }, {}, range);
+  expect(words).toContain('2 drives, part of the logbook');
+  expect(words).not.toContain('Brought forward');
+});
+
+test.each([
+  [{ unchecked: true }, 'U'],
+  [{ edited: true }, 'E'],
+  [{ overridden: true }, 'E'],
+  [{ typedIn: true }, 'T'],
+  [{ lesson: true }, 'L'],
+])('a drive with %j is marked %s, and the mark is explained', async (session, letter) => {
+  const { words } = await pdf({ drives: 1, preset: 'AU-NSW', each: () => session });
+  expect(words).toContain(`6.3 ${letter} Mum`);
+  expect(words.match(/\b[A-Z]: /g)).toEqual([`${letter}: `]);
+});
+
+test.each([
+  ['AU-QLD', 'Supervisor Licence number Signature 1'],
+  ['AU-VIC', 'Supervisor Signature 1'],
+  ['US-OH', 'Supervisor Licence number 1'],
+  ['US-CO', 'Supervisor Initials 1'],
+  ['US-CA', 'Supervisor 1'],
+])('%s gets the columns that it asks for', async (preset, heads) => {
+  expect((await pdf({ drives: 1, preset })).words).toContain(`Mark ${heads}`);
+});
+
+test('the official form is named only where nothing else is accepted', async () => {
+  expect((await pdf({ drives: 1, preset: 'US-IN' })).words).toContain('State Form 54706');
+  expect((await pdf({ drives: 1, preset: 'US-CA' })).words).not.toContain('accepts only');
+});
+
+test('names and notes stay text', async () => {
+  const markup = '<u title="x">&amp;</u>';
+  const each = () => ({ notes: markup, supervisorName: markup, supervisorLicence: markup });
+  const { content } = await pdf({ drives: 40, preset: 'US-TX', settings: { learnerName: markup }, each });
+  expect(content).not.toContain('<u');
+  expect(content).toContain('&lt;u title=&quot;x&quot;&gt;&amp;amp;&lt;/u&gt;');
+});
+
+test('where a drive took place makes no difference to it', async () => {
+  const elsewhere = { startPlace: { lat: 51.5, lon: -0.12 }, endPlace: null, outline: '' };
+  expect((await pdf({ drives: 3, each: () => elsewhere })).content).toBe((await pdf({ drives: 3 })).content);
+});
+
+test('notes go out only when asked for', async () => {
+  const recipe = { drives: 1, each: () => ({ notes: 'Stalled twice' }) };
+  expect((await pdf(recipe)).words).toContain('Stalled twice');
+  expect((await pdf(recipe, { withNotes: false })).words).not.toContain('Stalled');
+});

@@ -1,0 +1,31 @@
+import { backupFile } from '../../src/lib/backup/backupFile';
+import { holdingsOf } from '../../src/lib/backup/holdings';
+import { readBackup } from '../../src/lib/backup/readBackup';
+import { previewRestore, restoreBackup } from '../../src/lib/backup/restore';
+import { settleBackupReminder } from '../../src/lib/logbook/backupReminder';
+import type { Phone } from '../phone/types';
+
+/** Resolves to the file's text. */
+export async function backUp(phone: Phone) {
+  const { text } = await backupFile(phone.send);
+  await phone.send(settleBackupReminder());
+  return text;
+}
+
+/** Resolves to what the preview said would happen. */
+export async function restore(phone: Phone, text: string) {
+  const backup = await readBackup(text);
+  const outcome = await phone.send(previewRestore(backup));
+  await phone.send(restoreBackup(backup));
+  return outcome;
+}
+
+/** The whole logbook as it is stored, points included. */
+export function everythingOn(phone: Phone) {
+  return phone.send(async ({ draft }) => {
+    const { sessions, supervisors, ...records } = await holdingsOf(draft);
+    const drives = new Set();
+    for (const session of sessions) drives.add({ ...session, points: await draft.points(session.id) });
+    return { ...records, drives, supervisors: new Set(supervisors) };
+  });
+}

@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+import { LARGEST_BACKUP_BYTES } from '../../src/lib/backup/format';
+import { bringForward } from '../../src/lib/logbook/settings';
+import { backUp, everythingOn } from '../backup/backups';
+import { PAPER_HOURS } from '../export/madeUp';
+import { phoneIn, typeIn } from '../logbook';
+import { newPhone, onboardedPhone } from '../phone/nodePhone';
+import { NOTHING_ASKED } from '../phone/system';
+import { meanwhile, mountApp, press } from './harness';
+
+async function oldPhonesBackup() {
+  const old = await phoneIn('AU-NSW');
+  await old.send(bringForward(PAPER_HOURS));
+  await typeIn(old, '2027-02-27 10:00-11:00', { supervisor: 'Mum' });
+  await typeIn(old, '2027-02-28 10:00-10:30', { supervisor: 'Dad' });
+  return backUp(old);
+}
+
+async function chooseInSettings(phone, text) {
+  await press('Settings', 'tab');
+  await press('Backup and restore');
+  await press(/^Restore a backup/);
+  phone.files.willPick(text);
+  await press('Choose a file');
+}
+
+test('a new phone restores from the first step of onboarding, and is then asked for permissions', async () => {
+  const phone = newPhone({ access: NOTHING_ASKED });
+  phone.files.willPick(await oldPhonesBackup());
+  const routes = await mountApp(phone);
+  await press('Restore a backup');
+  await press('Choose a file');
+  expect(screen.getByText('23 h 30 min')).toBeVisible();
+  expect(screen.getByText('Add 2 drives')).toBeVisible();
+  expect(phone.snapshot().saved).toEqual([]);
+
+  await press('Restore');
+  for (let asked = 0; asked < 4; asked++) await press(/^Allow/);
+  await press('Finish');
+  expect(routes.getPathname()).toBe('/');
+  expect(screen.getByText('New South Wales')).toBeVisible();
+  expect(phone.snapshot().saved).toHaveLength(2);
+  expect(phone.snapshot().tracking.health).toBe('ok');
+  expect(phone.sampling).toBe('resting');
+});
+
+test('the preview says what a merge will do, and that a second one does nothing', async () => {
+  const file = await oldPhonesBackup();
+  const phone = await onboardedPhone();
+  await typeIn(phone, '2027-02-28 10:15-11:00');
+  const routes = await mountApp(phone);
+  await chooseInSettings(phone, file);
+  for (const promise of [
+    'Add 2 drives',
+    'Hold 1 overlapping drive for review',
+    'Add 22 h brought forward',
+    'Keep this phone’s settings',
+    'Take your total to 23 h 45 min',
+  ]) {
+    expect(screen.getByText(promise)).toBeVisible();
+  }
+  await press('Restore');
+  expect(routes.getPathname()).toBe('/');
+
+  await chooseInSettings(phone, file);
+  expect(screen.getByText('Change nothing')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+});
+
+test.each([
+  [/isn’t a Roadtally backup/, () => 'Dear diary'],
+  [/its end is missing/, (file) => file.slice(0, -40)],
+  [/newer version/, (file) => file.replace('"format":1', '"format":2')],
+  [/over 50 MB/, (file) => file.padEnd(LARGEST_BACKUP_BYTES + 1)],
+])('a bad file is told %s and changes nothing', async (message, spoil) => {
+  const file = spoil(await oldPhonesBackup());
+  const phone = await onboardedPhone();
+  const before = await everythingOn(phone);
+  await mountApp(phone);
+  await chooseInSettings(phone, file);
+  expect(screen.getByText(message)).toBeVisible();
+  await meanwhile(async () => expect(await everythingOn(phone)).toEqual(before));
+});
+
+test('a restore that cannot be written says so, and can be tried again', async () => {
+  const file = await oldPhonesBackup();
+  const phone = await onboardedPhone();
+  await mountApp(phone);
+  await chooseInSettings(phone, file);
+  await phone.setDisk('unwritable');
+  await press('Restore');
+  expect(screen.getByText("Couldn't save; free up space")).toBeVisible();
+  await phone.setDisk('free');
+  await press('Restore');
+  expect(phone.snapshot().saved).toHaveLength(2);
+});
+
+test('Home suggests a backup at each tenth of the target, until one is shared or put off', async () => {
+  const suggestion = () => screen.queryByText(/^Keep your .* safe$/);
+  const phone = await onboardedPhone();
+  await typeIn(phone, '2027-02-26 08:00-12:59');
+  await mountApp(phone);
+  expect(suggestion()).toBeNull();
+  await meanwhile(() => typeIn(phone, '2027-02-27 08:00-08:01'));
+  await press('Not now');
+  expect(suggestion()).toBeNull();
+
+  await meanwhile(() => typeIn(phone, '2027-02-28 08:00-13:00'));
+  for (const canShare of [false, true]) {
+    phone.files.setSharing(canShare);
+    await press('Back up');
+    await press('Make a backup');
+    await press('Back');
+  }
+  expect(suggestion()).toBeNull();
+  expect(phone.files.shared).toMatchObject([{ name: 'roadtally-backup-2027-03-02.jsonl' }]);
+});
