@@ -49,8 +49,6 @@ export function createLocationTasks(system: System) {
         });
       }
     },
-    getTaskOptionsAsync: async <Options>(name: string) =>
-      (registrations.get(name)?.options ?? null) as Options,
     Location: {
       Accuracy,
       hasStartedLocationUpdatesAsync: async (name: string) => registrations.has(name),

@@ -99,10 +99,7 @@ export function startProcess({
       watchMotionActivityAsync: motion.watchMotionActivityAsync,
     }),
     Notifications: mortal({ ...centre.calls, ...permissions.Notifications }),
-    TaskManager: {
-      defineTask: (name, executor) => void executors.set(name, executor),
-      getTaskOptionsAsync: tasks.getTaskOptionsAsync,
-    },
+    TaskManager: { defineTask: (name, executor) => void executors.set(name, executor) },
   };
 
   const app = createApp({

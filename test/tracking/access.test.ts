@@ -180,7 +180,9 @@ test('asking again for an "always" that iOS has forgotten was refused opens Sett
 });
 
 test('an app that never gets a fix after onboarding still asks to be opened', async () => {
-  const phone = await closedPhone();
+  const phone = await onboardedPhone();
+  await phone.send(tick());
+  phone.kill();
   await phone.wait(4 * DAY);
   expect(titles(phone.shown)).toEqual([REOPEN]);
 });

@@ -34,7 +34,7 @@ export function startIosTask({ Location }: ExpoModules, { dense }: TaskRequest):
 }
 
 export async function startAndroidTasks(modules: ExpoModules, request: TaskRequest): Promise<void> {
-  const { Location, TaskManager } = modules;
+  const { Location } = modules;
   const resting = { accuracy: Location.Accuracy.Balanced, timeInterval: 30 * SECOND, distanceInterval: 100 };
   // Without a screen each fix starts JavaScript anew, which draws on a daily quota of job time.
   const timeInterval = (request.headless ? 10 : 5) * SECOND;
@@ -48,8 +48,7 @@ export async function startAndroidTasks(modules: ExpoModules, request: TaskReque
   if (!request.dense || !request.always) return stopTask(modules, DRIVE_TASK);
 
   // Starting again restarts the GPS, which a new process for each fix must not do.
-  const current = await TaskManager.getTaskOptionsAsync<LocationTaskOptions | null>(DRIVE_TASK);
-  if (request.onScreen || current?.timeInterval !== timeInterval) {
+  if (request.onScreen || !(await Location.hasStartedLocationUpdatesAsync(DRIVE_TASK))) {
     await Location.startLocationUpdatesAsync(DRIVE_TASK, dense);
   }
 }

@@ -57,7 +57,7 @@ export interface ExpoModules {
   Print: Pick<typeof Print, 'printToFileAsync'>;
   Sharing: Pick<typeof Sharing, 'isAvailableAsync' | 'shareAsync'>;
   Speech: Pick<typeof Speech, 'speak'>;
-  TaskManager: Pick<typeof TaskManager, 'defineTask' | 'getTaskOptionsAsync'>;
+  TaskManager: Pick<typeof TaskManager, 'defineTask'>;
   /** Our own, from plugins/native. */
   VoiceModule: Pick<Voice, 'takeRequest' | 'keepProgress'> & {
     addListener(event: 'onVoiceRequest', listener: () => void): { remove(): void };
