@@ -1,3 +1,4 @@
+import { MINUTE } from '../../constants/time';
 import type { Command } from '../app/command';
 import type { Activity, Fix } from '../detection/types';
 import { autoSaveDue, purgeExpired } from '../logbook/upkeep';
@@ -5,12 +6,19 @@ import { advance } from './coordinator';
 import { recordHeartbeat, recordVisit } from './health';
 import { wantsLocation } from './sampling';
 
+const HEARTBEAT_EVERY = MINUTE;
+
 /** Fixes can still arrive after tracking was turned off or the data deleted. Those are not kept. */
 export function receiveFixes(fixes: readonly Fix[]): Command {
   return async (context) => {
-    if (!wantsLocation(context.draft) || fixes.length === 0) return;
+    const { draft, now } = context;
+    if (!wantsLocation(draft) || fixes.length === 0) return;
+    const before = draft.read('tracker');
+    await advance(context, { kind: 'fixes', fixes, now });
+    // iOS sends a fix a second and the detector takes one in five. The rest need no SQL at all.
+    const heardLately = before.heartbeat && Math.abs(now - before.heartbeat.at) < HEARTBEAT_EVERY;
+    if (heardLately && draft.read('tracker') === before) return;
     await recordHeartbeat(context, fixes[fixes.length - 1]);
-    await advance(context, { kind: 'fixes', fixes, now: context.now });
     await autoSaveDue(context);
   };
 }
