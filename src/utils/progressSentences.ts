@@ -1,5 +1,5 @@
 import type { Goal } from '../lib/logbook/goals';
-import { PACE_WEEKS, type Pace } from '../lib/logbook/pace';
+import type { Pace } from '../lib/logbook/pace';
 import { presetById } from '../lib/logbook/presets';
 import type { Totals } from '../lib/logbook/totals';
 import type { RegionRule, Setup } from '../lib/logbook/types';
@@ -29,7 +29,7 @@ function whenWords(day: Day, today: Day, formats: DateFormats): string {
 }
 
 export function paceSentence(pace: Pace | null, today: Day, formats: DateFormats): string {
-  if (!pace) return `Drives from the last ${PACE_WEEKS} weeks will show when you’ll finish.`;
+  if (!pace) return 'After your next drive, you’ll see when you’re likely to finish.';
   const weekly =
     pace.weeklyMin < 60 ? formatDuration(pace.weeklyMin) : counted(formatHours(pace.weeklyMin), 'hour');
   return `At your recent ${weekly} a week, you’ll finish ${whenWords(pace.finishOn, today, formats)}.`;

@@ -28,6 +28,10 @@ export function targetSentence(target: Target): string {
     .join(', ');
 }
 
+export function presetSentence(preset: Preset): string {
+  return preset.mandated ? targetSentence(preset) : `${targetSentence(preset)} · not mandated`;
+}
+
 export function ruleSentence(rule: RegionRule, preset: Preset): string {
   switch (rule) {
     case 'dailyCap':

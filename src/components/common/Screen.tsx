@@ -31,5 +31,12 @@ export function Screen({ header, footer, inTabs, list, children }: Props): React
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  footer: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    // Content fades out as it scrolls under the action.
+    boxShadow: `0 -4px 10px 4px ${colors.background}`,
+  },
 });

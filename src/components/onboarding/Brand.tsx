@@ -11,7 +11,7 @@ export function Brand(): ReactNode {
       <Text variant="headline" role="heading">
         Roadtally
       </Text>
-      <Text variant="label" color="secondary" centered>
+      <Text color="secondary" centered>
         Just drive. Your practice hours log themselves, and nothing leaves your phone.
       </Text>
     </View>

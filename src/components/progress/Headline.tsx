@@ -30,7 +30,7 @@ export function StillToDrive({ goals }: { goals: Goals }): ReactNode {
         {left}
         <Text color="secondary"> {left === '1' ? 'hour' : 'hours'}</Text>
       </Text>
-      <Text variant="label" color="secondary">
+      <Text color="secondary">
         {goals.total.leftMin > 0
           ? paceSentence(pace, today, formats)
           : `The total is there. Still short: ${parts.map(({ kind }) => CATEGORIES[kind].label.toLowerCase()).join(' and ')}.`}
@@ -51,7 +51,7 @@ export function Celebration({ goals, uncheckedMin }: { goals: Goals; uncheckedMi
         <Text variant="headline" role="heading" centered>
           Target reached
         </Text>
-        <Text variant="label" color="secondary" centered>
+        <Text color="secondary" centered>
           {`${counted(formatHours(goals.total.doneMin), 'hour')} in your logbook. `}
           {uncheckedMin > 0
             ? `${formatDuration(uncheckedMin)} of that is still unchecked.`

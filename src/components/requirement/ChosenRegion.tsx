@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { variantsOf, type Preset } from '../../lib/logbook/presets';
 import { nightWindowOf, rulesOf } from '../../lib/logbook/requirement';
-import { nightWindowWords, ruleSentence, targetSentence } from '../../utils/requirementSentences';
+import { nightWindowWords, presetSentence, ruleSentence } from '../../utils/requirementSentences';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
@@ -31,8 +31,8 @@ export function ChosenRegion({ preset, onChoose }: Props): ReactNode {
           <ChoiceRow
             key={variant.id}
             role="radio"
-            title={targetSentence(variant)}
-            detail={variant.appliesTo}
+            title={variant.appliesTo}
+            detail={presetSentence(variant)}
             checked={variant === preset}
             onPress={() => onChoose(variant.id)}
           />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { COUNTRIES, regionsOf, searchRegions, type Country, type Preset } from '../../lib/logbook/presets';
-import { targetSentence } from '../../utils/requirementSentences';
+import { presetSentence } from '../../utils/requirementSentences';
 import { RowGroup } from '../common/Card';
 import { Note } from '../common/Note';
 import { Row } from '../common/Row';
@@ -17,13 +17,9 @@ export function RegionList({ country, onChoose, error }: Props): ReactNode {
   const [search, setSearch] = useState('');
   const regions = search.trim() === '' ? regionsOf(country) : searchRegions(search);
   const describe = (preset: Preset): string =>
-    [
-      preset.country !== country && COUNTRIES[preset.country].name,
-      targetSentence(preset),
-      !preset.mandated && 'not mandated',
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    preset.country === country
+      ? presetSentence(preset)
+      : `${COUNTRIES[preset.country].name} · ${presetSentence(preset)}`;
 
   return (
     <>
