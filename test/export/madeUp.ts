@@ -11,6 +11,7 @@ import { presetById } from '../../src/lib/logbook/presets';
 import { setOfPreset } from '../../src/lib/logbook/requirement';
 import { creditTo } from '../../src/lib/backup/mergeSupervisors';
 import type { BroughtForward, Session, Settings, Supervisor } from '../../src/lib/logbook/types';
+import type { OnProgress } from '../../src/utils/inBatches';
 import { dayFromIso, type DayRange } from '../../src/utils/localTime';
 
 /** Half past seven on 1 January 2023 in Brisbane, early enough for 3,000 drives to be in the past. */
@@ -110,8 +111,14 @@ const REQUEST: ExportRequest = {
   today: dayFromIso('2027-03-02'),
 };
 
+interface Options extends Partial<ExportRequest> {
+  range?: DayRange;
+  onProgress?: OnProgress;
+}
+
 /** `content` is the CSV, or the PDF's HTML. */
-export async function exported(holdings: Holdings, request: Partial<ExportRequest> = {}, range?: DayRange) {
-  const file = await exportFile(extractOf(logbookOf(holdings), range) as Extract, { ...REQUEST, ...request });
+export async function exported(holdings: Holdings, { range, onProgress, ...request }: Options = {}) {
+  const extract = extractOf(logbookOf(holdings), range) as Extract;
+  const file = await exportFile(extract, { ...REQUEST, ...request }, onProgress);
   return { ...file, content: file.kind === 'pdf' ? file.html : file.text };
 }

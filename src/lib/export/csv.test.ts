@@ -5,7 +5,7 @@ import { dayFromIso } from '../../utils/localTime';
 import { logbookOf } from '../backup/holdings';
 import { tally } from '../logbook/totals';
 
-async function csv(recipe, request = {}, range = undefined) {
+async function csv(recipe, options = {}) {
   const file = await exported(madeUpLogbook(recipe), { format: 'csv', ...request }, range);
   return { ...file, rows: parse(Buffer.from(file.content), { bom: true, columns: true }) };
 }
@@ -90,8 +90,7 @@ test('a range includes both of its end days, and only saved drives', async () =>
   const range = { from: dayFromIso('2023-01-02'), to: dayFromIso('2023-01-03') };
   const { rows } = await csv(
     { drives: 8, each: (index) => (index === 3 ? { status: 'pending' } : {}) },
-    {},
-    range,
+    { range },
   );
   expect(rows.map(({ date }) => date)).toEqual(['2023-01-02', '2023-01-03', '2023-01-03']);
 });

@@ -24,12 +24,14 @@ export interface Column extends Pick<Cell, 'look'> {
   width: number;
 }
 
+const roomFor = (digits: string): number => 8 + 4.4 * Math.max(3, digits.length);
+
 /** What the region wants from the supervisor for each drive. */
 function regionColumns({ requirement }: Log): Column[] {
   const asked: Record<string, Column> = {
-    'supervisor licence number': { field: 'licence', head: 'Licence\nnumber', width: 56, look: 'boxed' },
+    'supervisor licence number': { field: 'licence', head: 'Licence\nnumber', width: 54, look: 'boxed' },
     'supervisor initials per drive': { field: 'signature', head: 'Initials', width: 44, look: 'boxed' },
-    'signature per drive': { field: 'signature', head: 'Signature', width: 72, look: 'boxed' },
+    'signature per drive': { field: 'signature', head: 'Signature', width: 68, look: 'boxed' },
   };
   return Object.keys(asked)
     .filter((need) => requirement.preset?.entryNeeds?.includes(need))
@@ -39,14 +41,16 @@ function regionColumns({ requirement }: Log): Column[] {
 export function columnsOf(log: Log): Column[] {
   const extra = regionColumns(log);
   const tight = extra.length > 0;
+  const { drives, driven, broughtForward } = log.totals;
+  const minutesWidth = roomFor(Math.max(100, driven.total + broughtForward.total).toFixed(1));
   const figures: Column[] = [
-    { field: 'number', head: 'No.', width: 26 },
-    { field: 'date', head: 'Date', width: 60 },
+    { field: 'number', head: 'No.', width: roomFor(String(drives)) },
+    { field: 'date', head: 'Date', width: 58 },
     // Where room is short, the two times go one above the other.
     { field: 'times', head: 'Start and end', width: tight ? 51 : 90 },
-    { field: 'day', head: 'Day\nmin', width: 35, look: 'right' },
-    { field: 'night', head: 'Night\nmin', width: 35, look: 'right' },
-    { field: 'total', head: 'Total\nmin', width: 35, look: 'right' },
+    { field: 'day', head: 'Day\nmin', width: minutesWidth, look: 'right' },
+    { field: 'night', head: 'Night\nmin', width: minutesWidth, look: 'right' },
+    { field: 'total', head: 'Total\nmin', width: minutesWidth, look: 'right' },
     { field: 'highway', head: 'Highway\nest. min', width: 39, look: 'right' },
     { field: 'distance', head: `Distance\n${log.settings.units}`, width: 38, look: 'right' },
     { field: 'marks', head: 'Mark', width: tight ? 27 : 45, look: 'centre' },

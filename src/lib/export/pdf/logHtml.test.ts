@@ -1,8 +1,8 @@
 import { exported, madeUpLogbook, PAPER_HOURS } from '../../../../test/export/madeUp';
 import { dayFromIso } from '../../../utils/localTime';
 
-async function pdf(recipe, request = {}, range = undefined) {
-  const file = await exported(madeUpLogbook(recipe), request, range);
+async function pdf(recipe, options = {}) {
+  const file = await exported(madeUpLogbook(recipe), options);
   const body = file.content.slice(file.content.indexOf('<body>'));
   return { ...file, words: body.replace(/(<[^>]*>|\s)+/g, ' ') };
 }
@@ -38,7 +38,7 @@ test('counted hours stand beside driven ones, with the hours brought forward', a
 
 test('a range says that it is only a part, and leaves out hours from before it', async () => {
   const range = { from: dayFromIso('2023-01-01'), to: dayFromIso('2023-01-31') };
-  const { words } = await pdf({ drives: 2, settings: { broughtForward: PAPER_HOURS } }, {}, range);
+  const { words } = await pdf({ drives: 2, settings: { broughtForward: PAPER_HOURS } }, { range });
   expect(words).toContain('2 drives, part of the logbook');
   expect(words).not.toContain('Brought forward');
 });

@@ -38,7 +38,7 @@ export async function logHtml(log: Log, onProgress?: OnProgress): Promise<string
   const room = height - footer(1, 1)(width).height;
   const pages = paginate(parts, room).map(
     ({ html }, index, { length }) =>
-      `<section><main style="min-height:${room}pt">${html}</main>${footer(index + 1, length)(width).html}</section>`,
+      `<section><div style="min-height:${room}pt">${html}</div>${footer(index + 1, length)(width).html}</section>`,
   );
   return `<!doctype html>
 <html lang="en">
