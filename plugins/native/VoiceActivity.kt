@@ -10,18 +10,14 @@ private const val GOOGLE_ASSISTANT = "com.google.android.googlequicksearchbox"
 class VoiceActivity : Activity() {
   override fun onCreate(savedInstanceState: Bundle?) {
     super.onCreate(savedInstanceState)
-    val phrase = intent.getStringExtra("phrase")
-    if (phrase != null && isCallerTrusted()) {
-      VoiceInbox.post(phrase)
+    val request = intent
+    // A caller can claim any referrer in its intent. Without that, the system names the real one,
+    // and for a launcher shortcut it names the app that the shortcut belongs to.
+    intent = Intent()
+    if (referrer?.host in setOf(packageName, GOOGLE_ASSISTANT)) {
+      request.getStringExtra("phrase")?.let(VoiceInbox::post)
     }
     startActivity(packageManager.getLaunchIntentForPackage(packageName))
     finish()
-  }
-
-  /** The system starts a launcher shortcut in the name of the app that it belongs to. */
-  private fun isCallerTrusted(): Boolean {
-    // A caller can claim any referrer in its intent. Without that, the system names the real one.
-    intent = Intent()
-    return referrer?.host in setOf(packageName, GOOGLE_ASSISTANT)
   }
 }
