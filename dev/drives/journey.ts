@@ -27,7 +27,7 @@ const BUS_LEAVES = '08:10';
 const EAST = 90;
 const SAME_SPOT_M = 100;
 const NEAR_HOME_M = 200_000;
-const FIXES_PER_REPORT = 6;
+const FIXES_PER_REPORT = 12;
 const BUCKLING_UP = stop(60);
 /** Long enough for the app to be sure that the drive is over. */
 const PARKED = stop(11 * 60);

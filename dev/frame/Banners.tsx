@@ -9,31 +9,35 @@ import { STATUS_BAR_HEIGHT } from './SystemBars';
 
 const SHOWN_FOR = 6 * SECOND;
 
-/** True for the first few seconds after it is given something new. */
-function useIsFresh(news: unknown): boolean {
-  const [stale, setStale] = useState<unknown>();
+/** Shows its children for a few seconds after it is given something new. */
+function Briefly({ news, children }: { news: object; children: ReactNode }): ReactNode {
+  const [stale, setStale] = useState<object>();
   useEffect(() => {
     const timer = setTimeout(() => setStale(news), SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [news]);
-  return news !== stale;
+  return news !== stale && children;
 }
 
-function Briefly({ news, children }: { news: unknown; children: ReactNode }): ReactNode {
-  return useIsFresh(news) && children;
+function NewNotifications(): ReactNode {
+  const tray = useStatus((status) => status.tray);
+  const [alreadyThere] = useState(tray);
+  return tray
+    .filter((shown) => !alreadyThere.includes(shown))
+    .map((shown) => (
+      <Briefly key={shown.id} news={shown}>
+        <Notification {...shown} />
+      </Briefly>
+    ));
 }
 
 /** What drops in at the top of the screen: a new notification over the app, and what the phone says aloud. */
 export function Banners(): ReactNode {
-  const tray = useStatus((status) => status.tray);
-  const { caption, appOpen } = useStatus(({ caption, app }) => ({ caption, appOpen: app !== null }));
+  const caption = useStatus((status) => status.caption);
+  const appOpen = useStatus(({ app }) => app !== null);
   return (
     <View role="log" style={styles.banners}>
-      {tray.map((shown) => (
-        <Briefly key={shown.id} news={shown}>
-          {appOpen && <Notification {...shown} />}
-        </Briefly>
-      ))}
+      {appOpen && <NewNotifications />}
       {caption && (
         <Briefly news={caption}>
           <Banner

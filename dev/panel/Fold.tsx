@@ -4,11 +4,12 @@ import { Icon, type IconName } from '../../src/components/common/Icon';
 import { Text } from '../../src/components/common/Text';
 import { Touchable } from '../../src/components/common/Touchable';
 import { space } from '../../src/constants/theme';
+import type { FoldTitle } from '../simulator/status';
 import { useSimulator, useStatus } from '../simulator/useSimulator';
 
 interface Props {
   icon: IconName;
-  title: string;
+  title: FoldTitle;
   summary: string;
   children: ReactNode;
 }

@@ -12,6 +12,7 @@ import { Steps } from './Steps';
 function Heading(): ReactNode {
   const simulator = useSimulator();
   const appOpen = useStatus(({ app }) => app !== null);
+  const writingSample = useStatus(({ job }) => job?.kind === 'sample');
   return (
     <View style={styles.heading}>
       <Image source={mark} aria-hidden style={styles.mark} />
@@ -27,6 +28,7 @@ function Heading(): ReactNode {
         small
         kind="secondary"
         label={appOpen ? 'Close the app' : 'Open the app'}
+        disabled={writingSample}
         onPress={() => (appOpen ? closeApp : openApp)(simulator)}
       />
     </View>

@@ -20,6 +20,7 @@ export function Steps(): ReactNode {
   const simulator = useSimulator();
   const current = useStatus(currentStep);
   const journey = useStatus(({ job }) => job?.journey);
+  const sampleUnfolded = useStatus(({ unfolded }) => unfolded === 'Sample logbook');
   const [closeAppFirst] = useRemembered('closeAppFirst');
   const skip = (
     <Button
@@ -38,7 +39,9 @@ export function Steps(): ReactNode {
         title="Set up the app"
         detail="Three short screens on the phone."
         action={current === 1 && skip}
-      />
+      >
+        {!sampleUnfolded && <JobStatus kind="sample" />}
+      </StepCard>
       <StepCard
         number={2}
         current={current}

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '../../src/constants/time';
+import { HOUR, MINUTE, SECOND } from '../../src/constants/time';
 import { sunIsDown } from '../../src/lib/conditions/sun';
 import { tick } from '../../src/lib/tracking/commands';
 import { recordedJourney, scriptedJourney, type Journey, type Whereabouts } from '../drives/journey';
@@ -10,14 +10,16 @@ import { runJob, type JobControls } from './job';
 import type { Simulator } from './simulator';
 
 /** In real milliseconds. */
-const FRAME = 50;
+const SHORTEST_FRAME = 50;
+/** The detector gives the same result for fixes that come up to a minute late. */
+const LONGEST_BATCH = 55 * SECOND;
 /** A longer silence in a recording is skipped, not sat through. */
 const LONGEST_WAIT = 10 * MINUTE;
 const LARGEST_FILE_MB = 20;
 const MORNING = '08:30';
 
 const CANCELLED = 'Cancelled, so the GPS has gone quiet. Move the clock on to see the drive end by itself.';
-const UNANNOUNCED = 'No notification this time. In the app, the Detection page under Settings says why.';
+const UNANNOUNCED = 'No notification this time. To see why, open Detection status in the app’s Settings.';
 
 /** Takes what is due off the front of a queue. */
 function takeDue<Timed extends { t: number }>(queue: Timed[], until: number): Timed[] {
@@ -25,21 +27,32 @@ function takeDue<Timed extends { t: number }>(queue: Timed[], until: number): Ti
   return queue.splice(0, firstLater < 0 ? queue.length : firstLater);
 }
 
+/** Hands fixes over in batches, as a phone does. A slow browser gets larger ones, and so keeps up. */
 async function feed({ phone, memory }: Simulator, journey: Journey, job: JobControls): Promise<void> {
   const { startAt, endAt } = journey;
   const fixes = [...journey.fixes];
   const activities = [...journey.activities];
   await phone.wait(Math.max(0, startAt - phone.now));
 
+  let frame = SHORTEST_FRAME;
   while (phone.now < endAt && !job.signal.aborted) {
-    const frameOver = new Promise((resolve) => setTimeout(resolve, FRAME));
+    const began = Date.now();
+    const { speed } = memory.getState();
+    const step = Math.min(LONGEST_BATCH, frame * speed);
+    const frameOver = new Promise((resolve) => setTimeout(resolve, step / speed));
+
     const from = Math.max(phone.now, (fixes.at(0)?.t ?? endAt) - LONGEST_WAIT);
-    const until = Math.min(endAt, from + FRAME * memory.getState().speed);
-    const due = takeDue(fixes, until);
-    await phone.feed(due, takeDue(activities, until));
+    const until = Math.min(endAt, from + step);
+    await phone.feed([], takeDue(activities, until));
+    const batch = takeDue(fixes, until);
+    if (batch.length > 0) {
+      await phone.deliver(batch);
+      memory.setState({ lastFix: batch.at(-1) });
+    }
     await phone.wait(until - phone.now);
-    if (due.length > 0) memory.setState({ lastFix: due.at(-1) });
+
     job.onProgress((until - startAt) / (endAt - startAt));
+    frame = Math.max(SHORTEST_FRAME, Date.now() - began);
     await frameOver;
   }
 }

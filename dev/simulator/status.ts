@@ -3,6 +3,9 @@ import type { App } from '../../src/lib/app/createApp';
 import type { Phone } from '../../test/phone/types';
 import type { Journey } from '../drives/journey';
 
+export type FoldTitle =
+  'Sample logbook' | 'Clock' | 'Playback' | 'Voice' | 'Permissions' | 'Storage' | 'Screen' | 'Start over';
+
 /** Long work, of which there is one at a time. */
 export interface Job {
   /** The part of the panel that shows it. */
@@ -26,8 +29,8 @@ export interface Status extends PhoneStatus {
   outcome: { kind: Job['kind']; text: string; failed: boolean } | null;
   /** Something that a real phone would say aloud or do outside the app. */
   caption: { kind: 'speech' | 'link'; text: string } | null;
-  /** The title of the group of controls that is unfolded. */
-  unfolded: string | null;
+  /** The group of controls that is open in the panel. */
+  unfolded: FoldTitle | null;
   /** A narrow window has room for only one of the two. */
   inFront: 'phone' | 'panel';
 }

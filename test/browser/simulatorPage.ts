@@ -13,11 +13,17 @@ export class SimulatorPage {
   readonly app: Locator;
   readonly panel: Locator;
   readonly notifications: Locator;
+  /** Home's big ring. Its name reads "Total: 0.3 of 50 hours". */
+  readonly ring: Locator;
+  /** The time in the status bar. */
+  readonly clock: Locator;
 
   constructor(readonly page: Page) {
     this.app = page.getByRole('main', { name: 'Phone' });
     this.panel = page.getByRole('complementary', { name: 'Simulator' });
     this.notifications = this.panelButton(/^Notification:/);
+    this.ring = this.button(/^Total:/);
+    this.clock = this.app.getByRole('timer').first();
   }
 
   /** A button on the phone. */
@@ -65,6 +71,15 @@ export class SimulatorPage {
     await this.tap(new RegExp(`^${field},`));
     await this.app.getByRole('dialog').locator('input').fill(value);
     await this.tap('Done');
+  }
+
+  /** From the Sessions tab, types in a drive and presses Save. */
+  async typeInDrive(date: string, start: string, end: string) {
+    await this.tap('Add a drive');
+    await this.pick('Date', date);
+    await this.pick('Start', start);
+    await this.pick('End', end);
+    await this.tap('Save');
   }
 
   /** Presses one of the panel's folded controls: `set('Permissions', 'Location', 'Denied')`. */
