@@ -70,7 +70,7 @@ export default function RestoreScreen(): ReactNode {
         <EmptyState
           icon="download-outline"
           title="Bring your hours to this phone"
-          body={`Choose a Roadtally backup file, of up to ${LARGEST_BACKUP_MB} MB. You’ll see what it holds before anything changes.`}
+          body={`Choose a Roadtally backup file, of up to ${LARGEST_BACKUP_MB}\u00a0MB. You’ll see what it holds before anything changes.`}
         />
       )}
     </Screen>

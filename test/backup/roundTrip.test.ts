@@ -80,7 +80,7 @@ test('backup, delete all and restore gives the identical logbook, and restoring 
       expect(await everythingOn(phone)).toEqual(original);
 
       writes = 0;
-      await restore(phone, file);
+      expect(await restore(phone, file)).toMatchObject({ changesAnything: false });
       expect(await everythingOn(phone)).toEqual(original);
       if (original.drives.size > 0) expect(writes).toBe(0);
     },

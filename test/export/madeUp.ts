@@ -9,7 +9,7 @@ import { CUSTOM_SET, DEFAULT_SETTINGS } from '../../src/lib/logbook/defaults';
 import { toTenth } from '../../src/lib/logbook/minutes';
 import { presetById } from '../../src/lib/logbook/presets';
 import { setOfPreset } from '../../src/lib/logbook/requirement';
-import { creditTo } from '../../src/lib/backup/mergeSupervisors';
+import { creditTo } from '../../src/lib/logbook/supervisors';
 import type { BroughtForward, Session, Settings, Supervisor } from '../../src/lib/logbook/types';
 import type { OnProgress } from '../../src/utils/inBatches';
 import { dayFromIso, type DayRange } from '../../src/utils/localTime';

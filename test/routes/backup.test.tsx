@@ -67,6 +67,16 @@ test('the preview says what a merge will do, and that a second one does nothing'
   expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
 });
 
+test('the preview warns when hours typed in on the phone may be the backup’s own drives', async () => {
+  const phone = await onboardedPhone();
+  await phone.send(bringForward({ ...PAPER_HOURS, totalMin: 1410, asOf: '2027-03-01' }));
+  const file = await oldPhonesBackup();
+  await mountApp(phone);
+  await chooseInSettings(phone, file);
+  expect(screen.getByText('Leave out its 22 h brought forward')).toBeVisible();
+  expect(screen.getByText(/or they will count twice/)).toBeVisible();
+});
+
 test.each([
   [/isn’t a Roadtally backup/, () => 'Dear diary'],
   [/its end is missing/, (file) => file.slice(0, -40)],

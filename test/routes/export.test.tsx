@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
+import { bringForward } from '../../src/lib/logbook/settings';
+import { PAPER_HOURS } from '../export/madeUp';
 import { pendingDrive, phoneIn, typeIn } from '../logbook';
 import { onboardedPhone } from '../phone/nodePhone';
 import { mountApp, pick, press } from './harness';
@@ -27,7 +29,7 @@ async function exportCsv(phone) {
 test('acceptance check 10: three saved sessions export as a header and three rows, with supervisors', async () => {
   const phone = await phoneWithThreeDrives();
   await openExport(phone);
-  await press('All dates');
+  await press('All');
   const [header, ...rows] = await exportCsv(phone);
   expect(header.join()).toBe('date,start,end,duration_h,distance,night_h,highway_h,supervisor,notes,source');
   expect(rows).toEqual([
@@ -41,10 +43,10 @@ test('the summary and the file follow the range', async () => {
   const phone = await phoneWithThreeDrives();
   await openExport(phone);
   expect(screen.getByText('2 h 15 min')).toBeVisible();
-  await press('Last month');
-  expect(screen.getByText('1 drive · 1 Feb 2027 – 28 Feb 2027')).toBeVisible();
+  await press('30 days');
+  expect(screen.getByText('2 drives · 1 Feb 2027 – 2 Mar 2027')).toBeVisible();
 
-  await press('Choose dates');
+  await press('Custom');
   await pick('To', '2027-02-27');
   expect(screen.getByText('No sessions in this range.')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Export PDF' })).toBeNull();
@@ -52,6 +54,16 @@ test('the summary and the file follow the range', async () => {
   await pick('To', '2027-01-31');
   await press('Include notes');
   expect((await exportCsv(phone)).map((row) => row[8])).toEqual(['notes', 'Hill starts']);
+});
+
+test('a custom range starts out with the hours brought forward, and says when it loses them', async () => {
+  const phone = await phoneWithThreeDrives();
+  await phone.send(bringForward(PAPER_HOURS));
+  await openExport(phone);
+  await press('Custom');
+  expect(screen.getByText('24 h 15 min')).toBeVisible();
+  await pick('From', '2027-01-01');
+  expect(screen.getByText('The hours brought forward are outside these dates.')).toBeVisible();
 });
 
 test('without sharing it says so and keeps the file', async () => {
@@ -103,5 +115,6 @@ test('a drive without a supervisor gets one with a tap', async () => {
 test('it names the official form and the unit', async () => {
   await openExport(await phoneIn('US-IN'));
   expect(screen.getByText(/accepts only its own record.*State Form 54706/)).toBeVisible();
-  expect(screen.getByText('For a spreadsheet, in miles')).toBeVisible();
+  await press('CSV');
+  expect(screen.getByText(/^For a spreadsheet, in miles/)).toBeVisible();
 });

@@ -1,9 +1,11 @@
+import { sameNight } from '../../lib/backup/mergeSetup';
 import type { Outcome } from '../../lib/backup/outcome';
+import { requirementOf } from '../../lib/logbook/requirement';
+import { tally } from '../../lib/logbook/totals';
 import type { Setup } from '../../lib/logbook/types';
 import { counted, formatDuration } from '../../utils/format';
+import { dayFromIso } from '../../utils/localTime';
 import { targetSentence } from '../../utils/requirementSentences';
-import { requirementOf } from '../../lib/logbook/requirement';
-import { sameNight } from '../../lib/backup/mergeSetup';
 import type { RowProps } from '../common/Row';
 
 const earlierMin = ({ settings }: Setup): number => settings.broughtForward?.totalMin ?? 0;
@@ -18,7 +20,7 @@ function driveRows({ added, updated, removed, overlapping }: Outcome): (RowProps
     },
     removed > 0 && {
       icon: 'arrow-undo-outline',
-      title: `Put ${counted(removed, 'drive')} in Recently removed`,
+      title: `Move ${counted(removed, 'drive')} to Recently removed`,
       detail: 'As in the backup.',
     },
     overlapping > 0 && {
@@ -40,6 +42,23 @@ function earlierHoursRow({ before, after }: Outcome, backup: Setup): RowProps | 
         title: `Leave out its ${hours}`,
         detail: 'This phone’s figure stays. You can change it in Settings.',
       };
+}
+
+/** Someone who thought their logbook lost may have typed its total in. Only they can tell. */
+function doubleCountRow({ before, after }: Outcome, backup: Setup): RowProps | false {
+  const typed = before.settings.broughtForward;
+  if (!typed || typed.totalMin <= earlierMin(backup)) return false;
+  const [held, willHold] = [before, after].map(
+    (logbook) => tally(logbook, { from: 0, to: dayFromIso(typed.asOf) }).drives,
+  );
+  return (
+    willHold > held && {
+      icon: 'alert-circle-outline',
+      color: 'accent',
+      title: `Keep the ${formatDuration(typed.totalMin)} brought forward here`,
+      detail: 'If that includes the backup’s drives, lower it in Settings, or they will count twice.',
+    }
+  );
 }
 
 function settingsRow({ kinship, before, after }: Outcome): RowProps {
@@ -67,7 +86,12 @@ export function outcomeRows(outcome: Outcome, backup: Setup): RowProps[] {
     detail: 'This phone already has these drives, or later copies of them.',
   };
   const rows = outcome.changesAnything
-    ? [...driveRows(outcome), earlierHoursRow(outcome, backup), settingsRow(outcome)]
+    ? [
+        ...driveRows(outcome),
+        earlierHoursRow(outcome, backup),
+        doubleCountRow(outcome, backup),
+        settingsRow(outcome),
+      ]
     : [nothing, earlierHoursRow(outcome, backup)];
   return rows.filter((row) => row !== false);
 }

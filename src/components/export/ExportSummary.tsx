@@ -14,6 +14,22 @@ interface Props extends Pick<ExportChoices, 'format'> {
   allDates: boolean;
 }
 
+/** Why the figure is not the hours driven, or not the one on Home. */
+function noteOn({ totals, settings }: Extract, format: Props['format']): string | null {
+  const difference = differenceSentence(totals);
+  if (format === 'csv') {
+    return (
+      difference &&
+      `A CSV lists drives only. The PDF shows the ${formatDuration(totals.counted.total)} that count`
+    );
+  }
+  const leftOut = settings.broughtForward && totals.broughtForward.total === 0;
+  return (
+    [difference, leftOut && 'The hours brought forward are outside these dates'].filter(Boolean).join('. ') ||
+    null
+  );
+}
+
 export function ExportSummary({ extract, format, allDates }: Props): ReactNode {
   const { formats } = useApp();
   if (!extract) {
@@ -28,13 +44,11 @@ export function ExportSummary({ extract, format, allDates }: Props): ReactNode {
     );
   }
   const { totals, days } = extract;
-  const difference = differenceSentence(totals);
-  const drivesOnly = `A CSV lists drives only. The PDF shows the ${formatDuration(totals.counted.total)} that count`;
   return (
     <HoursCard
       heading="In this export"
       minutes={format === 'pdf' ? totals.counted : totals.driven}
-      note={difference && (format === 'pdf' ? difference : drivesOnly)}
+      note={noteOn(extract, format)}
       detail={`${counted(totals.drives, 'drive')} · ${rangeWords(days, formats)}`}
     />
   );

@@ -3,10 +3,10 @@ import { useApp } from '../../hooks/useApp';
 import { useRequirement, useSettings } from '../../hooks/useLogbook';
 import type { ExportChoices } from '../../lib/export/exportFile';
 import { paperNameFor } from '../../lib/export/pdf/paper';
-import { RowGroup } from '../common/Card';
-import { ChoiceRow } from '../common/ChoiceRow';
+import { Chip, ChipRow } from '../common/Chip';
 import { Section } from '../common/Section';
 
+const FORMATS: ExportChoices['format'][] = ['pdf', 'csv'];
 const UNIT_NAMES = { km: 'kilometres', mi: 'miles' };
 
 interface Props {
@@ -18,33 +18,29 @@ export function FormatFields({ choices, onChange }: Props): ReactNode {
   const paper = paperNameFor(useRequirement(), useApp().device.locale());
   const { units } = useSettings();
   const { format, withNotes } = choices;
+  const purpose =
+    format === 'pdf'
+      ? `To print and sign, on ${paper} paper.`
+      : `For a spreadsheet, in ${UNIT_NAMES[units]}.`;
   return (
-    <Section title="Format" note="Neither file holds your routes or where you went.">
-      <RowGroup>
-        <ChoiceRow
-          role="radio"
-          icon="document-text-outline"
-          title="PDF"
-          detail={`To print and sign, on ${paper} paper`}
-          checked={format === 'pdf'}
-          onPress={() => onChange({ withNotes, format: 'pdf' })}
-        />
-        <ChoiceRow
-          role="radio"
-          icon="grid-outline"
-          title="CSV"
-          detail={`For a spreadsheet, in ${UNIT_NAMES[units]}`}
-          checked={format === 'csv'}
-          onPress={() => onChange({ withNotes, format: 'csv' })}
-        />
-        <ChoiceRow
-          role="switch"
-          icon="create-outline"
-          title="Include notes"
-          checked={withNotes}
+    <Section title="Format" note={`${purpose} It holds no routes.`}>
+      <ChipRow label="Format">
+        {FORMATS.map((each) => (
+          <Chip
+            key={each}
+            label={each.toUpperCase()}
+            selected={each === format}
+            onPress={() => onChange({ format: each, withNotes })}
+          />
+        ))}
+        <Chip
+          role="checkbox"
+          icon={withNotes ? 'checkbox' : 'square-outline'}
+          label="Include notes"
+          selected={withNotes}
           onPress={() => onChange({ format, withNotes: !withNotes })}
         />
-      </RowGroup>
+      </ChipRow>
     </Section>
   );
 }

@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
-import { useSnapshot, useToday } from '../../hooks/useSnapshot';
-import { daysOf, withEnd, type RangeChoice } from '../../lib/export/ranges';
-import { dayOfDrive, type DayRange } from '../../utils/localTime';
-import { Chip, ChipRow } from '../common/Chip';
+import { useLogbook } from '../../hooks/useLogbook';
+import { useToday } from '../../hooks/useSnapshot';
+import { daysOf, daysSoFar, withEnd, type RangeChoice } from '../../lib/export/ranges';
+import type { DayRange } from '../../utils/localTime';
+import { ChipChoice } from '../common/Chip';
 import { FieldPair } from '../common/Field';
 import { PickerField } from '../common/PickerField';
 import { Section } from '../common/Section';
 
-const QUICK_RANGES: { range: RangeChoice; label: string }[] = [
-  { range: 'all', label: 'All dates' },
-  { range: 'thisMonth', label: 'This month' },
-  { range: 'lastMonth', label: 'Last month' },
+type Option = 'all' | number | 'custom';
+
+const RANGES: { value: Option; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
+  { value: 'custom', label: 'Custom' },
 ];
 
 interface Props {
@@ -20,11 +24,11 @@ interface Props {
 
 export function RangeFields({ choice, onChange }: Props): ReactNode {
   const today = useToday();
-  const first = useSnapshot(({ saved }) => saved.at(-1));
-  const own = typeof choice === 'object' && choice;
-  const allSoFar = { from: Math.min(today, first ? dayOfDrive(first) : today), to: today };
+  const logbook = useLogbook();
+  const custom = typeof choice === 'object';
+  const range = daysOf(choice, today) ?? daysSoFar(logbook, today);
 
-  const endField = (range: DayRange, end: keyof DayRange, label: string): ReactNode => (
+  const endField = (end: keyof DayRange, label: string): ReactNode => (
     <PickerField
       label={label}
       mode="date"
@@ -36,21 +40,16 @@ export function RangeFields({ choice, onChange }: Props): ReactNode {
 
   return (
     <Section title="Dates">
-      <ChipRow label="Dates">
-        {QUICK_RANGES.map(({ range, label }) => (
-          <Chip key={label} label={label} selected={choice === range} onPress={() => onChange(range)} />
-        ))}
-        <Chip
-          icon="calendar-outline"
-          label="Choose dates"
-          selected={own !== false}
-          onPress={() => onChange(daysOf(choice, today) ?? allSoFar)}
-        />
-      </ChipRow>
-      {own && (
+      <ChipChoice
+        label="Dates"
+        options={RANGES}
+        value={custom ? 'custom' : choice}
+        onChange={(value: Option) => onChange(value === 'custom' ? range : value)}
+      />
+      {custom && (
         <FieldPair>
-          {endField(own, 'from', 'From')}
-          {endField(own, 'to', 'To')}
+          {endField('from', 'From')}
+          {endField('to', 'To')}
         </FieldPair>
       )}
     </Section>

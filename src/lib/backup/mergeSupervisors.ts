@@ -1,4 +1,4 @@
-import { nameKey } from '../logbook/supervisors';
+import { creditTo, nameKey } from '../logbook/supervisors';
 import type { Session, Supervisor } from '../logbook/types';
 import { byId } from './holdings';
 
@@ -7,16 +7,6 @@ export interface MergedSupervisors {
   /** Gives a drive of either side its supervisor's name and licence number as they now stand. */
   credit(session: Session): Session;
 }
-
-export const creditTo = ({
-  id,
-  name,
-  licence,
-}: Supervisor): Pick<Session, 'supervisorId' | 'supervisorName' | 'supervisorLicence'> => ({
-  supervisorId: id,
-  supervisorName: name,
-  supervisorLicence: licence,
-});
 
 /** One with the same id or name is the same person, and keeps the name that they have on the phone. */
 export function mergeSupervisors(

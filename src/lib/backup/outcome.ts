@@ -1,18 +1,23 @@
 import type { Logbook } from '../logbook/types';
 import { byId, logbookOf } from './holdings';
 import type { Plan } from './plan';
+import type { Holdings } from './types';
 
 /** A plan in the figures that the user is shown. */
 export interface Outcome extends Pick<Plan, 'kinship'> {
   changesAnything: boolean;
   added: number;
   updated: number;
-  /** They go to Recently removed. */
+  /** On the phone, but removed in the backup. */
   removed: number;
   /** Of those added or updated, the ones that will wait for review because their minutes are taken. */
   overlapping: number;
   before: Logbook;
   after: Logbook;
+}
+
+function allButDrives({ settings, requirementSet, supervisors, rejectedTrips }: Holdings): string {
+  return JSON.stringify([settings, requirementSet, supervisors, rejectedTrips]);
 }
 
 export function outcomeOf({ kinship, before, after, taken }: Plan): Outcome {
@@ -24,10 +29,10 @@ export function outcomeOf({ kinship, before, after, taken }: Plan): Outcome {
   const updated = arriving.filter(({ id }) => held.has(id)).length;
   return {
     kinship,
-    changesAnything: taken.size > 0 || kinship !== 'same',
+    changesAnything: taken.size > 0 || allButDrives(before) !== allButDrives(after),
     added: arriving.length - updated,
     updated,
-    removed: taken.size - arriving.length,
+    removed: was.filter(({ id }) => taken.has(id)).length - updated,
     overlapping: arriving.filter(({ doubt }) => doubt === 'overlap').length,
     before: logbookOf(before),
     after: logbookOf(after),

@@ -19,10 +19,16 @@ export interface Plan {
 
 const isConfirmed = (session: Session): boolean => session.status === 'saved' && !session.unchecked;
 
+/** A drive that the user has worked on can be pending again, after an overlap. */
+function isUntouched(session: Session): boolean {
+  const { supervisorName, notes, edited, overridden, typedIn } = session;
+  return awaitsReview(session) && !(supervisorName || notes || edited || overridden || typedIn);
+}
+
 /** The later copy wins, except that auto-save, however late, never outranks the user's own word. */
 function replaces(theirs: Session, ours: Session): boolean {
-  if (awaitsReview(theirs) && !awaitsReview(ours)) return false;
-  if (isConfirmed(theirs) && awaitsReview(ours) && ours.doubt !== 'overlap') return true;
+  if (isUntouched(theirs) && !isUntouched(ours)) return false;
+  if (isConfirmed(theirs) && isUntouched(ours) && ours.doubt !== 'overlap') return true;
   return theirs.updatedAt > ours.updatedAt;
 }
 

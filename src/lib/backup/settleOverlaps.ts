@@ -1,16 +1,7 @@
 import { DAY } from '../../constants/time';
 import { overlaps, type Span } from '../conditions/geo';
+import { doubtedForOverlap, withOverlapDoubt } from '../logbook/overlap';
 import type { Session } from '../logbook/types';
-
-function doubtedForOverlap(session: Session): Session {
-  return { ...session, status: 'pending', doubt: 'overlap', unchecked: false };
-}
-
-function withOverlapDoubt(session: Session, clashes: boolean): Session {
-  if (session.doubt && session.doubt !== 'overlap') return session;
-  const doubt = clashes ? 'overlap' : null;
-  return doubt === session.doubt ? session : { ...session, doubt };
-}
 
 /** Spans filed by the day they start. None lasts a day, so only the days beside it can clash. */
 function createTimetable(): { take(span: Span): void; isTaken(span: Span): boolean } {

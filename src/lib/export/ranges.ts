@@ -1,17 +1,21 @@
 import type { DateFormats } from '../../utils/format';
-import { startOfMonth, type Day, type DayRange } from '../../utils/localTime';
+import { dayFromIso, dayOfDrive, type Day, type DayRange } from '../../utils/localTime';
+import type { Logbook } from '../logbook/types';
 
-export type RangeChoice = 'all' | 'thisMonth' | 'lastMonth' | DayRange;
+/** A number stands for that many days, ending today. */
+export type RangeChoice = 'all' | number | DayRange;
 
 /** Undefined stands for all dates. */
 export function daysOf(choice: RangeChoice, today: Day): DayRange | undefined {
-  if (typeof choice === 'object') return choice;
-  const first = startOfMonth(today);
-  return {
-    all: undefined,
-    thisMonth: { from: first, to: today },
-    lastMonth: { from: startOfMonth(first - 1), to: first - 1 },
-  }[choice];
+  if (choice === 'all') return undefined;
+  return typeof choice === 'number' ? { from: today - choice + 1, to: today } : choice;
+}
+
+/** The shortest range up to today that leaves out no hours. */
+export function daysSoFar({ saved, settings }: Logbook, today: Day): DayRange {
+  const days = [today, ...saved.slice(-1).map(dayOfDrive)];
+  if (settings.broughtForward) days.push(dayFromIso(settings.broughtForward.asOf));
+  return { from: Math.min(...days), to: today };
 }
 
 /** An end that is moved past the other takes it along. */

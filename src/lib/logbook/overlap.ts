@@ -17,12 +17,23 @@ export async function refuseClash({ draft, device }: Context, session: Session):
   throw new Refusal(`Overlaps a drive on ${dateFormats(device.locale()).date(dayOfDrive(clash))}`, 'times');
 }
 
+/** What becomes of a session that returns to find its minutes taken. */
+export function doubtedForOverlap(session: Session): Session {
+  return { ...session, status: 'pending', doubt: session.doubt ?? 'overlap', unchecked: false };
+}
+
+/** Any other doubt comes first. A session that needs no change is returned as it is. */
+export function withOverlapDoubt(session: Session, clashes: boolean): Session {
+  if (session.doubt && session.doubt !== 'overlap') return session;
+  const doubt = clashes ? 'overlap' : null;
+  return doubt === session.doubt ? session : { ...session, doubt };
+}
+
 /** Raises or clears the overlap doubt on pending sessions, after the saved minutes in a span changed. */
 export async function reconsiderOverlaps({ draft, now }: Context, span: Span): Promise<void> {
   for (const session of await draft.sessions({ status: 'pending', overlapping: span })) {
-    if (session.doubt && session.doubt !== 'overlap') continue;
-    const doubt = (await findClash(draft, session)) ? 'overlap' : null;
-    if (doubt !== session.doubt) draft.putSession({ ...session, doubt, updatedAt: now });
+    const reconsidered = withOverlapDoubt(session, Boolean(await findClash(draft, session)));
+    if (reconsidered !== session) draft.putSession({ ...reconsidered, updatedAt: now });
   }
 }
 

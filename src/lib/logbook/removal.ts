@@ -1,5 +1,5 @@
 import { Refusal, type Command } from '../app/command';
-import { findClash, reconsiderOverlaps } from './overlap';
+import { doubtedForOverlap, findClash, reconsiderOverlaps } from './overlap';
 import { rememberRejection, takeBackRejection } from './regularTrips';
 import { awaitsReview, sessionInLog } from './session';
 import type { RemovalReason, Session } from './types';
@@ -40,9 +40,7 @@ export function restoreSessions(ids: readonly string[]): Command<Session[]> {
       if (!removed) throw new Refusal('That drive has gone for good.');
       if (removed.status !== 'discarded' || !removed.removal) continue;
       let session: Session = { ...removed, status: removed.removal.from, removal: null, updatedAt: now };
-      if (await findClash(draft, session)) {
-        session = { ...session, status: 'pending', doubt: session.doubt ?? 'overlap', unchecked: false };
-      }
+      if (await findClash(draft, session)) session = doubtedForOverlap(session);
       draft.putSession(session);
       takeBackRejection(draft, session);
       await reconsiderOverlaps(context, session);

@@ -13,7 +13,7 @@ export function nameKey(name: string): string {
   return name.toLowerCase().replaceAll('’', "'");
 }
 
-function creditTo({ id, name, licence }: Supervisor): Credit {
+export function creditTo({ id, name, licence }: Supervisor): Credit {
   return { supervisorId: id, supervisorName: name, supervisorLicence: licence };
 }
 
