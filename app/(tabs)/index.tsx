@@ -42,7 +42,11 @@ export default function HomeScreen(): ReactNode {
     <Screen
       inTabs
       footer={
-        !driving && <Button icon="play" label="Start Drive" onPress={() => run(startDrive('manual'))} />
+        driving ? (
+          <LiveDriveCard />
+        ) : (
+          <Button icon="play" label="Start Drive" onPress={() => run(startDrive('manual'))} />
+        )
       }
     >
       <TabHeader
@@ -50,7 +54,7 @@ export default function HomeScreen(): ReactNode {
         title={firstName ? `Hi, ${firstName}` : 'Your logbook'}
         action={watching && quietLine}
       />
-      {driving && <LiveDriveCard />}
+
       <StorageBanner />
       <HealthBanner />
       <Rings goals={goals} totals={totals} />

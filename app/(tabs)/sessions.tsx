@@ -61,7 +61,7 @@ export default function SessionsScreen(): ReactNode {
           />
         }
       />
-      <ChipChoice label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+      <ChipChoice fill label="Show" options={FILTERS} value={filter} onChange={setFilter} />
     </View>
   );
   return (

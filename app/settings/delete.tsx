@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -7,7 +8,6 @@ import { Banner } from '../../src/components/common/Banner';
 import { Button } from '../../src/components/common/Button';
 import { Screen } from '../../src/components/common/Screen';
 import { PageHeader } from '../../src/components/common/ScreenHeader';
-import { Text } from '../../src/components/common/Text';
 import { FormField } from '../../src/components/common/TextField';
 import { useSnapshot } from '../../src/hooks/useSnapshot';
 import { useSubmit } from '../../src/hooks/useSubmit';
@@ -42,7 +42,13 @@ export default function DeleteScreen(): ReactNode {
           title="This can’t be undone"
           detail={`It removes ${counted(drives, 'drive')}, your supervisors and your settings from this phone.`}
         />
-        <Text color="secondary">If you might want your hours again, go back and make a backup first.</Text>
+        <Button
+          kind="secondary"
+          small
+          icon="save-outline"
+          label="Make a backup first"
+          onPress={() => router.navigate('/settings/backup')}
+        />
         <FormField
           name="word"
           label="Type DELETE to confirm"

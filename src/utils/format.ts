@@ -36,6 +36,11 @@ export function formatDistance(metres: number, units: Units): string {
   return `${(metres / METRES_PER_UNIT[units]).toFixed(1)} ${units}`;
 }
 
+/** Keeps each number on the same line as its unit. */
+export function unbroken(figure: string): string {
+  return figure.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** "1 drive", "2.5 hours" */
 export function counted(count: number | string, noun: string): string {
   return `${count} ${noun}${Number(count) === 1 ? '' : 's'}`;

@@ -11,9 +11,11 @@ interface Props {
   onPress(): unknown;
   icon?: IconName;
   role?: 'radio' | 'checkbox';
+  /** Shares the row's width, which lets four chips fit the narrowest phone. */
+  fill?: boolean;
 }
 
-export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props): ReactNode {
+export function Chip({ label, selected, onPress, icon, role = 'radio', fill }: Props): ReactNode {
   const color = selected ? 'accent' : 'text';
   return (
     <Touchable
@@ -21,7 +23,7 @@ export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props):
       aria-label={label}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, fill && styles.fill, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
@@ -39,19 +41,20 @@ export function ChipRow({ label, children }: { label: string; children: ReactNod
   );
 }
 
-interface ChoiceProps<Value> {
+interface ChoiceProps<Value> extends Pick<Props, 'fill'> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange(value: Value): unknown;
 }
 
-export function ChipChoice<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function ChipChoice<Value>({ label, options, value, onChange, fill }: ChoiceProps<Value>): ReactNode {
   return (
     <ChipRow label={label}>
       {options.map((option) => (
         <Chip
           key={option.label}
+          fill={fill}
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     borderColor: colors.raised,
     backgroundColor: colors.raised,
   },
+  fill: { flexGrow: 1, paddingHorizontal: space.sm },
   selected: { borderColor: tones.accent.edge, backgroundColor: tones.accent.fill },
   label: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import { useSettings } from '../../hooks/useLogbook';
 import { useToday } from '../../hooks/useSnapshot';
 import type { Session } from '../../lib/logbook/types';
 import { DOUBT_WORDS } from '../../utils/driveSentences';
-import { formatDistance, formatDuration } from '../../utils/format';
+import { formatDistance, formatDuration, unbroken } from '../../utils/format';
 import { dayOfDrive } from '../../utils/localTime';
 import { Badge, type BadgeProps } from '../common/Badge';
 import { Text } from '../common/Text';
@@ -51,7 +51,7 @@ export function DriveRow({
   const { units } = useSettings();
   const stacked = useLargeText();
   const date = formats.nearDate(dayOfDrive(session), useToday());
-  const distance = session.distanceM > 0 && formatDistance(session.distanceM, units);
+  const distance = session.distanceM > 0 && unbroken(formatDistance(session.distanceM, units));
   const details = [formats.time(session.startAt, session.startOffsetMin), session.supervisorName || distance];
   const duration = formatDuration(session.durationMin);
   const badge = badgeOf(session, highlight);

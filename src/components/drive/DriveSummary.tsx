@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../constants/categories';
 import { space, type Color } from '../../constants/theme';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useLargeText } from '../../hooks/useApp';
 import { useSettings } from '../../hooks/useLogbook';
 import { useToday } from '../../hooks/useSnapshot';
 import type { Span, TrackPoint } from '../../lib/conditions/geo';
 import type { Figures } from '../../lib/logbook/measure';
 import type { Session } from '../../lib/logbook/types';
-import { formatDistance, formatDuration } from '../../utils/format';
+import { formatDistance, formatDuration, unbroken } from '../../utils/format';
 import { dayOfDrive, type LocalSpan } from '../../utils/localTime';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
@@ -26,6 +26,7 @@ export function DriveSummary({ span, figures, route, children }: Props): ReactNo
   const { formats } = useApp();
   const { units } = useSettings();
   const today = useToday();
+  const large = useLargeText();
   const { durationMin, distanceM, distanceIncomplete, nightMin, highwayMin } = figures;
   const distance = formatDistance(distanceM, units);
   const night = formatDuration(nightMin);
@@ -49,7 +50,7 @@ export function DriveSummary({ span, figures, route, children }: Props): ReactNo
             </Text>
           </View>
         </View>
-        <View style={styles.line}>
+        <View style={[styles.line, !large && styles.columns]}>
           <Figure
             label={distanceIncomplete ? 'Distance, incomplete' : 'Distance'}
             value={distanceM > 0 ? distance : '–'}
@@ -67,7 +68,7 @@ function Figure({ label, value, color }: { label: string; value: string; color?:
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.shrinking}>
       <Text variant="title" color={color}>
-        {value}
+        {unbroken(value)}
       </Text>
       <Text variant="caption" color="secondary">
         {label}
@@ -83,8 +84,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: space.sm,
+    columnGap: space.md,
     rowGap: space.xs,
   },
+  columns: { flexWrap: 'nowrap', alignItems: 'flex-start' },
   shrinking: { flexShrink: 1 },
 });

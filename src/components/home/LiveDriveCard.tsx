@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, tones } from '../../constants/theme';
 import { SECOND } from '../../constants/time';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useLargeText } from '../../hooks/useApp';
 import { useCommand } from '../../hooks/useCommand';
 import { useSettings } from '../../hooks/useLogbook';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -30,7 +30,7 @@ function useNow(): number {
 }
 
 function statusOf({ source, phase }: LiveDrive): string {
-  if (source !== 'auto') return 'Put the phone away, and press Stop when you’ve parked.';
+  if (source !== 'auto') return 'Press Stop when you’ve parked.';
   return phase === 'stopping'
     ? 'You seem to have parked. It will end by itself shortly.'
     : 'It ends by itself when you park.';
@@ -43,6 +43,7 @@ export function LiveDriveCard(): ReactNode {
   const { toast } = useOverlays();
   const run = useCommand();
   const now = useNow();
+  const large = useLargeText();
   if (!live) return null;
 
   async function stop(): Promise<void> {
@@ -66,9 +67,11 @@ export function LiveDriveCard(): ReactNode {
           </Text>
           {located && <Text variant="title">{formatDistance(live.distanceM, units)}</Text>}
         </View>
-        <Text variant="caption" color="secondary">
-          {statusOf(live)}
-        </Text>
+        {!large && (
+          <Text variant="caption" color="secondary">
+            {statusOf(live)}
+          </Text>
+        )}
       </View>
       <Button icon="stop" label="Stop" onPress={stop} />
     </Card>

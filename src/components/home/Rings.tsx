@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../constants/categories';
 import { space } from '../../constants/theme';
@@ -14,31 +14,50 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Ring } from './Ring';
 
+const SIZES = {
+  narrow: { total: 128, part: 42, figure: 'headline' },
+  usual: { total: 164, part: 50, figure: 'hero' },
+  largeText: { total: 216, part: 50, figure: 'hero' },
+} as const;
+
+const NARROW_CARD = 340;
+/** "68.4/120" is the most that fits across the ring. */
+const LONGEST_FIGURE = 8;
+
 const openProgress = (): void => router.navigate('/progress');
 const spoken = (goal: Goal): string => `${CATEGORIES[goal.kind].label}: ${goalSentence(goal)}`;
 
 export function Rings({ goals, totals }: { goals: Goals; totals: Totals }): ReactNode {
   const { total, night, highway } = goals;
-  const large = useLargeText();
-  const targetFitsBeside = total.doneMin < 100 * 60;
+  const [narrow, setNarrow] = useState(false);
+  const stacked = useLargeText();
+  const sizes = stacked ? SIZES.largeText : SIZES[narrow ? 'narrow' : 'usual'];
+  const done = formatHours(total.doneMin);
+  const target = targetOf(total);
+  const fitsAcross = `${done}/${target}`.length <= LONGEST_FIGURE;
   const difference = differenceSentence(totals);
+
   return (
-    <Card>
-      <View style={styles.rings}>
-        <Touchable aria-label={spoken(total)} onPress={openProgress}>
-          <Ring progress={total.progress} size={large ? 216 : 164} thickness={14} color="accent">
-            <Text variant="hero">
-              {formatHours(total.doneMin)}
-              {targetFitsBeside && <Target goal={total} />}
+    <Card onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < NARROW_CARD)}>
+      <View style={[styles.rings, !stacked && styles.across]}>
+        <Touchable aria-label={spoken(total)} onPress={openProgress} style={styles.total}>
+          <Ring progress={total.progress} size={sizes.total} thickness={sizes.total / 12} color="accent">
+            <Text variant={sizes.figure}>
+              {done}
+              {fitsAcross && (
+                <Text variant="caption" color="secondary">
+                  /{target}
+                </Text>
+              )}
             </Text>
             <Text variant="caption" color="secondary">
-              {targetFitsBeside ? 'hours' : `of ${targetOf(total)} hours`}
+              {fitsAcross ? 'hours' : `of ${target} h`}
             </Text>
           </Ring>
         </Touchable>
-        <View style={[styles.parts, large && styles.partsBelow]}>
-          <PartRing goal={night} totalMin={total.doneMin} />
-          <PartRing goal={highway} totalMin={total.doneMin} />
+        <View style={[styles.parts, !stacked && styles.rest]}>
+          <PartRing goal={night} totalMin={total.doneMin} size={sizes.part} />
+          <PartRing goal={highway} totalMin={total.doneMin} size={sizes.part} />
         </View>
       </View>
       {difference && (
@@ -50,29 +69,21 @@ export function Rings({ goals, totals }: { goals: Goals; totals: Totals }): Reac
   );
 }
 
-function Target({ goal }: { goal: Goal }): ReactNode {
-  return (
-    <Text variant="caption" color="secondary">
-      /{targetOf(goal)}
-    </Text>
-  );
-}
-
 /** A category with no target shows its share of all the hours. */
-function PartRing({ goal, totalMin }: { goal: Goal; totalMin: number }): ReactNode {
+function PartRing({ goal, totalMin, size }: { goal: Goal; totalMin: number; size: number }): ReactNode {
   const { label, icon, tone } = CATEGORIES[goal.kind];
   const required = goal.targetMin > 0;
   return (
     <Touchable aria-label={spoken(goal)} onPress={openProgress} style={styles.part}>
       <Ring
         progress={required ? goal.progress : goal.doneMin / (totalMin || 1)}
-        size={50}
-        thickness={6}
+        size={size}
+        thickness={size / 8}
         color={tone}
       >
-        <Icon name={icon} size={19} color={tone} />
+        <Icon name={icon} size={18} color={tone} />
       </Ring>
-      <View style={styles.words}>
+      <View style={styles.rest}>
         <Text variant="action">
           {formatHours(goal.doneMin)} {required ? `/ ${targetOf(goal)}` : 'h'}
         </Text>
@@ -85,22 +96,10 @@ function PartRing({ goal, totalMin }: { goal: Goal; totalMin: number }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  rings: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.lg,
-  },
-  parts: {
-    flexGrow: 1,
-    flexBasis: 112,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: space.lg,
-    columnGap: space.xs,
-  },
-  partsBelow: { flexBasis: '100%', flexDirection: 'column', flexWrap: 'nowrap' },
-  part: { flexGrow: 1, minWidth: 112, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1, width: 0 },
+  rings: { gap: space.md },
+  across: { flexDirection: 'row', alignItems: 'center' },
+  total: { alignSelf: 'center' },
+  parts: { gap: space.lg },
+  part: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  rest: { flex: 1 },
 });

@@ -8,17 +8,20 @@ export function Brand(): ReactNode {
   return (
     <View style={styles.brand}>
       <Image source={mark} aria-hidden style={styles.mark} />
-      <Text variant="headline" role="heading">
-        Roadtally
-      </Text>
-      <Text color="secondary" centered>
-        Just drive. Your practice hours log themselves, and nothing leaves your phone.
-      </Text>
+      <View style={styles.words}>
+        <Text variant="headline" role="heading">
+          Roadtally
+        </Text>
+        <Text variant="caption" color="secondary">
+          Your practice hours log themselves, and nothing leaves your phone.
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  mark: { width: 76, height: 76 },
+  brand: { flexDirection: 'row', gap: space.lg, paddingBottom: space.md },
+  mark: { width: 72, height: 72 },
+  words: { flex: 1 },
 });

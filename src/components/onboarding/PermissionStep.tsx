@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { Text } from '../common/Text';
-import { Step } from './Step';
 import { useAskPermission } from '../../hooks/useAskPermission';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Permission } from '../../lib/device/permissions';
 import { PERMISSIONS } from '../../utils/trackingSentences';
+import { Button } from '../common/Button';
+import { RowGroup } from '../common/Card';
+import { Note } from '../common/Note';
+import { Row } from '../common/Row';
+import { Step } from './Step';
 
 /** Explains each permission, and then asks for it. */
 export function PermissionStep({ onFinish }: { onFinish(): unknown }): ReactNode {
@@ -35,31 +36,35 @@ export function PermissionStep({ onFinish }: { onFinish(): unknown }): ReactNode
     <Button label="Finish" onPress={onFinish} />
   );
 
+  const ready =
+    access.alwaysLocation === 'granted'
+      ? 'Put the phone away and drive. Roadtally notices by itself.'
+      : 'Press Start Drive before you set off, and Stop when you’ve parked.';
+
   return (
     <Step
       step={3}
-      title="Let drives log themselves"
-      body="Roadtally asks for four things. Start Drive works without any of them."
+      title={current?.name ?? 'You’re ready to drive'}
+      body={current?.why ?? ready}
       footer={footer}
     >
-      {PERMISSIONS.map((each) => {
-        const granted = access[each.permission] === 'granted';
-        const outcome = (
-          <Text variant="badge" color={granted ? 'accent' : 'secondary'}>
-            {granted ? 'Allowed' : 'Off'}
-          </Text>
-        );
-        return (
-          <Banner
-            key={each.permission}
-            icon={each.icon}
-            tone={each === current ? 'accent' : undefined}
-            title={each.name}
-            detail={each.why}
-            trailing={toAsk.includes(each) ? undefined : outcome}
-          />
-        );
-      })}
+      <RowGroup>
+        {PERMISSIONS.map((each) => {
+          const granted = access[each.permission] === 'granted';
+          const answer = granted ? 'Allowed' : 'Off';
+          return (
+            <Row
+              key={each.permission}
+              icon={each.icon}
+              color={each === current ? 'accent' : undefined}
+              title={each.name}
+              value={toAsk.includes(each) ? undefined : answer}
+              valueColor={granted ? 'accent' : 'secondary'}
+            />
+          );
+        })}
+      </RowGroup>
+      <Note>These let drives log themselves. You can change each one later in Settings.</Note>
     </Step>
   );
 }

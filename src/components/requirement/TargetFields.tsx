@@ -39,6 +39,7 @@ export function TargetFields(): ReactNode {
   return (
     <>
       <ChipChoice
+        fill
         label="Country"
         options={PLACES}
         value={custom ? 'custom' : country}

@@ -41,7 +41,7 @@ export function WhenFields({ times, onChange, isNew, error }: Props): ReactNode 
   ];
   return (
     <Section title="When">
-      {isNew && <ChipChoice label="Day" options={days} value={times.day} onChange={setDay} />}
+      {isNew && <ChipChoice fill label="Day" options={days} value={times.day} onChange={setDay} />}
       <PickerField
         mode="date"
         label="Date"
@@ -50,7 +50,7 @@ export function WhenFields({ times, onChange, isNew, error }: Props): ReactNode 
         onChange={setDay}
       />
       <TimeFields times={times} onChange={setTimes} error={error} />
-      {isNew && <ChipChoice label="Length" options={LENGTHS} value={length} onChange={setLength} />}
+      {isNew && <ChipChoice fill label="Length" options={LENGTHS} value={length} onChange={setLength} />}
     </Section>
   );
 }
