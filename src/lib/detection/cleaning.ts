@@ -1,7 +1,7 @@
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import type { Sighting } from './inbox';
 import { derivedMps, isGap, isReachable, sureMetres, sureMps } from './steps';
-import { DETOUR, ELSEWHERE_M, PROBATION, SURPRISE_MPS, TRAIL } from './thresholds';
+import { DETOUR_RATIO, ELSEWHERE_M, PROBATION, SURPRISE_MPS, TRAIL } from './thresholds';
 
 /** Turns sightings into track points: jumps are left out and missing speeds filled in. */
 export interface Cleaner {
@@ -33,7 +33,7 @@ function isExpected(last: TrackPoint, sighting: Sighting): boolean {
 function wasJump(last: TrackPoint | undefined, suspect: Sighting, next: Sighting): boolean {
   if (!isReachable(suspect, next)) return true;
   if (!last || !isExpected(last, next)) return false;
-  return sureMetres(last, suspect) + sureMetres(suspect, next) > DETOUR * metresBetween(last, next);
+  return sureMetres(last, suspect) + sureMetres(suspect, next) > DETOUR_RATIO * metresBetween(last, next);
 }
 
 function append(before: TrackPoint[], sighting: Sighting): TrackPoint[] {

@@ -8,40 +8,42 @@ import {
   MANOEUVRE_PAUSE,
   MOVING_MPS,
   PROBATION,
+  PULLING_AWAY,
   TOWN_MPS,
-  WINDING,
+  WINDING_RATIO,
 } from './thresholds';
 
-/** How much of the time between two points a car seen at `speedMps` spent driving. */
+/** How long a car seen at `speedMps` needs to get from one point to another. */
 function drivingTime(from: TrackPoint, to: TrackPoint, speedMps: number): number {
-  if (!isGap(from, to)) return to.t - from.t;
-  const seconds = (WINDING * metresBetween(from, to)) / Math.max(speedMps, TOWN_MPS);
-  return Math.min(to.t - from.t, Math.round(seconds) * SECOND);
+  return Math.round((WINDING_RATIO * metresBetween(from, to)) / Math.max(speedMps, TOWN_MPS)) * SECOND;
 }
 
 /** When a car that stood at `from` must have left to be at `to`. */
 export function leftAt(from: TrackPoint, to: TrackPoint, speedMps = to.speedMps): number {
-  const time = drivingTime(from, to, speedMps);
+  if (!isGap(from, to)) return from.t;
+  const driving = drivingTime(from, to, speedMps);
+  const time = driving + Math.min(driving, PULLING_AWAY);
   // A long way in a long silence may have been covered at any time and by any means.
-  const unexplained = time > LATEST_WAKE && to.t - from.t > LONGEST_GAP;
-  return unexplained ? to.t : to.t - Math.min(time, LATEST_WAKE);
+  if (time > LATEST_WAKE && to.t - from.t > LONGEST_GAP) return to.t;
+  return Math.max(from.t, to.t - Math.min(time, LATEST_WAKE));
 }
 
 /** When a car that was under way at `from` must have come to rest at `to`. */
 export function arrivedAt(from: TrackPoint, to: TrackPoint): number {
-  return from.t + drivingTime(from, to, from.speedMps);
+  return Math.min(to.t, from.t + drivingTime(from, to, from.speedMps));
 }
 
-function showsMovement(previous: TrackPoint | undefined, point: TrackPoint): boolean {
-  const wokeElsewhere = !!previous && isGap(previous, point) && sureMetres(previous, point) > ELSEWHERE_M;
-  return wokeElsewhere || point.speedMps >= MOVING_MPS;
+function coversGround(from: TrackPoint, to: TrackPoint): boolean {
+  const metres = sureMetres(from, to);
+  return to.speedMps >= MOVING_MPS ? metres > 0 : isGap(from, to) && metres > ELSEWHERE_M;
 }
 
 /** The end of the trail, from the moment the car moved off. It leaves out the walk to the car. */
 export function sinceMovingOff(trail: readonly TrackPoint[]): TrackPoint[] {
   let first = trail.length - 1;
   for (let i = first; i >= 0 && trail[first].t - trail[i].t <= MANOEUVRE_PAUSE; i--) {
-    if (showsMovement(trail[i - 1], trail[i])) first = i;
+    const unbroken = i === first - 1 && trail[i].speedMps >= MOVING_MPS;
+    if (unbroken || (i > 0 && coversGround(trail[i - 1], trail[i]))) first = i;
   }
   const moving = trail.slice(first);
   if (first === 0) return moving;

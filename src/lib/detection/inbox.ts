@@ -1,5 +1,5 @@
 import type { TrackPoint } from '../conditions/geo';
-import { ASSUMED_ACCURACY_M, CONFIDENT, LATE_ARRIVAL, SLOT, WORST_ACCURACY_M } from './thresholds';
+import { ASSUMED_ACCURACY_M, CONFIDENT_PERCENT, LATE_ARRIVAL, SLOT, WORST_ACCURACY_M } from './thresholds';
 import type { Activity, Fix } from './types';
 
 /** A fix that makes sense by itself. It may still be a jump, and its speed may be missing. */
@@ -48,7 +48,8 @@ export function receiveFixes(inbox: Inbox, fixes: readonly Fix[], now: number): 
 
 export function receiveReport(inbox: Inbox, activity: Activity, now: number): Inbox {
   const report = { ...activity, t: arrivedBy(activity.t, now) };
-  const telling = report.kind !== 'unknown' && report.confidence >= CONFIDENT && Number.isFinite(report.t);
+  const telling =
+    report.kind !== 'unknown' && report.confidence >= CONFIDENT_PERCENT && Number.isFinite(report.t);
   const repeated = inbox.reports.some(({ t, kind }) => t === report.t && kind === report.kind);
   if (!telling || repeated) return inbox;
   const reports = [...inbox.reports, report].sort((a, b) => byTime(a, b) || a.kind.localeCompare(b.kind));

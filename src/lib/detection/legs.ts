@@ -1,20 +1,35 @@
-import type { Span, TrackPoint } from '../conditions/geo';
-import { follow, movementFrom } from './movement';
-import { SEAT_SWAP } from './thresholds';
+import { metresBetween, type Span, type TrackPoint } from '../conditions/geo';
+import { follow, movementFrom, restBetween } from './movement';
+import { ELSEWHERE_M, SEAT_SWAP } from './thresholds';
+
+interface Stretch extends Span {
+  metres: number;
+}
+
+function movingStretches([first, ...points]: readonly TrackPoint[]): Stretch[] {
+  const stretches: Stretch[] = [];
+  let before = movementFrom(first);
+  for (const point of points) {
+    const after = follow(before, point, null);
+    if (after.moved !== before.moved) {
+      const rest = restBetween(before, after);
+      const continued = rest < SEAT_SWAP ? stretches.pop() : undefined;
+      const { startAt, metres } = continued ?? { startAt: before.moved.t + rest, metres: 0 };
+      stretches.push({ startAt, endAt: after.moved.t, metres: metres + metresBetween(before.last, point) });
+    }
+    before = after;
+  }
+  return stretches;
+}
 
 /** The stretches of a drive in which the car moved, split at stops long enough to swap seats. */
 export function legsOf(points: readonly TrackPoint[], span: Span): Span[] {
-  const [first, ...rest] = points.filter(({ t }) => span.startAt <= t && t <= span.endAt);
-  if (!first) return [];
-  const legs: Span[] = [];
-  let movement = movementFrom(first);
-  for (const point of rest) {
-    const before = movement;
-    movement = follow(before, point, null);
-    if (movement.moved === before.moved) continue;
-    const leg = legs.at(-1);
-    if (leg && movement.setOffAt - leg.endAt < SEAT_SWAP) leg.endAt = movement.moved.t;
-    else legs.push({ startAt: movement.setOffAt, endAt: movement.moved.t });
-  }
-  return legs;
+  const inside = points.filter(({ t }) => span.startAt <= t && t <= span.endAt);
+  if (inside.length === 0) return [];
+  return movingStretches(inside)
+    .filter(({ metres }) => metres > ELSEWHERE_M)
+    .map(({ startAt, endAt }) => ({
+      startAt: startAt - span.startAt < SEAT_SWAP ? span.startAt : startAt,
+      endAt: span.endAt - endAt < SEAT_SWAP ? span.endAt : endAt,
+    }));
 }

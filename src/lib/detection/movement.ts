@@ -3,13 +3,13 @@ import { arrivedAt, leftAt } from './dating';
 import type { Sighting } from './inbox';
 import { isGap, isReachable, sureMetres, sureMps } from './steps';
 import {
-  CREEPING_MPS,
-  CREPT_M,
+  BEYOND_WALKING_MPS,
   DRIVING_MPS,
+  ELSEWHERE_M,
   GAP,
   LONGEST_GAP,
-  BEYOND_WALKING_MPS,
   MOVING_MPS,
+  STOPPING_AFTER,
   STROLLING_MPS,
   WALKED_AWAY,
 } from './thresholds';
@@ -36,14 +36,15 @@ export function movementFrom(point: TrackPoint): Movement {
 
 /** Whether a sighting after a gap is as far on as a car that never parked would be. */
 export function keptTravelling({ last, underWay }: Movement, next: Sighting): boolean {
-  return underWay && isGap(last, next) && sureMps(last, next) > DRIVING_MPS && isReachable(last, next);
+  if (!underWay || !isGap(last, next) || !isReachable(last, next)) return false;
+  // A short gap has no room to park in, so traffic may explain a slow crossing.
+  return sureMps(last, next) > (next.t - last.t < STOPPING_AFTER ? MOVING_MPS : DRIVING_MPS);
 }
 
 /** The slowest pace that can be taken for the car's. */
 function slowestCarMps({ walkedMs }: Movement, activity: ActivityKind | null): number {
-  if (activity === 'automotive') return CREEPING_MPS;
   if (activity === 'walking' || activity === 'running') return DRIVING_MPS;
-  return walkedMs >= WALKED_AWAY ? BEYOND_WALKING_MPS : MOVING_MPS;
+  return walkedMs >= WALKED_AWAY && activity !== 'automotive' ? BEYOND_WALKING_MPS : MOVING_MPS;
 }
 
 /** Below the pace of a car, a walker keeps going and a jam moves in short bursts. */
@@ -53,7 +54,7 @@ function followSlowly(movement: Movement, previous: TrackPoint): Movement {
   const strolling = isGap(previous, last) ? sureMetres(previous, last) > 0 : last.speedMps >= STROLLING_MPS;
   if (!strolling) return { ...movement, walkedMs: 0 };
   const walkedMs = movement.walkedMs + last.t - previous.t;
-  const crept = walkedMs < WALKED_AWAY && sureMetres(moved, last) >= CREPT_M;
+  const crept = walkedMs < WALKED_AWAY && sureMetres(moved, last) >= ELSEWHERE_M;
   return { ...movement, walkedMs, moved: crept ? last : moved };
 }
 

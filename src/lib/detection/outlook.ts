@@ -2,14 +2,14 @@ import { LONGEST_DRIVE } from '../../constants/time';
 import type { DriveClock } from './clock';
 import { remindAt } from './manual';
 import { awaitedSighting, readUntil, type Pipeline } from './pipeline';
-import { CANDIDATE_PATIENCE, GAP, LATE_ARRIVAL, STOPPING_AFTER } from './thresholds';
+import { GAP, LATE_ARRIVAL, STOPPING_AFTER } from './thresholds';
 import { givenUpAt, movedAt, verdictOn } from './trip';
 import type { OpenDrive, Outlook, Phase } from './types';
 
 function phaseOf({ journey, motion }: Pipeline, now: number): Phase {
   switch (journey.mode) {
     case 'resting': {
-      const feelsLikeCar = motion?.kind === 'automotive' && now - motion.firstAt < CANDIDATE_PATIENCE;
+      const feelsLikeCar = motion?.kind === 'automotive' && now - motion.firstAt < STOPPING_AFTER;
       return feelsLikeCar ? 'candidate' : 'idle';
     }
     case 'candidate':

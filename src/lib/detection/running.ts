@@ -1,30 +1,29 @@
 import type { TrackPoint } from '../conditions/geo';
-import type { Movement } from './movement';
+import { looksPedalled } from './bicycle';
 import { isGap } from './steps';
 import { DRIVING_MPS, LONGEST_CRAWL, MOVING_MPS, UNSTEADY_WEIGHT } from './thresholds';
+import type { Trip } from './trip';
 import type { ActivityKind } from './types';
 
 /** A spell at the pace of both a jam and a run. A jam keeps stopping and surging, and a runner does not. */
 export interface Crawl {
-  /** When the car came to rest before it. */
-  restedAt: number;
   steadyMs: number;
+  /** When the car came to rest before it, and whether the trip looked pedalled then. */
+  restedAt: number;
+  pedalled: boolean;
 }
 
-export function followCrawl(
-  crawl: Crawl | null,
-  { last, moved }: Movement,
-  point: TrackPoint,
-  activity: ActivityKind | null,
-): Crawl | null {
-  if (activity === 'automotive') return null;
-  const steady = point.speedMps >= MOVING_MPS && point.speedMps <= DRIVING_MPS && !isGap(last, point);
-  const steadyMs = (crawl?.steadyMs ?? 0) + (point.t - last.t) * (steady ? 1 : -UNSTEADY_WEIGHT);
-  if (crawl && steadyMs > 0) return { ...crawl, steadyMs };
-  return point.speedMps < MOVING_MPS ? { restedAt: moved.t, steadyMs: 0 } : null;
+export function followCrawl(trip: Trip, point: TrackPoint, activity: ActivityKind | null): Crawl | null {
+  const { last, moved } = trip.movement;
+  const runningPace = point.speedMps >= MOVING_MPS && point.speedMps <= DRIVING_MPS;
+  const steady = runningPace && activity !== 'automotive' && !isGap(last, point);
+  const steadyMs = (trip.crawl?.steadyMs ?? 0) + (point.t - last.t) * (steady ? 1 : -UNSTEADY_WEIGHT);
+  if (trip.crawl && (steadyMs > 0 || runningPace)) return { ...trip.crawl, steadyMs: Math.max(0, steadyMs) };
+  // Nobody leaves a moving car, so a run starts from a halt.
+  if (point.speedMps >= MOVING_MPS) return null;
+  return { steadyMs: 0, restedAt: moved.t, pedalled: looksPedalled(trip.signs) };
 }
 
-/** When the car was parked, if the crawl has turned out to be a run. */
-export function parkedForRunAt(crawl: Crawl | null): number | null {
-  return crawl && crawl.steadyMs >= LONGEST_CRAWL ? crawl.restedAt : null;
+export function isRun(crawl: Crawl): boolean {
+  return crawl.steadyMs >= LONGEST_CRAWL;
 }

@@ -1,6 +1,6 @@
 import { feltMovingOffAt, sinceMovingOff } from './dating';
 import { become, resting, type Candidate, type Moment, type Resting, type Transition } from './journey';
-import { CANDIDATE_PATIENCE, SUSTAINED, SUSTAINED_M } from './thresholds';
+import { STOPPING_AFTER, SUSTAINED, SUSTAINED_M } from './thresholds';
 import { extend, givenUpAt, hasParked, isDriving, movedAt, tripFrom, type Trip } from './trip';
 import type { DetectorEvent } from './types';
 
@@ -20,9 +20,10 @@ export function hasDriven(trip: Trip): boolean {
   return trip.drivenM >= SUSTAINED_M;
 }
 
-/** A car that has driven may wait as long as in any drive. A false alarm is let go sooner, to spare the battery. */
-export function lapsesAt(trip: Trip): number {
-  return hasDriven(trip) ? givenUpAt(trip) : trip.drivenAt + CANDIDATE_PATIENCE;
+/** A car that has driven may wait as long as in any drive. A false alarm goes sooner, to spare the battery. */
+export function expireCandidate({ trip }: Candidate, at: number): Transition | null {
+  if (hasDriven(trip)) return at >= givenUpAt(trip) ? become({ mode: 'interrupted', trip }) : null;
+  return at >= trip.drivenAt + STOPPING_AFTER ? become(resting(trip.startAt)) : null;
 }
 
 export function openingEvents({ trip, points }: Candidate): DetectorEvent[] {
@@ -34,7 +35,10 @@ export function openingEvents({ trip, points }: Candidate): DetectorEvent[] {
 
 export function weighCandidate(before: Candidate, moment: Moment): Transition {
   const trip = extend(before.trip, moment.point, moment.activity);
-  if (hasParked(before.trip, trip)) return watchForMovement(resting(movedAt(before.trip)), moment);
+  // A wild speed from a car that went nowhere must not become the start of the drive that follows.
+  const falseAlarm = before.trip.travelledM === 0 && !before.trip.movement.underWay && trip.movement.underWay;
+  if (falseAlarm || hasParked(before.trip, trip))
+    return watchForMovement(resting(movedAt(before.trip)), moment);
   const candidate: Candidate = { mode: 'candidate', trip, points: [...before.points, moment.point] };
   const sustained = hasDriven(trip) && movedAt(trip) - trip.startAt >= SUSTAINED;
   return sustained ? become({ mode: 'detected', trip }, ...openingEvents(candidate)) : become(candidate);

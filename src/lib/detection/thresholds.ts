@@ -1,8 +1,12 @@
 import { HOUR, MINUTE, SECOND } from '../../constants/time';
 
-// Durations are in milliseconds. docs/detection.md gives the reasoning behind each rule.
+// Names without a unit are durations. docs/detection.md gives the reason for each rule.
 
-/** The detector reads one fix from each slot of this length. */
+const KMH = 1 / 3.6;
+
+// Reading fixes
+
+/** One fix is read from each slot of this length. */
 export const SLOT = 5 * SECOND;
 /** A fix waits this long for earlier ones that are still on their way. */
 export const LATE_ARRIVAL = MINUTE;
@@ -11,45 +15,59 @@ export const GAP = 45 * SECOND;
 /** How much of the recent track is remembered. */
 export const TRAIL = 2 * MINUTE;
 
-// Trusting a fix
-export const ASSUMED_ACCURACY_M = 50;
-export const WORST_ACCURACY_M = 500;
-export const FASTEST_CAR_MPS = 70;
-/** A step this much faster than the speed before it must be borne out by the next fix. */
-export const SURPRISE_MPS = 5;
-/** Fixes that stay this long in a place that could not be reached are right, and the old place was wrong. */
-export const PROBATION = 20 * SECOND;
-/** Speed is derived over enough time for position error to amount to no more than this. */
-export const SPEED_ERROR_MPS = 5;
+// Trusting fixes and motion reports
 
-// Motion reports
-export const CONFIDENT = 50;
+export const ASSUMED_ACCURACY_M = 50;
+/** Anything worse comes from a phone mast. */
+export const WORST_ACCURACY_M = 500;
+export const FASTEST_CAR_MPS = 250 * KMH;
+/** A step this much faster than the speed on either side of it may be a jump. */
+export const SURPRISE_MPS = 5;
+/** A fix this far from the one before a gap is in another place. */
+export const ELSEWHERE_M = 100;
+/** How long the fixes after a possible jump have to refute it. */
+export const PROBATION = 20 * SECOND;
+/** A fix was a jump if going by way of it makes the path this much longer. */
+export const DETOUR_RATIO = 1.5;
+/** Speed is derived over enough time for position error to amount to no more than this. */
+export const SPEED_ERROR_MPS = 3;
+export const CONFIDENT_PERCENT = 50;
 export const REPORT_LIFE = 5 * MINUTE;
 
 // Paces
+
 export const STROLLING_MPS = 0.5;
 export const MOVING_MPS = 2;
+export const BEYOND_WALKING_MPS = 4;
 export const DRIVING_MPS = 5;
-/** Progress across a town as the crow flies, stops included. */
-export const TOWN_MPS = 8;
-export const TUNNEL_MPS = 60 / 3.6;
+/** Progress through a town, stops included. */
+export const TOWN_MPS = 25 * KMH;
+export const TUNNEL_MPS = 60 * KMH;
 
-// Moving and resting
-export const ELSEWHERE_M = 200;
+// Telling the car from the person
+
+/** A walking pace held for this long without a halt is a walk. */
+export const WALKED_AWAY = 45 * SECOND;
+/** A running pace held for this long is a run. */
 export const LONGEST_CRAWL = 20 * MINUTE;
+/** Each second at another pace takes back this many seconds of it. */
 export const UNSTEADY_WEIGHT = 4;
-export const WINDING = 1.2;
-export const DETOUR = 1.5;
-export const WALKED_AWAY = 40 * SECOND;
-/** A pause this short, on the way out of a driveway or car park, is part of moving off. */
-export const MANOEUVRE_PAUSE = 45 * SECOND;
-/** A sleeping phone wakes within this long of moving off. */
+
+// Dating the ends
+
+/** A pause this short, on the way out of a driveway or car park, is part of the drive. */
+export const MANOEUVRE_PAUSE = 90 * SECOND;
+/** The first stretch, out of the parking place, goes at half speed and costs up to this much more. */
+export const PULLING_AWAY = 30 * SECOND;
+/** How much longer a road is than the straight line. */
+export const WINDING_RATIO = 1.1;
+/** No start is put further than this before the first fix of the drive. */
 export const LATEST_WAKE = 8 * MINUTE;
 
 // Phases
+
 export const SUSTAINED = 2 * MINUTE;
 export const SUSTAINED_M = 250;
-export const CANDIDATE_PATIENCE = 2 * MINUTE;
 export const STOPPING_AFTER = 3 * MINUTE;
 export const PARKED_AFTER = STOPPING_AFTER + 5 * MINUTE;
 export const LONGEST_GAP = 30 * MINUTE;
@@ -57,27 +75,24 @@ export const LONGEST_GAP = 30 * MINUTE;
 export const TUNNEL_PATIENCE = LONGEST_GAP - 2 * MINUTE;
 export const SHORTEST_DRIVE = 5 * MINUTE;
 export const SHORTEST_DRIVE_M = 1000;
-export const SEAT_SWAP = 2 * MINUTE;
+/** Long enough to change drivers, and longer than most red lights. */
+export const SEAT_SWAP = 90 * SECOND;
 
 // Drives that the user started
+
 export const REMIND_AT_REST = 20 * MINUTE;
 export const LONGEST_REST = HOUR;
 export const LONGEST_UNSEEN = 3 * HOUR;
 
-// Bicycles
-export const FAST_MPS = 45 / 3.6;
-export const FAST_SHARE = 0.25;
-export const BEYOND_PEDALLING_MPS = 80 / 3.6;
+// Telling a car from a bicycle
+
+/** Signs are read over steps at least this long, so that they come out alike at any sampling rate. */
+export const SIGN_STEP = 8 * SECOND;
+export const AUTOMOTIVE_SHARE = 0.5;
+export const BEYOND_PEDALLING_MPS = 80 * KMH;
 export const BEYOND_PEDALLING = 30 * SECOND;
-export const ENGINE_WATTS_PER_KG = 5;
-export const ENGINE_SHARE = 0.08;
-export const HALTED_MPS = 3;
-export const CRUISING_MPS = 6.5;
-export const LAUNCH = 17 * SECOND;
-export const LAUNCH_EVERY = 2 * MINUTE;
-export const FEWEST_LAUNCHES = 3;
-export const AUTOMOTIVE_SHARE = 0.25;
-export const CREEPING_MPS = 2;
-export const CREPT_M = 100;
-export const BEYOND_WALKING_MPS = 5;
-export const ENGINE_SCORE = 1;
+export const FAST_MPS = 36 * KMH;
+export const FAST_SHARE = 0.6;
+/** A change of speed this large within one step is brisk. */
+export const BRISK_MPS = 2.5;
+export const BRISK_MPS_PER_MINUTE = 6.5;

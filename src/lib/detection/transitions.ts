@@ -11,8 +11,8 @@ import {
 } from './journey';
 import { endManual, followManual } from './manual';
 import { feelMovement } from './movement';
-import { parkedForRunAt } from './running';
-import { lapsesAt, watchForMovement, weighCandidate } from './starting';
+import { isRun } from './running';
+import { expireCandidate, watchForMovement, weighCandidate } from './starting';
 import { LONGEST_GAP } from './thresholds';
 import { extend, givenUpAt, hasParked, movedAt, verdictOn } from './trip';
 import type { Activity, DetectorEvent } from './types';
@@ -20,8 +20,9 @@ import type { Activity, DetectorEvent } from './types';
 function followDetected({ trip: before }: Detected, moment: Moment): Transition {
   const { point, activity } = moment;
   const trip = extend(before, point, activity);
-  const parkedAt = parkedForRunAt(trip.crawl);
-  if (parkedAt !== null) return become(resting(point.t), verdictOn(trip, parkedAt));
+  if (trip.crawl && isRun(trip.crawl)) {
+    return become(resting(point.t), verdictOn(trip, trip.crawl.restedAt, trip.crawl.pedalled));
+  }
   if (hasParked(before, trip) || point.t - trip.startAt > LONGEST_DRIVE) {
     return become(watchForMovement(resting(movedAt(before)), moment).journey, verdictOn(before));
   }
@@ -82,7 +83,7 @@ function expire(journey: Journey, at: number): Transition | null {
     case 'resting':
       return null;
     case 'candidate':
-      return at >= lapsesAt(journey.trip) ? become(resting(journey.trip.startAt)) : null;
+      return expireCandidate(journey, at);
     case 'detected':
       return at >= givenUpAt(journey.trip)
         ? become({ mode: 'interrupted', trip: journey.trip }, verdictOn(journey.trip))

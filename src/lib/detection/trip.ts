@@ -1,6 +1,6 @@
 import { isMeasurable, stepMetres } from '../conditions/distance';
 import { metresBetween, type TrackPoint } from '../conditions/geo';
-import { addSigns, looksPedalled, NO_SIGNS, type Signs } from './bicycle';
+import { addSigns, looksPedalled, signsFrom, type Signs } from './bicycle';
 import { follow, movementFrom, restBetween, type Movement } from './movement';
 import { followCrawl, type Crawl } from './running';
 import {
@@ -40,7 +40,7 @@ export function tripFrom(point: TrackPoint): Trip {
     drivenM: 0,
     drivenAt: point.t,
     crawl: null,
-    signs: NO_SIGNS,
+    signs: signsFrom(point),
   };
 }
 
@@ -62,7 +62,7 @@ export function extend(trip: Trip, point: TrackPoint, activity: ActivityKind | n
     drivenM: trip.drivenM + (driven ? metres : 0),
     drivenAt: driven ? point.t : trip.drivenAt,
     crawl: followCrawl(trip.crawl, trip.movement, point, activity),
-    signs: addSigns(trip.signs, trip.movement.last, point, activity),
+    signs: addSigns(trip.signs, point, activity),
   };
 }
 
@@ -82,9 +82,13 @@ export function givenUpAt(trip: Trip): number {
 }
 
 /** What becomes of a detected drive that ends at `endAt`. */
-export function verdictOn(trip: Trip, endAt = movedAt(trip)): DetectorEvent {
+export function verdictOn(
+  trip: Trip,
+  endAt = movedAt(trip),
+  pedalled = looksPedalled(trip.signs),
+): DetectorEvent {
   const span = { startAt: trip.startAt, endAt };
   if (endAt - trip.startAt < SHORTEST_DRIVE) return { kind: 'dropped', reason: 'too-brief', ...span };
   if (trip.travelledM < SHORTEST_DRIVE_M) return { kind: 'dropped', reason: 'too-near', ...span };
-  return { kind: 'ended', doubt: looksPedalled(trip.signs) ? 'bicycle' : null, ...span };
+  return { kind: 'ended', doubt: pedalled ? 'bicycle' : null, ...span };
 }

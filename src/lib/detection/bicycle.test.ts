@@ -1,0 +1,48 @@
+import { play, report } from '../../../test/detection/play';
+import { firstLesson, road } from '../../../test/detection/road';
+
+const SEEDS = Array.from({ length: 5 }, (_, i) => i + 101);
+const RECEIVERS = [{}, { everyS: 10 }, { reportsSpeed: false }];
+const doubts = (...input) => play(...input).drives.map(({ doubt }) => doubt ?? 'none');
+
+function commute(way, kmh) {
+  for (let i = 0; i < 8; i++) {
+    way.go(way.between(1, 3), (kmh / 3.6) * way.between(0.9, 1.1), 0.5).brake(1);
+    way.stand(way.between(0.1, 0.7));
+  }
+  return way.fixes;
+}
+
+it.each([
+  [25, 40, 1.2],
+  [25, 40, 0.6],
+  [25, 28, 1],
+  [25, 28, 0.6],
+])('asks nothing about a first lesson at %s to %s km/h, accelerating at %s m/s²', (...style) => {
+  for (const receiver of RECEIVERS) {
+    for (const seed of SEEDS) {
+      expect(doubts(firstLesson(road({ ...receiver, seed }).stand(1), ...style).fixes)).toEqual(['none']);
+    }
+  }
+});
+
+it('asks nothing about a steady 40 km/h', () => {
+  expect(doubts(road().go(10, 40 / 3.6).fixes)).toEqual(['none']);
+});
+
+it.each([20, 24, 28])('asks about a ride at %s km/h with traffic lights', (kmh) => {
+  for (const seed of SEEDS) expect(doubts(commute(road({ seed }).stand(1), kmh))).toEqual(['bicycle']);
+});
+
+it('asks about a ride with a fast descent', () => {
+  expect(doubts(road().go(15, 6, 0.4).go(4, 15, 0.4).go(5, 7, 0.4).fixes)).toEqual(['bicycle']);
+});
+
+it('believes motion reports only if most of them are automotive', () => {
+  const { fixes } = road().go(12, 6.5, 0.4);
+  const reports = (usual, rare) =>
+    Array.from({ length: 12 }, (_, i) => report(i % 4 === 3 ? rare : usual, i));
+  expect(doubts(fixes, ...reports('automotive', 'cycling'))).toEqual(['none']);
+  expect(doubts(fixes, ...reports('cycling', 'automotive'))).toEqual(['bicycle']);
+  expect(doubts(fixes, report('automotive', 4))).toEqual(['bicycle']);
+});

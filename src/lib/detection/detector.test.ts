@@ -1,0 +1,128 @@
+import { at, deliveries, feed, minutesOf, play, report, tick } from '../../../test/detection/play';
+import { road } from '../../../test/detection/road';
+import { detect, outlook } from './detector';
+
+const setOff = (options = {}) => road(options).stand(3);
+const phaseAfter = (way) => outlook(feed(deliveries(way.fixes)).state).phase;
+
+describe('phases', () => {
+  it('go from idle to candidate, driving, stopping and idle again', () => {
+    const way = setOff();
+    expect(phaseAfter(way)).toBe('idle');
+    expect(phaseAfter(way.go(0.25, 15))).toBe('candidate');
+    expect(phaseAfter(way.go(3, 15))).toBe('driving');
+    expect(phaseAfter(way.go(5, 15).stand(2.5))).toBe('driving');
+    expect(phaseAfter(way.stand(1))).toBe('stopping');
+    expect(phaseAfter(way.go(0.5, 15))).toBe('driving');
+    expect(phaseAfter(way.stand(9.5))).toBe('idle');
+  });
+
+  it('make a candidate of an automotive report, and let it go if the car never moves', () => {
+    const felt = feed([report('automotive', 0)]);
+    expect(outlook(felt.state)).toMatchObject({ phase: 'candidate', wantsDenseFixes: true });
+    const later = feed(deliveries(road().stand(4).fixes), felt.state);
+    expect(outlook(later.state).wantsDenseFixes).toBe(false);
+    expect(later.events).toEqual([]);
+  });
+
+  it('keep a candidate through a long wait in its first two minutes', () => {
+    expect(play(setOff().go(1, 14).stand(5).go(8, 14).stand(10).fixes).drives).toEqual([{ from: 3, to: 17 }]);
+  });
+});
+
+describe('the ends of a drive', () => {
+  it('leave out the walks to and from the car', () => {
+    const way = road().walk(5).stand(1).go(10, 14).stand(0.5).walk(15);
+    expect(play(way.fixes).drives).toEqual([{ from: 6, to: 16 }]);
+  });
+
+  it('leave out a run that starts from the car park', () => {
+    expect(play(setOff().go(10, 14).stand(2).go(40, 3.2).fixes).drives).toEqual([{ from: 3, to: 13 }]);
+  });
+
+  it.each([
+    [7.5, 1],
+    [8.5, 2],
+  ])('with a stop of %s minutes make %s drives', (minutes, count) => {
+    expect(play(setOff().go(6, 14).stand(minutes).go(6, 14).stand(10).fixes).drives).toHaveLength(count);
+  });
+
+  it.each([1.5, 3])('hold a jam that creeps at %s m/s', (speedMps) => {
+    const way = setOff().go(5, 14);
+    for (let i = 0; i < 20; i++) way.stand(1).go(0.5, speedMps);
+    const { drives, events } = play(way.go(5, 14).stand(10).fixes);
+    expect(drives).toEqual([{ from: 3, to: 43 }]);
+    expect(events.filter(({ kind }) => kind === 'ended')).toHaveLength(1);
+  });
+
+  it('are estimated when the phone wakes late', () => {
+    const way = setOff().loseSignal().stand(60).go(2, 14).findSignal().go(8, 14).stand(10);
+    const [{ startAt }] = play(way.fixes).events;
+    expect(Math.abs(minutesOf(startAt) - 63)).toBeLessThan(1);
+  });
+
+  it('follow motion reports where there are no fixes', () => {
+    const way = setOff().go(6, 14).loseSignal().go(10, 14);
+    const reports = [10, 13, 16, 19].map((minute) => report('automotive', minute));
+    expect(play(way.fixes, ...reports, report('walking', 20)).drives).toEqual([{ from: 3, to: 19 }]);
+  });
+});
+
+describe('short drives', () => {
+  it('are dropped under five minutes', () => {
+    const { events } = play(setOff().go(4, 14).stand(10).fixes);
+    expect(events.at(-1)).toMatchObject({ kind: 'dropped', reason: 'too-brief' });
+  });
+
+  it('are dropped under a kilometre', () => {
+    const { events } = play(setOff().go(0.8, 8).stand(5).go(0.8, 8).stand(10).fixes);
+    expect(events.at(-1)).toMatchObject({ kind: 'dropped', reason: 'too-near' });
+  });
+});
+
+describe('silence', () => {
+  it.each([
+    [14, 9],
+    [25, 29],
+  ])('from %s m/s ends the drive after %s minutes, as announced', (speedMps, minutes) => {
+    const { state } = feed(deliveries(setOff().go(10, speedMps).fixes));
+    const due = at(13 + minutes);
+    expect(outlook(state).drive.endsBySilenceAt).toBe(due);
+    expect(feed([tick(due - 1)], state).drives).toEqual([]);
+    expect(feed([tick(due)], state).drives).toEqual([{ from: 3, to: 13 }]);
+  });
+
+  it.each([14, 25])('is part of the drive if the phone travelled on at %s m/s', (speedMps) => {
+    const way = setOff().go(6, speedMps).loseSignal().go(25, speedMps).findSignal().go(6, speedMps);
+    expect(play(way.stand(10).fixes).drives).toEqual([{ from: 3, to: 40 }]);
+  });
+
+  it.each([1, 3])('loses nothing when it begins %s minutes into the drive', (minutes) => {
+    const way = setOff().go(minutes, 14).loseSignal().go(12, 14).findSignal().go(6, 14).stand(10);
+    expect(play(way.fixes).drives).toEqual([{ from: 3, to: 21 + minutes }]);
+  });
+
+  it('is not counted if the car was parked', () => {
+    const way = setOff().go(10, 25).loseSignal().go(5, 25).stand(15).findSignal().stand(10);
+    expect(play(way.fixes).drives).toEqual([{ from: 3, to: 19 }]);
+  });
+});
+
+describe('the state', () => {
+  it('is no larger in the third hour of a drive than in its tenth minute', () => {
+    const size = (minutes) => JSON.stringify(feed(deliveries(setOff().go(minutes, 20).fixes)).state).length;
+    expect(size(150)).toBeLessThan(size(10) * 1.05);
+  });
+
+  it('holds one position once a drive is over', () => {
+    const { state } = play(setOff().go(10, 14).stand(1).walk(10).fixes);
+    expect(JSON.stringify(state).match(/"lat"/g)).toHaveLength(1);
+  });
+
+  it('is the same object after a repeated fix or an idle tick', () => {
+    const inputs = deliveries(setOff().go(5, 14).fixes);
+    const { state } = feed(inputs);
+    expect(detect(state, inputs.at(-1)).state).toBe(state);
+    expect(detect(state, tick(at(8) + 1)).state).toBe(state);
+  });
+});
