@@ -61,7 +61,7 @@ export function extend(trip: Trip, point: TrackPoint, activity: ActivityKind | n
     travelledM: trip.travelledM + metres,
     drivenM: trip.drivenM + (driven ? metres : 0),
     drivenAt: driven ? point.t : trip.drivenAt,
-    crawl: followCrawl(trip.crawl, trip.movement, point, activity),
+    crawl: followCrawl(trip, point, activity),
     signs: addSigns(trip.signs, point, activity),
   };
 }
