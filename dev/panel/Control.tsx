@@ -71,6 +71,6 @@ export function Actions<Value>({ label, options, onPress, disabled }: ActionsPro
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  label: { width: 112 },
+  label: { width: 124 },
   options: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });

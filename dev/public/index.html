@@ -15,6 +15,11 @@
       #root {
         display: flex;
       }
+      #root > p {
+        margin: auto;
+        font-family: system-ui, sans-serif;
+        opacity: 0.7;
+      }
       /* A phone's scroll bars take no room. */
       main * {
         scrollbar-width: none;
@@ -22,6 +27,6 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p>Starting Roadtally. The first time takes about a minute.</p></div>
   </body>
 </html>

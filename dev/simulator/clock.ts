@@ -3,13 +3,14 @@ import { tick } from '../../src/lib/tracking/commands';
 import { homeIn } from '../drives/localSky';
 import type { Simulator } from './simulator';
 
-/** Runs the phone's clock in real time, except while a job has the phone. */
+/** Runs the phone's clock in real time, except while a drive plays or the phone is being replaced. */
 export function keepTime({ phone, status }: Simulator): void {
   let lastAt = Date.now();
   setInterval(() => {
     const elapsed = Date.now() - lastAt;
     lastAt += elapsed;
-    if (!status.getState().job) void phone.wait(elapsed);
+    const { job } = status.getState();
+    if (!job || job.kind === 'sample') void phone.wait(elapsed);
   }, SECOND);
 }
 

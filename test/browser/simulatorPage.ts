@@ -132,7 +132,8 @@ export class SimulatorPage {
     await Promise.all([this.page.waitForEvent('load'), this.panelButton('Erase and start over').click()]);
   }
 
+  /** Waits for as long as the test has. */
   private jobDone() {
-    return expect(this.panelButton('Cancel')).toBeHidden({ timeout: 100_000 });
+    return expect(this.panelButton('Cancel')).toBeHidden({ timeout: 0 });
   }
 }
