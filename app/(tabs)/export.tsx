@@ -54,9 +54,9 @@ export default function ExportScreen(): ReactNode {
       <JobProblem job={job} />
       <LooseEnds range={range} />
       <RangeFields choice={dates} onChange={setDates} />
+      <FormatFields choices={choices} onChange={setChoices} />
       <ExportSummary extract={extract} format={choices.format} allDates={dates === 'all'} />
       {ownForm !== null && <Note>{ownForm}</Note>}
-      <FormatFields choices={choices} onChange={setChoices} />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ async function hoursOnHome(sim: SimulatorPage) {
 test('the CSV downloads and the PDF opens for printing, with the same drives and Home’s total', async ({
   sim,
 }) => {
-  await sim.loadSample(300);
+  await sim.loadSample();
   const hours = await hoursOnHome(sim);
   await sim.openTab('Export');
   const pages = await exportPdf(sim);
