@@ -65,7 +65,7 @@ export default function SessionsScreen(): ReactNode {
     </View>
   );
   return (
-    <Screen inTabs list header={header}>
+    <Screen inTabs list={sessions.length > 0} header={header}>
       {sessions.length === 0 ? (
         <EmptyState {...WHEN_EMPTY[filter]} />
       ) : (

@@ -87,7 +87,8 @@ export function dateFormats({ languageTag, uses24HourClock }: Locale): DateForma
   return {
     clock,
     time,
-    times: (span) => `${time(span.startAt, span.startOffsetMin)} – ${time(span.endAt, span.endOffsetMin)}`,
+    times: (span) =>
+      unbroken(`${time(span.startAt, span.startOffsetMin)} – ${time(span.endAt, span.endOffsetMin)}`),
     date,
     dayAndMonth: writer(DAY, { day: 'numeric', month: 'short' }),
     nearDate(day, today) {

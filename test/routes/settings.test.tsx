@@ -42,7 +42,7 @@ test('a region says what its figures rest on, and asks for a target where it has
   await mountApp(newPhone());
   await press(/^New South Wales/);
   expect(screen.getByText(/^New South Wales accepts only its own record/)).toBeOnTheScreen();
-  await press('Change region');
+  await press('New South Wales, Change');
   await press(/^Northern Territory/);
   expect(screen.getByText(/^This target is not mandated/)).toBeOnTheScreen();
   expect(screen.getByText(/Confirm them with your licensing authority/)).toBeOnTheScreen();

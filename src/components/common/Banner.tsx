@@ -3,7 +3,7 @@ import { tones, type Tone } from '../../constants/theme';
 import { Card } from './Card';
 import { Row, type RowProps } from './Row';
 
-export interface BannerProps extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'onPress' | 'trailing'> {
+export interface BannerProps extends Omit<RowProps, 'color'> {
   /** Without one, the banner is a plain card. */
   tone?: Tone;
 }

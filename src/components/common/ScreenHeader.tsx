@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
   page: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   start: { alignItems: 'flex-start', paddingLeft: space.xs },
-  end: { alignItems: 'flex-end', paddingRight: space.lg },
+  end: { alignItems: 'flex-end', paddingLeft: space.sm, paddingRight: space.lg },
   balanced: { width: 84 },
   title: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { space } from '../../constants/theme';
 
 interface Revealer {
   reveal(view: View | null): void;
-  /** Names the view to keep in sight when the keyboard takes room. */
+  /** Also keeps the view in sight when the keyboard takes room. */
   follow(view: View | null): void;
 }
 
@@ -21,6 +21,7 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
     () => ({
       follow(view) {
         followed.current = view;
+        this.reveal(view);
       },
       reveal(view) {
         if (!content.current) return;

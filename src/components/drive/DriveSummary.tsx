@@ -50,13 +50,13 @@ export function DriveSummary({ span, figures, route, children }: Props): ReactNo
             </Text>
           </View>
         </View>
-        <View style={[styles.line, !large && styles.columns]}>
+        <View style={styles.line}>
           <Figure
             label={distanceIncomplete ? 'Distance, incomplete' : 'Distance'}
             value={distanceM > 0 ? distance : '–'}
           />
           <Figure label={CATEGORIES.night.label} value={night} color="night" />
-          <Figure label={CATEGORIES.highway.label} value={highway} color="highway" />
+          <Figure label={CATEGORIES.highway.label} value={highway} color="highway" yielding={!large} />
         </View>
         {children}
       </View>
@@ -64,9 +64,22 @@ export function DriveSummary({ span, figures, route, children }: Props): ReactNo
   );
 }
 
-function Figure({ label, value, color }: { label: string; value: string; color?: Color }): ReactNode {
+interface FigureProps {
+  label: string;
+  value: string;
+  color?: Color;
+  /** Its label wraps, to keep it beside the others on a narrow phone. */
+  yielding?: boolean;
+}
+
+function Figure({ label, value, color, yielding }: FigureProps): ReactNode {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.shrinking}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.figure, yielding && styles.yielding]}
+    >
       <Text variant="title" color={color}>
         {unbroken(value)}
       </Text>
@@ -87,6 +100,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  columns: { flexWrap: 'nowrap', alignItems: 'flex-start' },
+  figure: { flexGrow: 1, flexShrink: 1 },
+  yielding: { flexGrow: 4, flexBasis: 72 },
   shrinking: { flexShrink: 1 },
 });

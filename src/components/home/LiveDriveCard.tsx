@@ -56,7 +56,7 @@ export function LiveDriveCard(): ReactNode {
     <Card style={styles.card}>
       <View style={styles.heading}>
         <Icon name="radio-button-on" color="accent" size={16} />
-        <Text variant="strong" color="accent" role="heading" style={styles.shrinking}>
+        <Text variant="action" color="accent" role="heading" style={styles.shrinking}>
           Drive in progress
         </Text>
       </View>

@@ -3,7 +3,6 @@ import { variantsOf, type Preset } from '../../lib/logbook/presets';
 import { nightWindowOf, rulesOf } from '../../lib/logbook/requirement';
 import { nightWindowWords, presetSentence, ruleSentence } from '../../utils/requirementSentences';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { Note } from '../common/Note';
@@ -24,7 +23,9 @@ export function ChosenRegion({ preset, onChoose }: Props): ReactNode {
         tone="accent"
         icon="location-outline"
         title={preset.label}
-        trailing={<Button kind="link" label="Change" spoken="Change region" onPress={() => onChoose('')} />}
+        value="Change"
+        valueColor="accent"
+        onPress={() => onChoose('')}
       />
       <RowGroup role="radiogroup" aria-label="Which applies to you">
         {variantsOf(preset.region).map((variant) => (

@@ -1,16 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import type { Session } from '../../lib/logbook/types';
 import { Card } from '../common/Card';
+import { ScrollArea } from '../common/ScrollArea';
 import { DriveRow } from '../drive/DriveRow';
 
 interface Props {
   sessions: readonly Session[];
   intro: ReactNode;
-  empty: ReactElement;
+  empty: ReactNode;
   /** The buttons under each drive. */
   actionsFor(session: Session): ReactNode;
 }
@@ -19,7 +20,7 @@ const review = ({ id }: Session): void => router.navigate(`/review/${id}`);
 
 /** Drives that are each settled with one tap. */
 export function TriageList({ sessions, intro, empty, actionsFor }: Props): ReactNode {
-  if (sessions.length === 0) return empty;
+  if (sessions.length === 0) return <ScrollArea>{empty}</ScrollArea>;
   return (
     <FlashList
       data={sessions}

@@ -6,8 +6,8 @@ export function LearnerNameField(): ReactNode {
     <FormField
       name="learnerName"
       label="Learner’s name"
-      placeholder="As on your learner licence"
-      hint="Optional."
+      placeholder="Full name"
+      hint="Optional. Use the name on your learner licence."
       autoCapitalize="words"
       autoComplete="name"
       autoCorrect={false}
