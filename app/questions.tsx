@@ -18,9 +18,7 @@ export default function QuestionsScreen(): ReactNode {
   const dismissAll = rides.length > 1 && (
     <Button
       label={
-        rides.length === sessions.length
-          ? `Dismiss all ${rides.length}`
-          : `Dismiss ${rides.length} rides and usual trips`
+        rides.length === sessions.length ? 'Dismiss all' : `Dismiss ${rides.length} rides and usual trips`
       }
       onPress={() => remove(rides, 'discarded')}
     />

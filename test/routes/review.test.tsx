@@ -118,7 +118,7 @@ test('trips in doubt share one row on Home and are dismissed together', async ()
   await mountApp(phone);
   expect(phone.shown).toHaveLength(2);
   await press('Were you driving?, 3 trips wait for your answer.');
-  await press('Dismiss all 3');
+  await press('Dismiss all');
 
   expect(phone.snapshot()).toMatchObject({ saved: [], pending: [] });
 });

@@ -13,12 +13,18 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, body, tone = 'accent', children }: Props): ReactNode {
+export function IconDisc({ icon, tone = 'accent' }: Pick<Props, 'icon' | 'tone'>): ReactNode {
+  return (
+    <View style={[styles.disc, { backgroundColor: tones[tone].fill }]}>
+      <Icon name={icon} size={28} color={tone} />
+    </View>
+  );
+}
+
+export function EmptyState({ icon, title, body, tone, children }: Props): ReactNode {
   return (
     <View style={styles.state}>
-      <View style={[styles.disc, { backgroundColor: tones[tone].fill }]}>
-        <Icon name={icon} size={28} color={tone} />
-      </View>
+      <IconDisc icon={icon} tone={tone} />
       <Text variant="strong" centered>
         {title}
       </Text>

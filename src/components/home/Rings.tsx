@@ -85,7 +85,10 @@ function PartRing({ goal, totalMin, size }: { goal: Goal; totalMin: number; size
       </Ring>
       <View style={styles.rest}>
         <Text variant="action">
-          {formatHours(goal.doneMin)} {required ? `/ ${targetOf(goal)}` : 'h'}
+          {formatHours(goal.doneMin)}
+          <Text variant="caption" color="secondary">
+            {required ? `/${targetOf(goal)}` : ' h'}
+          </Text>
         </Text>
         <Text variant="caption" color="secondary">
           {label}

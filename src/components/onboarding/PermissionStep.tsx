@@ -5,6 +5,7 @@ import type { Permission } from '../../lib/device/permissions';
 import { PERMISSIONS } from '../../utils/trackingSentences';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
+import { IconDisc } from '../common/EmptyState';
 import { Note } from '../common/Note';
 import { Row } from '../common/Row';
 import { Step } from './Step';
@@ -44,6 +45,7 @@ export function PermissionStep({ onFinish }: { onFinish(): unknown }): ReactNode
   return (
     <Step
       step={3}
+      lead={<IconDisc icon={current?.icon ?? 'car-sport-outline'} />}
       title={current?.name ?? 'You’re ready to drive'}
       body={current?.why ?? ready}
       footer={footer}

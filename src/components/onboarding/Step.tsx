@@ -36,7 +36,7 @@ export function Step({ step, lead, title, body, footer, children }: Props): Reac
     <Screen header={header} footer={footer}>
       {lead}
       <View style={styles.words}>
-        <Text variant={lead ? 'title' : 'headline'} role="heading">
+        <Text variant={step === 1 ? 'title' : 'headline'} role="heading">
           {title}
         </Text>
         <Text color="secondary">{body}</Text>
