@@ -50,7 +50,7 @@ export const browserControls: Controls = {
   },
 };
 
-const inputStyle: CSSProperties = {
+export const inputStyle: CSSProperties = {
   marginBlock: space.sm,
   padding: space.lg,
   border: `1px solid ${colors.line}`,

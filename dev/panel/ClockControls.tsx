@@ -4,7 +4,8 @@ import { minuteFromIso } from '../../src/utils/localTime';
 import { nextTime } from '../drives/localSky';
 import { moveClockOn } from '../simulator/clock';
 import { useBusy, useClock, useSimulator } from '../simulator/useSimulator';
-import { Actions } from './Control';
+import { Actions, RememberedChoice } from './Control';
+import { DateJump } from './DateJump';
 import { Fold } from './Fold';
 
 const TIMES_OF_DAY = ['08:00', '15:00', '22:00'];
@@ -27,6 +28,12 @@ export function ClockControls(): ReactNode {
         options={Object.fromEntries(TIMES_OF_DAY.map((each) => [formats.clock(minuteFromIso(each)), each]))}
         disabled={busy}
         onPress={(each) => moveClockOn(simulator, nextTime(each, phone.now, zone) - phone.now)}
+      />
+      <DateJump />
+      <RememberedChoice
+        name="clockRuns"
+        label="Between drives"
+        options={{ Runs: true, 'Stands still': false }}
       />
     </Fold>
   );

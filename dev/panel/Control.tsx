@@ -7,7 +7,7 @@ import { space } from '../../src/constants/theme';
 import type { Memory } from '../simulator/memory';
 import { useRemembered } from '../simulator/useSimulator';
 
-function Labelled({ label, children }: { label: string; children: ReactNode }): ReactNode {
+export function Labelled({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.control}>
       <Text variant="caption" color="secondary" aria-hidden style={styles.label}>

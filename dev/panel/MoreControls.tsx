@@ -19,7 +19,7 @@ function PlaybackControls(): ReactNode {
       <RememberedChoice
         name="speed"
         label="Speed"
-        options={{ '1×': 1, '60×': 60, '400×': 400, '5000×': 5000 }}
+        options={{ '1×': 1, '60×': 60, '400×': 400, '5000×': 5000, '50000×': 50000 }}
       />
       <RememberedChoice
         name="closeAppFirst"

@@ -4,13 +4,13 @@ import { homeIn } from '../drives/localSky';
 import type { Simulator } from './simulator';
 
 /** Runs the phone's clock in real time, except while a drive plays or the phone is being replaced. */
-export function keepTime({ phone, status }: Simulator): void {
+export function keepTime({ phone, memory, status }: Simulator): void {
   let lastAt = Date.now();
   setInterval(() => {
     const elapsed = Date.now() - lastAt;
     lastAt += elapsed;
     const { job } = status.getState();
-    if (!job || job.kind === 'sample') void phone.wait(elapsed);
+    if (!job || job.kind === 'sample') void phone.wait(memory.getState().clockRuns ? elapsed : 0);
   }, SECOND);
 }
 

@@ -10,6 +10,8 @@ export const MEMORY_KEY = 'roadtally-simulator';
 export interface Memory {
   /** How far the phone's clock is ahead of the computer's, in milliseconds. */
   clockAhead: number;
+  /** Whether it keeps real time between drives. */
+  clockRuns: boolean;
   access: Access;
   promptAnswer: System['promptAnswer'];
   /** Where the phone is, and when it got there. */
@@ -25,6 +27,7 @@ export interface Memory {
 
 const NEW_PHONE: Memory = {
   clockAhead: 0,
+  clockRuns: true,
   access: NOTHING_ASKED,
   promptAnswer: 'granted',
   lastFix: null,

@@ -13,6 +13,8 @@ import type { Simulator } from './simulator';
 const SHORTEST_FRAME = 50;
 /** The detector gives the same result for fixes that come up to a minute late. */
 const LONGEST_BATCH = 55 * SECOND;
+/** Above this speed a browser cannot keep up, so fixes come in bursts, as from a phone that saves power. */
+const BURSTS = { aboveSpeed: 5000, longest: 5 * MINUTE };
 /** A longer silence in a recording is skipped, not sat through. */
 const LONGEST_WAIT = 10 * MINUTE;
 const LARGEST_FILE_MB = 20;
@@ -38,7 +40,7 @@ async function feed({ phone, memory }: Simulator, journey: Journey, job: JobCont
   while (phone.now < endAt && !job.signal.aborted) {
     const began = Date.now();
     const { speed } = memory.getState();
-    const step = Math.min(LONGEST_BATCH, frame * speed);
+    const step = Math.min(speed > BURSTS.aboveSpeed ? BURSTS.longest : LONGEST_BATCH, frame * speed);
     const frameOver = new Promise((resolve) => setTimeout(resolve, step / speed));
 
     const from = Math.max(phone.now, (fixes.at(0)?.t ?? endAt) - LONGEST_WAIT);

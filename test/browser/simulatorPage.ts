@@ -56,7 +56,11 @@ export class SimulatorPage {
     await expect(this.app.getByRole('img', { name: 'Step 2 of 3' })).toBeVisible();
     if (name) await this.type('name', name);
     await this.tap('Continue');
+    await this.allowEverything();
+  }
 
+  /** Goes through the permission requests that end onboarding or a restore. */
+  async allowEverything() {
     const next = this.button(/^(Allow .*|Finish)$/);
     for (let label = ''; label !== 'Finish';) {
       label = await next.innerText();
@@ -112,6 +116,14 @@ export class SimulatorPage {
     await (await choosing).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
   }
 
+  /** Plays a file to its end. A short one can be over before its Cancel button is seen, but it moves the clock. */
+  async playFile(name: string, content: string) {
+    const before = await this.panelButton('Clock').textContent();
+    await this.openFile(name, content);
+    await expect(this.panelButton('Clock')).not.toHaveText(before!);
+    await this.jobDone();
+  }
+
   /** The newest, as the panel lists it. */
   tapNotification() {
     return this.notifications.first().click();
@@ -119,6 +131,15 @@ export class SimulatorPage {
 
   moveClock(by: '10 minutes' | '1 hour' | '1 day' | '1 week') {
     return this.set('Clock', 'Move on by', by);
+  }
+
+  /** To a local time such as "2027-03-06T09:00". */
+  async moveClockTo(time: string) {
+    await this.unfold('Clock');
+    const field = this.panel.getByLabel('Or to a date');
+    await field.fill(time);
+    await field.press('Enter');
+    await expect(field).toBeEmpty();
   }
 
   /** Sets the app up for New South Wales first, if it is not set up. */
