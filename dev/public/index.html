@@ -24,6 +24,12 @@
       main * {
         scrollbar-width: none;
       }
+      /* A phone keeps the layout of a screen that is out of sight, but a browser's navigators collapse it.
+         A list would then lose its place, find that its rows have no height, and mount all of them. */
+      main [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
