@@ -18,6 +18,7 @@ it.each([
   [25, 40, 0.6],
   [25, 28, 1],
   [25, 28, 0.6],
+  [25, 25, 0.5],
 ])('asks nothing about a first lesson at %s to %s km/h, accelerating at %s m/s²', (...style) => {
   for (const receiver of RECEIVERS) {
     for (const seed of SEEDS) {

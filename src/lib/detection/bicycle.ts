@@ -9,7 +9,7 @@ import {
   DRIVING_MPS,
   FAST_MPS,
   FAST_SHARE,
-  GAP,
+  LONGEST_SIGN_STEP,
   MOVING_MPS,
   SIGN_STEP,
 } from './thresholds';
@@ -40,7 +40,7 @@ function briskChange(from: TrackPoint, to: TrackPoint): number {
 export function addSigns(signs: Signs, point: TrackPoint, activity: ActivityKind | null): Signs {
   const { upTo } = signs;
   if (point.t - upTo.t < SIGN_STEP) return signs;
-  const movingMs = point.speedMps >= MOVING_MPS ? Math.min(point.t - upTo.t, GAP) : 0;
+  const movingMs = point.speedMps >= MOVING_MPS ? Math.min(point.t - upTo.t, LONGEST_SIGN_STEP) : 0;
   const msIf = (holds: boolean): number => (holds ? movingMs : 0);
   const heldMps = Math.min(upTo.speedMps, point.speedMps);
   return {

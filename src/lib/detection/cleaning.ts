@@ -1,7 +1,7 @@
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import type { Sighting } from './inbox';
 import { derivedMps, isGap, isReachable, sureMetres, sureMps } from './steps';
-import { DETOUR_RATIO, ELSEWHERE_M, PROBATION, SURPRISE_MPS, TRAIL } from './thresholds';
+import { DETOUR_RATIO, ELSEWHERE_M, PROBATION, SURPRISE_MPS, TRAIL, TRAIL_POINTS } from './thresholds';
 
 /** Turns sightings into track points: jumps are left out and missing speeds filled in. */
 export interface Cleaner {
@@ -37,7 +37,7 @@ function wasJump(last: TrackPoint | undefined, suspect: Sighting, next: Sighting
 }
 
 function append(before: TrackPoint[], sighting: Sighting): TrackPoint[] {
-  const trail = trimTrail(before, sighting.t);
+  const trail = trimTrail(before, sighting.t).slice(1 - TRAIL_POINTS);
   const speedMps = sighting.speedMps ?? derivedMps(trail, sighting);
   return [...trail, { ...sighting, speedMps: Math.round(speedMps * 100) / 100 }];
 }

@@ -36,6 +36,13 @@ describe('the ends of a drive', () => {
     expect(play(way.fixes).drives).toEqual([{ from: 6, to: 16 }]);
   });
 
+  it('leave a short errand on foot out of the route', () => {
+    const way = setOff().go(5, 14).stand(0.5).walk(3).turn(180).walk(3).stand(0.5).go(5, 14).stand(10);
+    const { drives, points } = play(way.fixes);
+    expect(drives).toEqual([{ from: 3, to: 20 }]);
+    expect(points.filter(({ t }) => t > at(10) && t < at(14))).toEqual([]);
+  });
+
   it('leave out a run that starts from the car park', () => {
     expect(play(setOff().go(10, 14).stand(2).go(40, 3.2).fixes).drives).toEqual([{ from: 3, to: 13 }]);
   });

@@ -20,7 +20,7 @@ export interface Detected {
   trip: Trip;
 }
 
-/** Silence ended a detected drive, but a later fix may show that it went on. */
+/** Time ran out on a trip, but a fix that comes late may show that it went on. */
 export interface Interrupted {
   mode: 'interrupted';
   trip: Trip;

@@ -41,16 +41,20 @@ export function keptTravelling({ last, underWay }: Movement, next: Sighting): bo
   return sureMps(last, next) > (next.t - last.t < STOPPING_AFTER ? MOVING_MPS : DRIVING_MPS);
 }
 
+export function hasWalkedAway(movement: Movement): boolean {
+  return movement.walkedMs >= WALKED_AWAY;
+}
+
 /** The slowest pace that can be taken for the car's. */
-function slowestCarMps({ walkedMs }: Movement, activity: ActivityKind | null): number {
+function slowestCarMps(movement: Movement, activity: ActivityKind | null): number {
   if (activity === 'walking' || activity === 'running') return DRIVING_MPS;
-  return walkedMs >= WALKED_AWAY && activity !== 'automotive' ? BEYOND_WALKING_MPS : MOVING_MPS;
+  return hasWalkedAway(movement) && activity !== 'automotive' ? BEYOND_WALKING_MPS : MOVING_MPS;
 }
 
 /** Below the pace of a car, a walker keeps going and a jam moves in short bursts. */
 function followSlowly(movement: Movement, previous: TrackPoint): Movement {
   const { last, moved } = movement;
-  if (movement.walkedMs >= WALKED_AWAY) return movement;
+  if (hasWalkedAway(movement)) return movement;
   const strolling = isGap(previous, last) ? sureMetres(previous, last) > 0 : last.speedMps >= STROLLING_MPS;
   if (!strolling) return { ...movement, walkedMs: 0 };
   const walkedMs = movement.walkedMs + last.t - previous.t;

@@ -1,6 +1,6 @@
 import { feltMovingOffAt, sinceMovingOff } from './dating';
 import { become, resting, type Candidate, type Moment, type Resting, type Transition } from './journey';
-import { STOPPING_AFTER, SUSTAINED, SUSTAINED_M } from './thresholds';
+import { ELSEWHERE_M, GAP, PARKED_AFTER, STOPPING_AFTER, SUSTAINED, SUSTAINED_M } from './thresholds';
 import { extend, givenUpAt, hasParked, isDriving, movedAt, tripFrom, type Trip } from './trip';
 import type { DetectorEvent } from './types';
 
@@ -20,10 +20,13 @@ export function hasDriven(trip: Trip): boolean {
   return trip.drivenM >= SUSTAINED_M;
 }
 
-/** A car that has driven may wait as long as in any drive. A false alarm goes sooner, to spare the battery. */
+/** A car that is held up may wait as long as in any drive. A false alarm goes sooner, to spare the battery. */
 export function expireCandidate({ trip }: Candidate, at: number): Transition | null {
   if (hasDriven(trip)) return at >= givenUpAt(trip) ? become({ mode: 'interrupted', trip }) : null;
-  return at >= trip.drivenAt + STOPPING_AFTER ? become(resting(trip.startAt)) : null;
+  const heldUp = trip.travelledM >= ELSEWHERE_M && movedAt(trip) - trip.drivenAt <= GAP;
+  return at >= trip.drivenAt + (heldUp ? PARKED_AFTER : STOPPING_AFTER)
+    ? become(resting(trip.startAt))
+    : null;
 }
 
 export function openingEvents({ trip, points }: Candidate): DetectorEvent[] {

@@ -1,7 +1,7 @@
 import { SECOND } from '../../constants/time';
 import { metresBetween } from '../conditions/geo';
 import type { Sighting } from './inbox';
-import { FASTEST_CAR_MPS, GAP, SPEED_ERROR_MPS } from './thresholds';
+import { FASTEST_CAR_MPS, GAP, LONGEST_BASELINE, SPEED_ERROR_MPS } from './thresholds';
 
 export function secondsBetween(from: Sighting, to: Sighting): number {
   return (to.t - from.t) / SECOND;
@@ -31,7 +31,9 @@ function excessErrorM(from: Sighting, to: Sighting): number {
 
 /** Speed from positions. The coarser the fixes, the further back along the trail it looks. */
 export function derivedMps(trail: readonly Sighting[], to: Sighting): number {
-  const from = trail.findLast((point) => excessErrorM(point, to) === 0) ?? trail.at(0);
-  if (!from) return 0;
-  return Math.max(0, metresBetween(from, to) - excessErrorM(from, to)) / secondsBetween(from, to);
+  const recent = trail.filter((point, i) => to.t - point.t <= LONGEST_BASELINE || i === trail.length - 1);
+  const speedFrom = (from: Sighting): number =>
+    (metresBetween(from, to) - excessErrorM(from, to)) / secondsBetween(from, to);
+  const clear = recent.findLast((point) => excessErrorM(point, to) === 0);
+  return clear ? speedFrom(clear) : Math.max(0, ...recent.map(speedFrom));
 }

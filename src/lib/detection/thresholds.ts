@@ -13,7 +13,8 @@ export const LATE_ARRIVAL = MINUTE;
 /** Fixes further apart than this say little about the time between them. */
 export const GAP = 45 * SECOND;
 /** How much of the recent track is remembered. */
-export const TRAIL = 2 * MINUTE;
+export const TRAIL = 5 * MINUTE;
+export const TRAIL_POINTS = 24;
 
 // Trusting fixes and motion reports
 
@@ -23,7 +24,7 @@ export const WORST_ACCURACY_M = 500;
 export const FASTEST_CAR_MPS = 250 * KMH;
 /** A step this much faster than the speed on either side of it may be a jump. */
 export const SURPRISE_MPS = 5;
-/** A fix this far from the one before a gap is in another place. */
+/** Further than drift reaches: a phone this far on is in another place. */
 export const ELSEWHERE_M = 100;
 /** How long the fixes after a possible jump have to refute it. */
 export const PROBATION = 20 * SECOND;
@@ -31,6 +32,7 @@ export const PROBATION = 20 * SECOND;
 export const DETOUR_RATIO = 1.5;
 /** Speed is derived over enough time for position error to amount to no more than this. */
 export const SPEED_ERROR_MPS = 3;
+export const LONGEST_BASELINE = 2 * MINUTE;
 export const CONFIDENT_PERCENT = 50;
 export const REPORT_LIFE = 5 * MINUTE;
 
@@ -56,7 +58,7 @@ export const UNSTEADY_WEIGHT = 4;
 // Dating the ends
 
 /** A pause this short, on the way out of a driveway or car park, is part of the drive. */
-export const MANOEUVRE_PAUSE = 90 * SECOND;
+export const MANOEUVRE_PAUSE = 2 * MINUTE;
 /** The first stretch, out of the parking place, goes at half speed and costs up to this much more. */
 export const PULLING_AWAY = 30 * SECOND;
 /** How much longer a road is than the straight line. */
@@ -88,11 +90,13 @@ export const LONGEST_UNSEEN = 3 * HOUR;
 
 /** Signs are read over steps at least this long, so that they come out alike at any sampling rate. */
 export const SIGN_STEP = 8 * SECOND;
+/** A longer step counts for no more, since the changes of speed inside it went unseen. */
+export const LONGEST_SIGN_STEP = 20 * SECOND;
 export const AUTOMOTIVE_SHARE = 0.5;
 export const BEYOND_PEDALLING_MPS = 80 * KMH;
 export const BEYOND_PEDALLING = 30 * SECOND;
 export const FAST_MPS = 36 * KMH;
 export const FAST_SHARE = 0.6;
 /** A change of speed this large within one step is brisk. */
-export const BRISK_MPS = 2.5;
-export const BRISK_MPS_PER_MINUTE = 6.5;
+export const BRISK_MPS = 3;
+export const BRISK_MPS_PER_MINUTE = 5.5;

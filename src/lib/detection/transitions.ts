@@ -1,51 +1,12 @@
 import { LONGEST_DRIVE } from '../../constants/time';
-import {
-  become,
-  resting,
-  type Detected,
-  type Dismissed,
-  type Interrupted,
-  type Journey,
-  type Moment,
-  type Transition,
-} from './journey';
+import { followDetected, followDismissed, followInterrupted } from './following';
+import { become, resting, type Journey, type Moment, type Transition } from './journey';
 import { endManual, followManual } from './manual';
 import { feelMovement } from './movement';
-import { isRun } from './running';
 import { expireCandidate, watchForMovement, weighCandidate } from './starting';
 import { LONGEST_GAP } from './thresholds';
-import { extend, givenUpAt, hasParked, movedAt, verdictOn } from './trip';
-import type { Activity, DetectorEvent } from './types';
-
-function followDetected({ trip: before }: Detected, moment: Moment): Transition {
-  const { point, activity } = moment;
-  const trip = extend(before, point, activity);
-  if (trip.crawl && isRun(trip.crawl)) {
-    return become(resting(point.t), verdictOn(trip, trip.crawl.restedAt, trip.crawl.pedalled));
-  }
-  if (hasParked(before, trip) || point.t - trip.startAt > LONGEST_DRIVE) {
-    return become(watchForMovement(resting(movedAt(before)), moment).journey, verdictOn(before));
-  }
-  return become({ mode: 'detected', trip }, { kind: 'points', points: [point] });
-}
-
-function followInterrupted({ trip: before }: Interrupted, moment: Moment): Transition {
-  const trip = extend(before, moment.point, moment.activity);
-  const endedAt = movedAt(before);
-  if (hasParked(before, trip)) return watchForMovement(resting(endedAt), moment);
-  if (movedAt(trip) === endedAt) return become({ mode: 'interrupted', trip });
-  const reopened: DetectorEvent =
-    verdictOn(before).kind === 'ended'
-      ? { kind: 'resumed', endedAt }
-      : { kind: 'started', startAt: trip.startAt };
-  return become({ mode: 'detected', trip }, reopened, { kind: 'points', points: [moment.point] });
-}
-
-function followDismissed(journey: Dismissed, moment: Moment): Transition {
-  const trip = extend(journey.trip, moment.point, moment.activity);
-  const parked = hasParked(journey.trip, trip);
-  return parked ? watchForMovement(resting(journey.stoppedAt), moment) : become({ ...journey, trip });
-}
+import { givenUpAt, movedAt, verdictOn } from './trip';
+import type { Activity } from './types';
 
 /** What a new point does to the journey. Time has already passed up to it. */
 export function onPoint(journey: Journey, moment: Moment): Transition {
