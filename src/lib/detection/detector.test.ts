@@ -25,6 +25,11 @@ describe('phases', () => {
     expect(later.events).toEqual([]);
   });
 
+  it('keep a candidate through a queue at the end of its first street', () => {
+    const way = setOff().go(0.4, 8).stand(3).go(0.3, 3).stand(2).go(0.3, 3).go(8, 14).stand(10);
+    expect(play(way.fixes).drives).toEqual([{ from: 3, to: 17 }]);
+  });
+
   it('keep a candidate through a long wait in its first two minutes', () => {
     expect(play(setOff().go(1, 14).stand(5).go(8, 14).stand(10).fixes).drives).toEqual([{ from: 3, to: 17 }]);
   });

@@ -20,11 +20,16 @@ export function hasDriven(trip: Trip): boolean {
   return trip.drivenM >= SUSTAINED_M;
 }
 
+/** It has gone some way, and has only stood or crept since it last drove. A runner would have kept going. */
+function isHeldUp(trip: Trip): boolean {
+  const crawlingSince = Math.max(trip.drivenAt, trip.movement.setOffAt);
+  return trip.travelledM >= ELSEWHERE_M && movedAt(trip) - crawlingSince <= GAP;
+}
+
 /** A car that is held up may wait as long as in any drive. A false alarm goes sooner, to spare the battery. */
 export function expireCandidate({ trip }: Candidate, at: number): Transition | null {
   if (hasDriven(trip)) return at >= givenUpAt(trip) ? become({ mode: 'interrupted', trip }) : null;
-  const heldUp = trip.travelledM >= ELSEWHERE_M && movedAt(trip) - trip.drivenAt <= GAP;
-  return at >= trip.drivenAt + (heldUp ? PARKED_AFTER : STOPPING_AFTER)
+  return at >= trip.drivenAt + (isHeldUp(trip) ? PARKED_AFTER : STOPPING_AFTER)
     ? become(resting(trip.startAt))
     : null;
 }

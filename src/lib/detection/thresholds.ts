@@ -91,7 +91,7 @@ export const LONGEST_UNSEEN = 3 * HOUR;
 /** Signs are read over steps at least this long, so that they come out alike at any sampling rate. */
 export const SIGN_STEP = 8 * SECOND;
 /** A longer step counts for no more, since the changes of speed inside it went unseen. */
-export const LONGEST_SIGN_STEP = 20 * SECOND;
+export const LONGEST_SIGN_STEP = 2 * SIGN_STEP;
 export const AUTOMOTIVE_SHARE = 0.5;
 export const BEYOND_PEDALLING_MPS = 80 * KMH;
 export const BEYOND_PEDALLING = 30 * SECOND;
@@ -99,4 +99,4 @@ export const FAST_MPS = 36 * KMH;
 export const FAST_SHARE = 0.6;
 /** A change of speed this large within one step is brisk. */
 export const BRISK_MPS = 3;
-export const BRISK_MPS_PER_MINUTE = 5.5;
+export const BRISK_MPS_PER_MINUTE = 6.5;
