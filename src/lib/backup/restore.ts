@@ -6,6 +6,9 @@ import { planRestore, type Plan } from './plan';
 import { trackOf } from './steps';
 import type { Backup } from './types';
 
+/** Of the progress bar. Writing takes the rest. */
+const UNPACKING_SHARE = 0.3;
+
 async function planFor({ draft, now }: Context, backup: Backup): Promise<Plan> {
   // A drive that was pending in the backup may have been reopened since.
   const inProgress = draft.read('tracker').recording?.sessionId;
@@ -41,9 +44,8 @@ export function restoreBackup(backup: Backup, onProgress?: OnProgress): Command 
         draft.addPoints(session.id, trackOf(backup.tracks.get(session.id) ?? []));
       }
       draft.putSession(session);
-      onProgress?.(index / sessions.length);
+      onProgress?.((UNPACKING_SHARE * index) / sessions.length);
     }
-    // A write that does not fit gives up the room held back for the next drive.
-    await draft.commitOrFail().finally(draft.refillReserve);
+    await draft.commitOrFail((written) => onProgress?.(UNPACKING_SHARE + (1 - UNPACKING_SHARE) * written));
   };
 }

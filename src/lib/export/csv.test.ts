@@ -6,7 +6,7 @@ import { logbookOf } from '../backup/holdings';
 import { tally } from '../logbook/totals';
 
 async function csv(recipe, options = {}) {
-  const file = await exported(madeUpLogbook(recipe), { format: 'csv', ...request }, range);
+  const file = await exported(madeUpLogbook(recipe), { format: 'csv', ...options });
   return { ...file, rows: parse(Buffer.from(file.content), { bom: true, columns: true }) };
 }
 

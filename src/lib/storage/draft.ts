@@ -1,3 +1,4 @@
+import type { OnProgress } from '../../utils/inBatches';
 import { overlaps, type TrackPoint } from '../conditions/geo';
 import type { Session, StoredSession, Supervisor } from '../logbook/types';
 import {
@@ -42,7 +43,7 @@ export interface Draft {
   /** Writes in one transaction. If that fails, the changes stay in memory and go with the next commit. */
   commit(): Promise<void>;
   /** For work that is too large to hold and can be repeated: a failure throws a StorageError. */
-  commitOrFail(): Promise<void>;
+  commitOrFail(onProgress?: OnProgress): Promise<void>;
   level(): StorageLevel;
   refillReserve(): Promise<void>;
   erase(): Promise<void>;
@@ -80,9 +81,9 @@ export function beginDraft(store: Store): Draft {
     });
   }
 
-  async function flush(): Promise<void> {
+  async function flush(onProgress?: OnProgress): Promise<void> {
     if (isEmpty(changes)) return;
-    await repository.write(changes);
+    await repository.write(changes, onProgress);
     store.records = { ...store.records, ...changes.records };
     if (store.unwritten) await repository.refillReserve();
     store.unwritten = null;
@@ -130,8 +131,8 @@ export function beginDraft(store: Store): Draft {
       flush().catch(() => {
         store.unwritten = copyChanges(changes);
       }),
-    commitOrFail: () =>
-      flush().catch(async (error: unknown) => {
+    commitOrFail: (onProgress) =>
+      flush(onProgress).catch(async (error: unknown) => {
         // The reserve was released for work that is now given up.
         await repository.refillReserve();
         throw error;

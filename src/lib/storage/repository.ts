@@ -1,3 +1,4 @@
+import type { OnProgress } from '../../utils/inBatches';
 import type { Span, TrackPoint } from '../conditions/geo';
 import { CUSTOM_SET, DEFAULT_SETTINGS } from '../logbook/defaults';
 import type {
@@ -53,7 +54,7 @@ export interface Repository {
   points(sessionId: string): Promise<TrackPoint[]>;
   supervisors(): Promise<Supervisor[]>;
   /** Writes all or nothing, and throws a StorageError on failure. */
-  write(changes: Changes): Promise<void>;
+  write(changes: Changes, onProgress?: OnProgress): Promise<void>;
   /** Whether room for one long drive is being held back. */
   holdsReserve(): boolean;
   /** Holds that room back again, if the disk has it. */

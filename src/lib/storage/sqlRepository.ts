@@ -1,3 +1,4 @@
+import type { OnProgress } from '../../utils/inBatches';
 import type { Session } from '../logbook/types';
 import { inTransaction, type SqlDriver } from './driver';
 import { eraseDatabase } from './erase';
@@ -28,11 +29,14 @@ export async function openRepository(connect: () => Promise<SqlDriver>): Promise
   }
 }
 
-function writeChanges(db: SqlDriver, changes: Changes): Promise<void> {
+function writeChanges(db: SqlDriver, changes: Changes, onProgress?: OnProgress): Promise<void> {
   return inTransaction(db, async () => {
     if (changes.supervisors.size > 0) await supervisorTable.write(db, changes.supervisors);
     if (changes.sessions.size > 0) await sessionTable.write(db, changes.sessions);
-    for (const [sessionId, change] of changes.tracks) await writeTrack(db, sessionId, change);
+    for (const [index, [sessionId, change]] of [...changes.tracks].entries()) {
+      await writeTrack(db, sessionId, change);
+      onProgress?.(index / changes.tracks.size);
+    }
     for (const [name, record] of Object.entries(changes.records)) {
       await db.run('INSERT INTO records VALUES (?, ?) ON CONFLICT DO UPDATE SET body = excluded.body', [
         name,
@@ -60,12 +64,12 @@ async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository>
     },
     points: (sessionId) => selectTrack(db, sessionId),
     supervisors: () => supervisorTable.select(db, 'true', []),
-    async write(changes) {
+    async write(changes, onProgress) {
       try {
-        await writeChanges(db, changes).catch(async (error: unknown) => {
+        await writeChanges(db, changes, onProgress).catch(async (error: unknown) => {
           if (!reserve.isHeld()) throw error;
           await reserve.release();
-          await writeChanges(db, changes);
+          await writeChanges(db, changes, onProgress);
         });
       } catch (error) {
         throw new StorageError(error);

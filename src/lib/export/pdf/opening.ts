@@ -23,7 +23,8 @@ function particulars({ settings, requirement, days, totals, partial, formats }: 
     fact('Requirement', requirement.label, targetSentence(requirement) + suggested),
     fact('Period', rangeWords(days, formats), scope),
   ];
-  return grid([1, 1, 1], [['heavy', facts]]);
+  // The columns line up with the three or four figures below.
+  return grid([1, 1, goalsOf(totals, requirement).all.length - 2], [['heavy', facts]]);
 }
 
 function figures({ totals, requirement }: Log): Content {
