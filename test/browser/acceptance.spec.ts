@@ -1,15 +1,4 @@
-import type { Locator } from '@playwright/test';
 import { expect, test } from './fixtures';
-
-async function dragLeft(row: Locator) {
-  const { mouse } = row.page();
-  await row.hover();
-  const { x, y, width, height } = (await row.boundingBox())!;
-  await mouse.move(x + width - 20, y + height / 2);
-  await mouse.down();
-  await mouse.move(x + 40, y + height / 2, { steps: 12 });
-  await mouse.up();
-}
 
 test('acceptance check 8: an entry that overlaps a saved drive is blocked', async ({ sim }) => {
   await sim.onboard();
@@ -29,7 +18,7 @@ test('acceptance check 9: Undo brings back a drive that was swiped away', async 
   const row = sim.button(/^Yesterday, 10:00/);
   await expect(sim.button('Add a drive')).toBeVisible();
 
-  await dragLeft(row);
+  await sim.swipeAway(row);
   await expect(row).toBeHidden();
   await sim.tap('Undo');
 

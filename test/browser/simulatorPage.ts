@@ -43,6 +43,16 @@ export class SimulatorPage {
     return this.app.getByLabel(label).and(this.app.locator('input:visible, textarea:visible')).fill(text);
   }
 
+  async swipeAway(row: Locator) {
+    const { mouse } = this.page;
+    await row.hover();
+    const { x, y, width, height } = (await row.boundingBox())!;
+    await mouse.move(x + width - 20, y + height / 2);
+    await mouse.down();
+    await mouse.move(x + 40, y + height / 2, { steps: 12 });
+    await mouse.up();
+  }
+
   /** Asks for every permission on the way. */
   async onboard({ region, hours = 50, name }: Setup = {}) {
     if (region) {

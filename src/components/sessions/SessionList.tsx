@@ -47,8 +47,7 @@ export function SessionList({ sessions, highlight }: Props): ReactNode {
     return (
       <View style={[styles.slice, first && styles.first, session === month.sessions.at(-1) && styles.last]}>
         {!first && <Divider />}
-        {/* Without the key, a recycled cell would carry its swipe over to another drive. */}
-        <SwipeToDelete key={session.id} session={session} highlight={highlight} />
+        <SwipeToDelete session={session} highlight={highlight} />
       </View>
     );
   }

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useReducer, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, space } from '../../constants/theme';
@@ -9,6 +9,8 @@ import { Text } from '../common/Text';
 import { DriveRow, openDrive } from '../drive/DriveRow';
 
 const DELETES_PAST = 96;
+/** The drive goes when the slide ends. By default its spring runs on long after the row looks still. */
+const SLIDE = { energyThreshold: 1e-4 };
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 function renderBackdrop(): ReactNode {
@@ -22,18 +24,24 @@ function renderBackdrop(): ReactNode {
   );
 }
 
-/** A drive's row, deleted by a swipe to the left or by a screen reader's action. */
-export function SwipeToDelete({
-  session,
-  highlight,
-}: {
+interface Props {
   session: Session;
   highlight?: 'highway';
-}): ReactNode {
+}
+
+/** A drive's row, deleted by a swipe to the left or by a screen reader's action. */
+export const SwipeToDelete = memo(function SwipeToDelete({ session, highlight }: Props): ReactNode {
   const { remove } = useRemoval();
   const swipeable = useRef<SwipeableMethods>(null);
   // A pointer that drags the row also presses it.
   const dragged = useRef(false);
+
+  // The list reuses rows. One that was swiped starts afresh, or it would show its next drive swiped too.
+  const [swipes, startAfresh] = useReducer((count: number) => count + 1, 0);
+  useLayoutEffect(() => {
+    if (dragged.current) startAfresh();
+    dragged.current = false;
+  }, [session]);
 
   async function deleteSession(): Promise<void> {
     if (!(await remove([session.id], 'deleted'))) swipeable.current?.close();
@@ -41,7 +49,9 @@ export function SwipeToDelete({
 
   return (
     <Swipeable
+      key={swipes}
       ref={swipeable}
+      animationOptions={SLIDE}
       rightThreshold={DELETES_PAST}
       renderRightActions={renderBackdrop}
       onSwipeableOpenStartDrag={() => (dragged.current = true)}
@@ -57,7 +67,7 @@ export function SwipeToDelete({
       />
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   backdrop: {
