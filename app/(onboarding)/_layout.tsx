@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
-import { AnswersContext, type Answers } from '../../src/components/onboarding/answers';
+import { useState, type ReactNode } from 'react';
+import { AnswersContext, useLearnerForm } from '../../src/components/onboarding/answers';
 import { CUSTOM_SET } from '../../src/lib/logbook/defaults';
 import type { Onboarding } from '../../src/lib/logbook/settings';
 
@@ -8,12 +8,9 @@ const UNANSWERED: Onboarding = { requirementSet: CUSTOM_SET, learnerName: '', br
 
 export default function OnboardingLayout(): ReactNode {
   const [answers, setAnswers] = useState(UNANSWERED);
-  const value = useMemo<Answers>(
-    () => ({ answers, answer: (more) => setAnswers({ ...answers, ...more }) }),
-    [answers],
-  );
+  const answer = (more: Partial<Onboarding>): void => setAnswers({ ...answers, ...more });
   return (
-    <AnswersContext value={value}>
+    <AnswersContext value={{ answers, answer, learnerForm: useLearnerForm() }}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="welcome" />
       </Stack>
