@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 import { Refusal, type Command } from '../lib/app/command';
 import { STORAGE_FULL_MESSAGE, StorageError } from '../lib/storage/errors';
 import { useApp } from './useApp';
@@ -26,16 +27,18 @@ export function useCommand(): Run {
 
   return useCallback(
     async (command, feedback = {}) => {
-      function fail(text: string): void {
+      function fail(text: string, undo?: () => void): void {
+        // It would cover the toast.
+        Keyboard.dismiss();
         device.haptics.refused();
-        toast({ text, failed: true });
+        toast({ text, failed: true, undo });
       }
 
       try {
         const result = await send(command);
         const message = typeof feedback.toast === 'function' ? feedback.toast(result) : feedback.toast;
         // The change is safe in memory, so the screen carries on.
-        if (published.getState().snapshot?.storage === 'full') fail(STORAGE_FULL_MESSAGE);
+        if (published.getState().snapshot?.storage === 'full') fail(STORAGE_FULL_MESSAGE, message?.undo);
         else {
           if (feedback.haptic) device.haptics[feedback.haptic]();
           if (message) toast(message);

@@ -18,7 +18,7 @@ export function useNotificationTaps(): void {
         if (!snapshot?.settings.onboarded) return;
         const ended = sessionId !== null && sessionId !== snapshot.tracking.live?.sessionId;
         if (ended) router.navigate(`/review/${sessionId}`);
-        else router.navigate('/');
+        else router.dismissTo('/');
       }),
     [device, published, run],
   );

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../constants/theme';
 import { useApp } from '../../hooks/useApp';
@@ -17,6 +17,7 @@ export function Sheet({ title, onDismiss, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { controls } = useApp();
   useEffect(() => controls.onBackButton(onDismiss), [controls, onDismiss]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.stage]}>
@@ -27,6 +28,7 @@ export function Sheet({ title, onDismiss, children }: Props): ReactNode {
         rise={120}
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onDismiss}
         style={styles.sheet}

@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { OverlayContext, type Overlays, type ToastMessage } from '../../hooks/useOverlays';
@@ -11,29 +12,40 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [sheet, setSheet] = useState<ReactNode>(null);
   const [message, setMessage] = useState<ToastMessage | null>(null);
   const clearMessage = useCallback(() => setMessage(null), []);
+  const cancelSheet = useRef(() => {});
+
+  // A notification can open another drive, which a question about the last one must not sit over.
+  const pathname = usePathname();
+  useEffect(() => cancelSheet.current(), [pathname]);
 
   const overlays = useMemo<Overlays>(() => {
-    function ask<Answer>(render: (onAnswer: (answer: Answer) => void) => ReactNode): Promise<Answer> {
+    function ask<Answer>(
+      cancelled: Answer,
+      render: (onAnswer: (answer: Answer) => void) => ReactNode,
+    ): Promise<Answer> {
       Keyboard.dismiss();
       return new Promise((resolve) => {
-        setSheet(
-          render((answer) => {
-            setSheet(null);
-            resolve(answer);
-          }),
-        );
+        function answer(given: Answer): void {
+          setSheet(null);
+          resolve(given);
+        }
+        cancelSheet.current();
+        cancelSheet.current = () => answer(cancelled);
+        setSheet(render(answer));
       });
     }
     return {
       toast: setMessage,
-      confirm: (question) => ask((onAnswer) => <ConfirmSheet {...question} onAnswer={onAnswer} />),
-      pick: (request) => ask((onDone) => <Picker {...request} onDone={onDone} />),
+      confirm: (question) =>
+        ask<boolean>(false, (onAnswer) => <ConfirmSheet {...question} onAnswer={onAnswer} />),
+      pick: (request) => ask<number | null>(null, (onDone) => <Picker {...request} onDone={onDone} />),
     };
   }, [Picker]);
 
   return (
     <OverlayContext value={overlays}>
-      <View aria-hidden={sheet !== null} style={styles.screens}>
+      {/* Were this view flattened away, hiding it would take the whole native stack out of the window. */}
+      <View collapsable={false} aria-hidden={sheet !== null} style={styles.screens}>
         {children}
       </View>
       {message && <Toast message={message} onGone={clearMessage} />}

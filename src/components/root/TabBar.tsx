@@ -17,7 +17,7 @@ const TABS: { name: string; label: string; icon: IconName }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, label, icon }) => {
+      {TABS.map(({ name, label, icon }, index) => {
         const selected = state.routes[state.index].name === name;
         const color = selected ? 'accent' : 'muted';
         return (
@@ -26,6 +26,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-label={label}
             aria-selected={selected}
+            // VoiceOver has no word for the role.
+            accessibilityHint={`Tab ${index + 1} of ${TABS.length}`}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
