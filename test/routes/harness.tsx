@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
+import { SETTLES_IN } from '../../src/components/common/Settling';
 import { AppProvider } from '../../src/components/root/AppProvider';
 import type { Controls } from '../../src/hooks/useApp';
 import { dayFromIso, minuteFromIso } from '../../src/utils/localTime';
@@ -46,6 +47,7 @@ export async function press(
   name: string | RegExp,
   role: string | RegExp = /button|radio|checkbox|switch|tab|link/,
 ) {
+  await meanwhile(() => jest.advanceTimersByTime(SETTLES_IN));
   await meanwhile(() => fireEvent.press(screen.getByRole(role, { name })));
   await meanwhile(() => {});
 }

@@ -24,8 +24,6 @@ interface Props {
   small?: boolean;
   busy?: boolean;
   disabled?: boolean;
-  /** Spoken in place of the label, where several buttons share one. */
-  spoken?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,7 +35,7 @@ export function Button({
   small,
   busy,
   disabled,
-  spoken,
+
   style,
 }: Props): ReactNode {
   const { fill, ink } = KINDS[kind];
@@ -46,7 +44,7 @@ export function Button({
     <Touchable
       onPress={onPress}
       disabled={disabled || busy}
-      aria-label={spoken ?? label}
+      aria-label={label}
       style={[
         styles.button,
         fill !== undefined && styles.filled,

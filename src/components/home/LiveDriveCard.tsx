@@ -14,6 +14,7 @@ import { formatDistance, formatElapsed } from '../../utils/format';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { Settling } from '../common/Settling';
 import { Text } from '../common/Text';
 
 function useNow(): number {
@@ -73,7 +74,9 @@ export function LiveDriveCard(): ReactNode {
           </Text>
         )}
       </View>
-      <Button icon="stop" label="Stop" onPress={stop} />
+      <Settling after={live.sessionId}>
+        <Button icon="stop" label="Stop" onPress={stop} />
+      </Settling>
     </Card>
   );
 }

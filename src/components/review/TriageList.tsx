@@ -6,6 +6,7 @@ import { space } from '../../constants/theme';
 import type { Session } from '../../lib/logbook/types';
 import { Card } from '../common/Card';
 import { ScrollArea } from '../common/ScrollArea';
+import { Settling } from '../common/Settling';
 import { DriveRow } from '../drive/DriveRow';
 
 interface Props {
@@ -32,7 +33,9 @@ export function TriageList({ sessions, intro, empty, actionsFor }: Props): React
       renderItem={({ item }) => (
         <Card flush style={styles.card}>
           <DriveRow session={item} onPress={review} />
-          <View style={styles.actions}>{actionsFor(item)}</View>
+          <Settling after={sessions.length} style={styles.actions}>
+            {actionsFor(item)}
+          </Settling>
         </Card>
       )}
     />
