@@ -1,3 +1,4 @@
+import { formatDistance } from 'date-fns/formatDistance';
 import type { ReactNode } from 'react';
 import { Banner } from '../../src/components/common/Banner';
 import { Button } from '../../src/components/common/Button';
@@ -47,11 +48,12 @@ const ADVICE: Record<'ios' | 'android', RowProps[]> = {
 export default function DetectionScreen(): ReactNode {
   const { device, formats } = useApp();
   const { health, lastFixAt, decisions } = useSnapshot(({ tracking }) => tracking);
+  const now = useSnapshot((snapshot) => snapshot.now);
   const today = useToday();
   const lastFix =
     lastFixAt === null
       ? 'None yet'
-      : momentWords(lastFixAt, device.clock.utcOffsetMin(lastFixAt), today, formats);
+      : `${momentWords(lastFixAt, device.clock.utcOffsetMin(lastFixAt), today, formats)}, ${formatDistance(lastFixAt, now, { addSuffix: true })}`;
 
   return (
     <Screen header={<PageHeader title="Detection" />}>

@@ -8,8 +8,9 @@ import { Text } from '../../src/components/common/Text';
 import { FormPage } from '../../src/components/settings/FormPage';
 import { useRecountQuestion } from '../../src/components/settings/useRecountQuestion';
 import { useRequirement, useSettings } from '../../src/hooks/useLogbook';
+import type { Command } from '../../src/lib/app/command';
 import { nightWindowOf } from '../../src/lib/logbook/requirement';
-import { defineNight } from '../../src/lib/logbook/settings';
+import { defineNight, type NightDefinition } from '../../src/lib/logbook/settings';
 import type { NightMode } from '../../src/lib/logbook/types';
 import { isoOfMinute, minuteFromIso } from '../../src/utils/localTime';
 import { nightWindowWords } from '../../src/utils/requirementSentences';
@@ -23,6 +24,12 @@ export default function NightScreen(): ReactNode {
   const nightWindow = regionWindow ?? settings.nightWindow;
   const form = useForm({ defaultValues: { nightMode, nightStart, nightEnd, nightWindow } });
   const { field: mode } = useController({ control: form.control, name: 'nightMode' });
+
+  async function define(values: NightDefinition): Promise<Command | null> {
+    // Hours that are no longer showing are not saved.
+    const night = values.nightMode === 'fixed' ? values : { nightMode: values.nightMode, nightWindow };
+    return (await askToRecount(night)) ? defineNight(night) : null;
+  }
 
   const choice = (value: NightMode, title: string, detail: string): ReactNode => (
     <ChoiceRow
@@ -49,11 +56,7 @@ export default function NightScreen(): ReactNode {
   );
 
   return (
-    <FormPage
-      title="Night"
-      form={form}
-      command={async (night) => ((await askToRecount(night)) ? defineNight(night) : null)}
-    >
+    <FormPage title="Night" form={form} command={define}>
       <Text color="secondary">Which minutes count as night driving?</Text>
       <RowGroup role="radiogroup" aria-label="Night">
         {choice('solar', 'Sunset to sunrise', 'Worked out on the phone, for where each drive starts')}

@@ -49,6 +49,6 @@ export const DOUBT_WORDS: Record<Doubt, DoubtWords> = {
     short: 'Overlap',
     question: 'Is this already in your logbook?',
     reason: 'It overlaps a saved drive. No minute counts twice, so only the rest can be saved.',
-    no: NOT_DRIVING,
+    no: 'Yes, discard this copy',
   },
 };

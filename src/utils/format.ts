@@ -63,7 +63,7 @@ export interface DateFormats {
   monthAndYear(day: Day): string;
 }
 
-const DAYS_WITHOUT_YEAR = 300;
+export const DAYS_WITHOUT_YEAR = 300;
 
 /** Dates and the clock as the phone's locale writes them. */
 export function dateFormats({ languageTag, uses24HourClock }: Locale): DateFormats {

@@ -3,12 +3,11 @@ import type { Pace } from '../lib/logbook/pace';
 import { presetById } from '../lib/logbook/presets';
 import type { Totals } from '../lib/logbook/totals';
 import type { RegionRule, Setup } from '../lib/logbook/types';
-import { counted, formatDuration, formatHours, type DateFormats } from './format';
+import { counted, DAYS_WITHOUT_YEAR, formatDuration, formatHours, type DateFormats } from './format';
 import { dayFromIso, startOfMonth, type Day } from './localTime';
 import { exactHours, ruleSentence } from './requirementSentences';
 
 const FURTHEST_FORECAST_DAYS = 5 * 365;
-const DAYS_WITHOUT_YEAR = 300;
 
 export const targetOf = ({ targetMin }: Goal): string => exactHours(targetMin / 60);
 

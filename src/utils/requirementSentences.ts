@@ -1,5 +1,6 @@
-import { SUNSET_TO_SUNRISE, type NightWindow } from '../lib/conditions/night';
+import type { NightWindow } from '../lib/conditions/night';
 import type { Preset } from '../lib/logbook/presets';
+import { nightWindowIn } from '../lib/logbook/requirement';
 import type { RegionRule, Settings } from '../lib/logbook/types';
 import { counted, type DateFormats } from './format';
 import { minuteFromIso } from './localTime';
@@ -72,11 +73,9 @@ export function nightWindowWords({ afterSunsetMin, beforeSunriseMin }: NightWind
   return `${edge(afterSunsetMin, 'sunset')} to ${edge(-beforeSunriseMin, 'sunrise')}`;
 }
 
-export function nightWords(
-  { nightMode, nightWindow, nightStart, nightEnd }: Settings,
-  formats: DateFormats,
-): string {
-  if (nightMode !== 'fixed')
-    return nightWindowWords(nightMode === 'region' ? nightWindow : SUNSET_TO_SUNRISE);
-  return `${formats.clock(minuteFromIso(nightStart))} to ${formats.clock(minuteFromIso(nightEnd))}`;
+export function nightWords(settings: Settings, formats: DateFormats): string {
+  if (settings.nightMode !== 'fixed') return nightWindowWords(nightWindowIn(settings));
+  return [settings.nightStart, settings.nightEnd]
+    .map((time) => formats.clock(minuteFromIso(time)))
+    .join(' to ');
 }

@@ -27,8 +27,9 @@ function badgeOf(session: Session, first: 'night' | 'highway'): (BadgeProps & { 
   if (session.status === 'saved' && session.unchecked) return { label: 'Unchecked' };
   const kind = ([first, 'night', 'highway'] as const).find((each) => session[`${each}Min`] > 0);
   if (!kind) return null;
-  const label = formatDuration(session[`${kind}Min`]);
-  return { ...CATEGORIES[kind], label, spoken: `${CATEGORIES[kind].label} ${label}` };
+  const length = formatDuration(session[`${kind}Min`]);
+  const label = kind === 'highway' ? `${length} est.` : length;
+  return { ...CATEGORIES[kind], label, spoken: `${CATEGORIES[kind].label} ${length}` };
 }
 
 export interface DriveRowProps extends Pick<

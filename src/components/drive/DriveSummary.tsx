@@ -37,7 +37,7 @@ export function DriveSummary({ span, figures, route, children }: Props): ReactNo
       {route && route.track.length > 1 && (
         <RouteSketch
           {...route}
-          spoken={`Route sketch: ${distance}, with ${night} at night and ${highway} of highway.`}
+          spoken={`Route sketch: ${distance}, with ${night} at night and an estimated ${highway} of highway.`}
         />
       )}
       <View style={styles.body}>

@@ -38,6 +38,8 @@ export function earlierHoursOf(stored: BroughtForward | null, today: Day): Earli
 /** The fields for hours brought forward, which the surrounding form holds under `earlier`. */
 export function EarlierHoursFields({ requirement }: { requirement: Requirement }): ReactNode {
   const today = useToday();
+  // A figure from a rule that no longer applies stays in sight, since it is still checked against the total.
+  const stored = useSnapshot(({ settings }) => settings.broughtForward);
   const { value: asOf, onChange } = useController<{ earlier: EarlierHours }, 'earlier.asOf'>({
     name: 'earlier.asOf',
   }).field;
@@ -60,14 +62,14 @@ export function EarlierHoursFields({ requirement }: { requirement: Requirement }
         <HoursField name="earlier.nightMin" label="Night hours" />
         <HoursField name="earlier.highwayMin" label="Highway hours" />
       </FieldPair>
-      {requirement.lessonCredit && (
+      {(requirement.lessonCredit !== null || Boolean(stored?.lessonMin)) && (
         <HoursField
           name="earlier.lessonMin"
           label="Lesson hours"
           hint="Time really spent with an instructor, so that its credit isn’t given twice."
         />
       )}
-      {requirement.badWeatherHours > 0 && (
+      {(requirement.badWeatherHours > 0 || Boolean(stored?.badWeatherMin)) && (
         <HoursField name="earlier.badWeatherMin" label="Bad-weather hours" />
       )}
       <PickerField

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { hoursInput } from '../../lib/logbook/inputs';
 import { formatDuration } from '../../utils/format';
 import { FormField } from '../common/TextField';
 
@@ -9,6 +11,9 @@ export function hoursText(minutes: number): string {
   return Number.isInteger(minutes) && minutes % 3 !== 0 ? formatDuration(minutes) : String(hours);
 }
 
-export function HoursField(props: { name: string; label: string; hint?: string }): ReactNode {
-  return <FormField {...props} inputMode="decimal" placeholder="0" />;
+/** A fraction is read back, since 22.45 hours is not the 22:45 of a paper logbook. */
+export function HoursField({ name, label, hint }: { name: string; label: string; hint?: string }): ReactNode {
+  const minutes = hoursInput.safeParse(useWatch({ name })).data ?? 0;
+  const reading = minutes % 60 === 0 ? hint : `That is ${formatDuration(minutes)}.`;
+  return <FormField name={name} label={label} hint={reading} inputMode="decimal" placeholder="0" />;
 }

@@ -1,38 +1,34 @@
 import type { ReactNode } from 'react';
-import type { Doubt } from '../../lib/logbook/types';
+import type { Selection } from '../../lib/logbook/selection';
 import { DOUBT_WORDS, NOT_DRIVING } from '../../utils/driveSentences';
 import { formatDuration } from '../../utils/format';
 import { Button } from '../common/Button';
-import type { Selection } from './useSelection';
 
 interface Props {
-  doubt: Doubt | null;
   trimmed: boolean;
   selection: Selection;
   onSave(): unknown;
   onRemove(reason: 'discarded' | 'passenger'): unknown;
 }
 
+function saveLabel({ question, figures, problem }: Selection, trimmed: boolean): string {
+  const duration = formatDuration(figures.durationMin);
+  if (trimmed) return problem ? 'Save' : `Save ${duration}`;
+  if (question === 'overlap') return `Save the other ${duration}`;
+  return question ? 'Yes, I was driving' : 'Save';
+}
+
 /** For a drive in doubt, the two buttons are the answers to its question. */
-export function ReviewActions({ doubt, trimmed, selection, onSave, onRemove }: Props): ReactNode {
-  if (doubt === 'overlap' && !trimmed && selection.chosen.length === 0) {
-    return <Button label="Yes, discard this copy" onPress={() => onRemove('discarded')} />;
-  }
-
-  function saveLabel(): string {
-    const duration = formatDuration(selection.figures.durationMin);
-    if (trimmed) return selection.problem ? 'Save' : `Save ${duration}`;
-    if (doubt === 'overlap') return `Save the other ${duration}`;
-    return doubt ? 'Yes, I was driving' : 'Save';
-  }
-
+export function ReviewActions({ trimmed, selection, onSave, onRemove }: Props): ReactNode {
+  const { question, chosen } = selection;
+  const nothingNew = question === 'overlap' && !trimmed && chosen.length === 0;
   return (
     <>
-      <Button label={saveLabel()} onPress={onSave} />
+      {!nothingNew && <Button label={saveLabel(selection, trimmed)} onPress={onSave} />}
       <Button
-        kind="quiet"
-        label={doubt ? DOUBT_WORDS[doubt].no : NOT_DRIVING}
-        onPress={() => onRemove('passenger')}
+        kind={nothingNew ? 'primary' : 'quiet'}
+        label={question ? DOUBT_WORDS[question].no : NOT_DRIVING}
+        onPress={() => onRemove(question === 'overlap' ? 'discarded' : 'passenger')}
       />
     </>
   );

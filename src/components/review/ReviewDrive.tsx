@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useLeave } from '../../hooks/useLeave';
@@ -8,6 +8,7 @@ import { useRemoval } from '../../hooks/useRemoval';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { TrackPoint } from '../../lib/conditions/geo';
 import { saveParts, saveSession } from '../../lib/logbook/saving';
+import { firstTrimOf, UNTRIMMED, type Trim } from '../../lib/logbook/selection';
 import type { RemovalReason, Session } from '../../lib/logbook/types';
 import { DAYS_KEPT_AFTER_REMOVAL } from '../../lib/logbook/upkeep';
 import { DOUBT_WORDS } from '../../utils/driveSentences';
@@ -19,7 +20,7 @@ import { DetailsFields, detailsSchema, useDetailsOf } from '../drive/DetailsFiel
 import { DriveSummary } from '../drive/DriveSummary';
 import { ReviewActions } from './ReviewActions';
 import { TrimPanel } from './TrimPanel';
-import { UNTRIMMED, useSelection, type Trim } from './useSelection';
+import { useSelection } from './useSelection';
 
 const schema = detailsSchema.extend({ times: z.custom<Trim | null>() });
 
@@ -31,24 +32,28 @@ const DISCARD = {
 };
 
 export function ReviewDrive({ session, track }: { session: Session; track: TrackPoint[] }): ReactNode {
-  const { id, doubt } = session;
+  const { id } = session;
   const { confirm } = useOverlays();
   const removal = useRemoval();
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { ...useDetailsOf(session, true), times: doubt === 'left-running' ? UNTRIMMED : null },
+    defaultValues: { ...useDetailsOf(session, true), times: firstTrimOf(session) },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'times' });
   const refusal = fieldState.error?.message;
   const trim = field.value ?? (refusal ? UNTRIMMED : null);
   const selection = useSelection(session, track, trim);
+  const question = selection.question && DOUBT_WORDS[selection.question];
   const leave = useLeave(form.formState.isDirty);
+  // A drive that went on and ended again keeps its notes, but has new legs.
+  const { setValue } = form;
+  useEffect(() => setValue('times', firstTrimOf(session)), [setValue, session]);
 
   const save = useSubmit(form, {
     command: ({ times, ...details }) =>
-      trim || doubt === 'overlap'
-        ? saveParts(id, selection.chosen, { ...details, times: times?.times })
-        : saveSession(id, details),
+      selection.whole
+        ? saveSession(id, details)
+        : saveParts(id, selection.chosen, { ...details, times: times?.times }),
     toast: 'Drive saved',
     onDone: leave,
   });
@@ -72,21 +77,15 @@ export function ReviewDrive({ session, track }: { session: Session; track: Track
           />
         }
         footer={
-          <ReviewActions
-            doubt={doubt}
-            trimmed={trim !== null}
-            selection={selection}
-            onSave={save}
-            onRemove={remove}
-          />
+          <ReviewActions trimmed={trim !== null} selection={selection} onSave={save} onRemove={remove} />
         }
       >
-        {doubt && (
+        {question && (
           <Banner
             tone="accent"
             icon="help-circle-outline"
-            title={DOUBT_WORDS[doubt].question}
-            detail={DOUBT_WORDS[doubt].reason}
+            title={question.question}
+            detail={question.reason}
           />
         )}
         <DriveSummary

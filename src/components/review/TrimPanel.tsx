@@ -4,6 +4,7 @@ import { useSettings } from '../../hooks/useLogbook';
 import { distanceOf } from '../../lib/conditions/distance';
 import { pointsIn, type TrackPoint } from '../../lib/conditions/geo';
 import { minutesIn } from '../../lib/logbook/minutes';
+import { isTicked, type Selection, type Stretch, type Trim } from '../../lib/logbook/selection';
 import { onNearestDay, partOf, typedTimesOf } from '../../lib/logbook/typedTimes';
 import type { Session } from '../../lib/logbook/types';
 import { formatDistance, formatDuration } from '../../utils/format';
@@ -13,12 +14,11 @@ import { ChoiceRow } from '../common/ChoiceRow';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { TimeFields } from '../drive/TimeFields';
-import type { Selection, Trim } from './useSelection';
 
 interface Props {
   session: Session;
   track: TrackPoint[];
-  selection: Selection;
+  selection: Selection & { stretches: Stretch[] };
   trim: Trim;
   onChange(trim: Trim): void;
   error?: string;
@@ -27,41 +27,39 @@ interface Props {
 export function TrimPanel({ session, track, selection, trim, onChange, error }: Props): ReactNode {
   const { formats, device } = useApp();
   const { units } = useSettings();
-  const { legs, extent } = selection;
-  const { unticked } = trim;
+  const { stretches, extent } = selection;
+  const { flipped } = trim;
+  const hasChoice = stretches.length > 1 || !stretches[0].moving;
 
-  function toggle(leg: number): void {
-    // Typed times belonged to the legs that were ticked before.
-    onChange({ unticked: toggled(unticked, leg) });
+  function describe(stretch: Stretch): string {
+    const length = formatDuration(minutesIn(stretch.endAt - stretch.startAt));
+    if (!stretch.moving) return `${length} · parked, or very slow`;
+    return `${length} · ${formatDistance(distanceOf(pointsIn(stretch, track)).distanceM, units)}`;
   }
 
   return (
     <Section title="The part you drove">
       <Text variant="caption" color="secondary">
-        {legs.length > 1
-          ? 'Tick the legs that you drove, or set the times.'
-          : 'Set when you started and finished.'}
+        {hasChoice ? 'Tick what you drove, or set the times.' : 'Set when you started and finished.'}
       </Text>
-      {legs.length > 1 && (
+      {hasChoice && (
         <RowGroup>
-          {legs.map((leg, index) => (
+          {stretches.map((stretch, index) => (
             <ChoiceRow
-              key={leg.startAt}
+              key={stretch.startAt}
               role="checkbox"
-              title={formats.times(partOf(session, leg, device.clock))}
-              detail={[
-                formatDuration(minutesIn(leg.endAt - leg.startAt)),
-                formatDistance(distanceOf(pointsIn(leg, track)).distanceM, units),
-              ].join(' · ')}
-              checked={!unticked.includes(index)}
-              onPress={() => toggle(index)}
+              title={formats.times(partOf(session, stretch, device.clock))}
+              detail={describe(stretch)}
+              checked={isTicked(stretches, index, trim)}
+              // Typed times go, since they belonged to what was ticked before.
+              onPress={() => onChange({ flipped: toggled(flipped, index) })}
             />
           ))}
         </RowGroup>
       )}
       <TimeFields
         times={trim.times ?? typedTimesOf(extent)}
-        onChange={(times) => onChange({ unticked, times: onNearestDay(times, session) })}
+        onChange={(times) => onChange({ flipped, times: onNearestDay(times, session) })}
         error={error}
       />
     </Section>

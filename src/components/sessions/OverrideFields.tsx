@@ -1,14 +1,23 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Figures } from '../../lib/logbook/measure';
+import type { Session } from '../../lib/logbook/types';
 import { Button } from '../common/Button';
 import { FieldPair } from '../common/Field';
 import { Section } from '../common/Section';
 import { FormField } from '../common/TextField';
 
-export const NO_OVERRIDES = { nightMin: '', highwayMin: '' };
+const NO_OVERRIDES = { nightMin: '', highwayMin: '' };
 
 type Values = { overrides: typeof NO_OVERRIDES };
+
+/** Only a figure that differs from the computed one was typed. The other goes on following the times. */
+export function overridesOf(session: Session | null, computed: Figures): Values['overrides'] {
+  if (!session?.overridden) return NO_OVERRIDES;
+  const typed = (field: keyof Values['overrides']): string =>
+    session[field] === computed[field] ? '' : String(session[field]);
+  return { nightMin: typed('nightMin'), highwayMin: typed('highwayMin') };
+}
 
 /** An empty field shows the computed minutes, and leaves them in force. */
 export function OverrideFields({ computed }: { computed: Figures }): ReactNode {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useApp } from '../../hooks/useApp';
@@ -19,7 +19,7 @@ import { Screen } from '../common/Screen';
 import { PageHeader } from '../common/ScreenHeader';
 import { DetailsFields, detailsSchema, useDetailsOf } from '../drive/DetailsFields';
 import { DriveSummary } from '../drive/DriveSummary';
-import { NO_OVERRIDES, OverrideFields } from './OverrideFields';
+import { OverrideFields, overridesOf } from './OverrideFields';
 import { SessionMarks } from './SessionMarks';
 import { WhenFields } from './WhenFields';
 
@@ -41,14 +41,15 @@ export function SessionForm({ session, initial, track }: Props): ReactNode {
   const { clock } = useApp().device;
   const logbook = useLogbook();
   const { remove } = useRemoval();
+  const [overrides] = useState(() =>
+    overridesOf(session, figuresAfterEdit(session, initial, track, logbook)),
+  );
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       ...useDetailsOf(session, !session),
       times: typedTimesOf(initial),
-      overrides: session?.overridden
-        ? { nightMin: String(session.nightMin), highwayMin: String(session.highwayMin) }
-        : NO_OVERRIDES,
+      overrides,
     },
   });
   const { control } = form;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { wasCorrected } from '../../lib/logbook/session';
 import type { Session } from '../../lib/logbook/types';
 import { sourceWords } from '../../utils/driveSentences';
 import { Badge } from '../common/Badge';
@@ -14,7 +15,7 @@ export function SessionMarks({ session }: { session: Session }): ReactNode {
       <Badge icon={SOURCE_ICONS[session.source]} label={sourceWords(session)} />
       {session.autoSaved && <Badge label="Auto-saved" />}
       {session.unchecked && <Badge tone="accent" label="Unchecked" />}
-      {(session.edited || (session.overridden && !session.typedIn)) && <Badge label="Edited" />}
+      {wasCorrected(session) && <Badge label="Edited" />}
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { useSettings } from '../../hooks/useLogbook';
 import { useToday } from '../../hooks/useSnapshot';
 import type { TypedTimes } from '../../lib/logbook/typedTimes';
 import { formatDuration } from '../../utils/format';
-import { MINUTES_PER_DAY } from '../../utils/localTime';
+import { dayFromIso, MINUTES_PER_DAY } from '../../utils/localTime';
 import { ChipChoice } from '../common/Chip';
 import { PickerField } from '../common/PickerField';
 import { Section } from '../common/Section';
@@ -20,6 +21,8 @@ interface Props {
 
 export function WhenFields({ times, onChange, isNew, error }: Props): ReactNode {
   const today = useToday();
+  const { broughtForward } = useSettings();
+  const covered = isNew && broughtForward !== null && times.day < dayFromIso(broughtForward.asOf);
   // As in a calendar, a new entry's end moves with its start until the end itself is picked.
   const [endFollows, setEndFollows] = useState(isNew);
   const length = (times.endMinute - times.startMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
@@ -45,6 +48,7 @@ export function WhenFields({ times, onChange, isNew, error }: Props): ReactNode 
       <PickerField
         mode="date"
         label="Date"
+        hint={covered ? 'Add this only if it isn’t part of your hours brought forward.' : undefined}
         value={times.day}
         latest={Math.max(today, times.day)}
         onChange={setDay}

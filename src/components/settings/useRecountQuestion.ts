@@ -20,7 +20,7 @@ export function useRecountQuestion(): (definition: NightDefinition, no?: string)
     if (affected === 0 || words === nightWords(settings, formats)) return true;
     return confirm({
       title: 'Recount night time?',
-      body: `Night will be from ${words}, and ${counted(affected, 'drive')} will be recounted that way. Minutes that you typed yourself stay.`,
+      body: `Night will be from ${words}, and ${counted(affected, 'drive')} will be recounted that way. Drives whose minutes you typed stay as they are.`,
       yes: 'Recount',
       no,
     });

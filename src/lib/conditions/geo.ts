@@ -47,3 +47,9 @@ export function sameSpan(a: Span, b: Span): boolean {
 export function pointsIn(span: Span, track: readonly TrackPoint[]): TrackPoint[] {
   return track.filter((point) => covers(span, point.t));
 }
+
+/** To about a kilometre. */
+export function coarse({ lat, lon }: Position): Position {
+  // Adding zero turns -0, which does not survive JSON, into 0.
+  return { lat: Math.round(lat * 100) / 100 + 0, lon: Math.round(lon * 100) / 100 + 0 };
+}

@@ -61,7 +61,7 @@ function lengthOfTime(bareUnitMin: number, example: string): z.ZodType<number | 
 }
 
 /** Both give minutes. They differ in what a bare number means. */
-export const hoursInput = lengthOfTime(60, 'a number of hours, such as 7.5 or 7:30');
+export const hoursInput = lengthOfTime(60, 'a number of hours, such as 7.5');
 export const minutesInput = lengthOfTime(1, 'a number of minutes, such as 45');
 
 export const totalHoursInput = hoursInput.pipe(

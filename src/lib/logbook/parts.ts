@@ -1,23 +1,11 @@
 import type { LocalSpan } from '../../utils/localTime';
 import { overlaps, type Span, type TrackPoint } from '../conditions/geo';
-import { PARKED_AFTER } from '../detection/thresholds';
 import type { Clock } from '../device/clock';
+import { keepingTypedMinutes } from './carryOver';
 import { measure, type Figures } from './measure';
 import { toTenth } from './minutes';
 import { partOf, readTimes, type TypedTimes } from './typedTimes';
-import type { Logbook } from './types';
-
-/** Joins neighbouring ticked legs, the stop between them included, unless the car was parked then. */
-export function runsOf(legs: readonly Span[], unticked: readonly number[]): Span[] {
-  const runs: Span[] = [];
-  for (const [index, leg] of legs.entries()) {
-    if (unticked.includes(index)) continue;
-    const run = unticked.includes(index - 1) ? undefined : runs.at(-1);
-    if (run && leg.startAt - run.endAt < PARKED_AFTER) run.endAt = leg.endAt;
-    else runs.push({ startAt: leg.startAt, endAt: leg.endAt });
-  }
-  return runs;
-}
+import type { Logbook, Session } from './types';
 
 /** From the start of the first part to the end of the last, or the whole drive if there are none. */
 export function extentOf(drive: LocalSpan, parts: readonly Span[], clock: Clock): LocalSpan {
@@ -31,7 +19,7 @@ export function timeParts(
   times: TypedTimes | undefined,
   clock: Clock,
 ): { parts: LocalSpan[]; problem?: never } | { parts?: never; problem: string } {
-  if (chosen.length === 0) return { problem: 'Tick at least one part.' };
+  if (chosen.length === 0 && !times) return { problem: 'Tick a part, or set the times.' };
   const extent = extentOf(drive, chosen, clock);
   const { span, problem } = times ? readTimes(times, extent, clock) : { span: extent, problem: undefined };
   if (!span) return { problem };
@@ -47,11 +35,12 @@ export function timeParts(
 
 /** The figures that these parts would be saved with, added up. */
 export function figuresOf(
+  session: Session,
   parts: readonly LocalSpan[],
   track: readonly TrackPoint[],
   logbook: Logbook,
 ): Figures {
-  const each = parts.map((part) => measure(part, track, logbook));
+  const each = parts.map((part) => keepingTypedMinutes(session, track, measure(part, track, logbook)));
   const sum = (figure: Exclude<keyof Figures, 'distanceIncomplete'>): number =>
     toTenth(each.reduce((total, figures) => total + figures[figure], 0));
   return {

@@ -1,4 +1,4 @@
-import { pendingDrive, typeIn } from '../../../test/logbook';
+import { pendingDrive, times, typeIn } from '../../../test/logbook';
 import { onboardedPhone } from '../../../test/phone/nodePhone';
 import { DAY } from '../../constants/time';
 import { comeToForeground } from '../tracking/commands';
@@ -31,6 +31,8 @@ test('a passenger’s trip loses its route at once, but its minutes can be resto
   await phone.send(restoreSessions([id]));
   await phone.send(saveSession(id));
   expect(phone.snapshot().saved).toMatchObject([{ durationMin, highwayMin, distanceM, startPlace: null }]);
+  await phone.send(saveSession(id, { times: times('2027-03-02 10:05-10:15') }));
+  expect(phone.snapshot().saved[0].highwayMin).toBeCloseTo(highwayMin / 2, 0);
 });
 
 test('restoring into an overlap leaves a doubt that is never auto-saved, until the other drive goes', async () => {

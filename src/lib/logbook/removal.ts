@@ -10,7 +10,9 @@ export function removeSessions(ids: readonly string[], reason: RemovalReason): C
     const { draft, now } = context;
     for (const id of ids) {
       const session = await sessionInLog(context, id);
-      if (awaitsReview(session)) await rememberRejection(draft, session);
+      // A copy of a drive that is already saved was still driven.
+      const rejected = awaitsReview(session) && !(await findClash(draft, session));
+      if (rejected) await rememberRejection(draft, session);
       const from = session.status === 'saved' ? 'saved' : 'pending';
       const removed: Session = {
         ...session,

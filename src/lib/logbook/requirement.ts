@@ -1,7 +1,7 @@
-import type { NightWindow } from '../conditions/night';
+import { SUNSET_TO_SUNRISE, type NightWindow } from '../conditions/night';
 import type { Draft } from '../storage/draft';
 import { presetById, type LessonCredit, type Preset } from './presets';
-import type { RegionRule, RequirementSet, Setup } from './types';
+import type { RegionRule, RequirementSet, Settings, Setup } from './types';
 
 /** The chosen set, with those of its region's rules that are switched on. */
 export interface Requirement extends RequirementSet {
@@ -64,4 +64,9 @@ export function nightWindowOf(preset: Preset | null): NightWindow | null {
   const afterSunsetMin = preset?.night?.afterSunsetMin ?? 0;
   const beforeSunriseMin = preset?.night?.beforeSunriseMin ?? 0;
   return afterSunsetMin || beforeSunriseMin ? { afterSunsetMin, beforeSunriseMin } : null;
+}
+
+/** The window in force wherever night goes by the sun. */
+export function nightWindowIn({ nightMode, nightWindow }: Settings): NightWindow {
+  return nightMode === 'region' ? nightWindow : SUNSET_TO_SUNRISE;
 }

@@ -1,5 +1,7 @@
 import { pendingDrive, phoneIn, times, typeIn } from '../../../test/logbook';
-import { onboardedPhone } from '../../../test/phone/nodePhone';
+import { newPhone, onboardedPhone } from '../../../test/phone/nodePhone';
+import { openNodeDatabase } from '../../../test/phone/nodeSqlite';
+import { script } from '../../../test/phone/script';
 import { HOUR } from '../../constants/time';
 import { saveSession } from './saving';
 import { deleteSupervisor } from './supervisors';
@@ -64,4 +66,14 @@ test('editing a drive does not bring its deleted supervisor back', async () => {
     supervisors: [],
     saved: [{ supervisorName: 'Dad', notes: `'); DROP TABLE sessions; --` }],
   });
+});
+
+test('a drive abroad does not lend its sun to one typed in at home', async () => {
+  const database = openNodeDatabase();
+  const abroad = await phoneIn('AU-NSW', { database, timeZone: 'Europe/London' });
+  await abroad.feed(script(abroad.now, { lat: 51.5, lon: 0 }).move(20, 15).still(10).fixes());
+  const home = newPhone({ database, startAt: Date.parse('2027-03-10') });
+  await home.open();
+  await typeIn(home, '2027-03-08 12:00-13:00');
+  expect(home.snapshot().saved.map(({ nightMin }) => Math.round(nightMin))).toEqual([0, 20]);
 });

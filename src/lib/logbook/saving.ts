@@ -3,6 +3,7 @@ import { formatDuration } from '../../utils/format';
 import type { LocalSpan } from '../../utils/localTime';
 import { Refusal, type Command, type Context } from '../app/command';
 import { pointsIn, sameSpan, type Span } from '../conditions/geo';
+import { keepingLostFigures, keepingTypedMinutes } from './carryOver';
 import { measureIn } from './measure';
 import { reconsiderOverlaps, refuseClash } from './overlap';
 import { timeParts } from './parts';
@@ -50,8 +51,9 @@ async function keep(context: Context, session: Session, details: Partial<Details
 /** A drive that ended at 10:30:40 shows as ending at 10:30, so one typed from 10:30 follows it. */
 async function afterPreviousDrive({ draft }: Context, id: string, span: LocalSpan): Promise<LocalSpan> {
   const saved = await draft.sessions({ status: 'saved', overlapping: span });
+  const pending = await draft.sessions({ status: 'pending', overlapping: span });
   const limit = Math.min(span.startAt + MINUTE, span.endAt);
-  const previous = saved.find((session) => session.id !== id && session.endAt < limit);
+  const previous = [...saved, ...pending].find((session) => session.id !== id && session.endAt < limit);
   return previous ? { ...span, startAt: previous.endAt } : span;
 }
 
@@ -63,7 +65,7 @@ async function spanOf(
 ): Promise<LocalSpan> {
   const { span, problem } = readTimes(times, original, context.device.clock);
   if (!span) throw new Refusal(problem, 'times');
-  return afterPreviousDrive(context, id, span);
+  return span.startAt === original?.startAt ? span : afterPreviousDrive(context, id, span);
 }
 
 function overridesOf({ overridden, nightMin, highwayMin }: Session): Overrides {
@@ -95,7 +97,8 @@ export function saveSession(id: string, edit: Edit = {}): Command {
     const span = edit.times ? await spanOf(context, edit.times, id, before) : before;
     const moved = !sameSpan(span, before);
     const stale = moved || (before.overridden && edit.overrides);
-    const figures = stale ? await measureIn(draft, span, await draft.points(id)) : {};
+    const track = stale ? await draft.points(id) : null;
+    const figures = track && keepingLostFigures(before, track, await measureIn(draft, span, track));
     const measured = { ...before, ...span, ...figures, edited: before.edited || (moved && !before.typedIn) };
     await keep(context, withOverrides(measured, edit.overrides ?? overridesOf(before)), edit);
     if (moved) await reconsiderOverlaps(context, before);
@@ -112,10 +115,10 @@ export function saveParts(id: string, chosen: readonly Span[], edit: Omit<Edit, 
     const track = await draft.points(id);
     for (const [index, part] of parts.entries()) {
       const partId = index === 0 ? id : device.newId();
-      const span = await afterPreviousDrive(context, partId, part);
-      const figures = await measureIn(draft, span, track);
+      const span = edit.times ? await afterPreviousDrive(context, id, part) : part;
+      const figures = keepingTypedMinutes(whole, track, await measureIn(draft, span, track));
       const edited = whole.edited || !chosen.some((recorded) => sameSpan(recorded, span));
-      await keep(context, { ...whole, ...span, ...figures, id: partId, edited, overridden: false }, edit);
+      await keep(context, { ...whole, ...span, ...figures, id: partId, edited }, edit);
       if (index > 0) draft.addPoints(partId, pointsIn(span, track));
     }
     await reconsiderOverlaps(context, whole);

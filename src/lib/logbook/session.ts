@@ -47,6 +47,8 @@ export function awaitsReview(session: Session): boolean {
 export async function sessionInLog({ draft }: Context, id: string): Promise<Session> {
   const session = await draft.session(id);
   if (session?.status === 'pending' || session?.status === 'saved') return session;
+  if (session?.status === 'recording')
+    throw new Refusal('This drive is still going. Review it once you’ve parked.');
   throw new Refusal('That drive is no longer in the logbook.');
 }
 
@@ -61,4 +63,9 @@ export async function allSessions(draft: Draft): Promise<Session[]> {
 /** Safe to dismiss in bulk. The other doubts are about drives that probably did take place. */
 export function probablyNotDriven({ doubt }: Session): boolean {
   return doubt === 'bicycle' || doubt === 'regular-trip';
+}
+
+/** A recorded drive whose times or minutes were then changed by hand. */
+export function wasCorrected({ edited, overridden, typedIn }: Session): boolean {
+  return (edited || overridden) && !typedIn;
 }

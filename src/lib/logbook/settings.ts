@@ -1,9 +1,10 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { dayFromIso, dayOf } from '../../utils/localTime';
 import { Refusal, type Command } from '../app/command';
 import { SUNSET_TO_SUNRISE } from '../conditions/night';
 import { nightMinutes } from './measure';
 import { COUNTRIES, isCountry, presetById } from './presets';
-import { nightWindowOf, setupOf } from './requirement';
+import { nightWindowIn, nightWindowOf, setupOf } from './requirement';
 import { allSessions } from './session';
 import type { BroughtForward, RequirementSet, Settings, Setup } from './types';
 
@@ -29,13 +30,20 @@ export function bringForward(broughtForward: BroughtForward | null): Command {
   };
 }
 
+function nightInForce(settings: Settings): object {
+  const { nightMode, nightStart, nightEnd } = settings;
+  return nightMode === 'fixed' ? { nightStart, nightEnd } : nightWindowIn(settings);
+}
+
 /** Recomputes the night minutes of every session that is not overridden. */
 export function defineNight(definition: NightDefinition): Command {
   return async (context) => {
     const { draft, now } = context;
+    const before = draft.read('settings');
     await patchSettings(definition)(context);
-    const { nightStart, nightEnd } = draft.read('settings');
-    if (nightStart === nightEnd)
+    const after = draft.read('settings');
+    if (shallow(nightInForce(before), nightInForce(after))) return;
+    if (after.nightStart === after.nightEnd)
       throw new Refusal('Night must start and end at different times.', 'nightEnd');
 
     const sessions = await allSessions(draft);
@@ -53,10 +61,7 @@ export function suggestedNight({ settings, requirementSet }: Setup): NightDefini
   if (settings.nightMode === 'fixed') return null;
   const own = nightWindowOf(presetById(requirementSet.id));
   const wanted = own ?? SUNSET_TO_SUNRISE;
-  const inUse = settings.nightMode === 'region' ? settings.nightWindow : SUNSET_TO_SUNRISE;
-  if (wanted.afterSunsetMin === inUse.afterSunsetMin && wanted.beforeSunriseMin === inUse.beforeSunriseMin) {
-    return null;
-  }
+  if (shallow(wanted, nightWindowIn(settings))) return null;
   return { nightMode: own ? 'region' : 'solar', nightWindow: wanted };
 }
 

@@ -1,6 +1,6 @@
 import { DAY, HOUR, LONGEST_DRIVE, MINUTE } from '../../constants/time';
 import { dayOf, dayOfDrive, minuteOfDay, type Day, type LocalSpan } from '../../utils/localTime';
-import { sameSpan, type Span } from '../conditions/geo';
+import { sameSpan, totalTime, type Span } from '../conditions/geo';
 import type { Clock } from '../device/clock';
 
 /** A drive's times as a form holds them. An end before the start is on the next day. */
@@ -67,7 +67,8 @@ export function readTimes(typed: TypedTimes, original: LocalSpan | null, clock: 
     return { problem: 'That time was skipped when the clocks went forward.' };
   }
 
-  // In the repeated hour the shortest reading is taken, which counts no minute that was not driven.
+  // In the repeated hour an edit is read as the smallest change, and a new entry as the shortest drive.
+  const change = (span: Span): number => Math.abs(totalTime([span]) - totalTime(original ? [original] : []));
   const [span] = starts
     .flatMap((start) =>
       [...sameDayEnds, ...nextDayEnds].map((end) => ({
@@ -78,7 +79,7 @@ export function readTimes(typed: TypedTimes, original: LocalSpan | null, clock: 
       })),
     )
     .filter(({ startAt, endAt }) => endAt > startAt)
-    .sort((a, b) => a.endAt - a.startAt - (b.endAt - b.startAt));
+    .sort((a, b) => change(a) - change(b));
 
   if (!span) return { problem: 'The end must be after the start.' };
   if (original && sameSpan(span, original)) return { span };

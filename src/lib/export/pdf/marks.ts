@@ -1,4 +1,5 @@
 import type { Requirement } from '../../logbook/requirement';
+import { wasCorrected } from '../../logbook/session';
 import type { Session } from '../../logbook/types';
 import type { Log } from './types';
 
@@ -17,7 +18,7 @@ const MARKS: Mark[] = [
   {
     letter: 'E',
     meaning: 'edited after recording',
-    fits: ({ edited, overridden, typedIn }) => (edited || overridden) && !typedIn,
+    fits: wasCorrected,
   },
   { letter: 'T', meaning: 'typed in, not recorded', fits: ({ typedIn }) => typedIn },
   {
