@@ -3,7 +3,7 @@ import { metresBetween } from '../conditions/geo';
 import type { Sighting } from './inbox';
 import { FASTEST_CAR_MPS, GAP, LONGEST_BASELINE, SPEED_ERROR_MPS } from './thresholds';
 
-export function secondsBetween(from: Sighting, to: Sighting): number {
+function secondsBetween(from: Sighting, to: Sighting): number {
   return (to.t - from.t) / SECOND;
 }
 
