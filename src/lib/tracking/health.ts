@@ -9,7 +9,7 @@ import type { Heartbeat } from './trackerState';
 /** A parked Android phone sends nothing, so a weekend at home must not count as a fault. */
 export const LONG_SILENCE = 3 * DAY;
 
-/** With its service, Android reports every 100 m. Without, it reports a few times an hour. */
+/** With its service, Android reports twice a minute on the move. Without, it reports a few times an hour. */
 const LEAP = { duration: 5 * MINUTE, metres: 3000 };
 
 function suggestsLostService(last: Heartbeat, next: Heartbeat): boolean {

@@ -35,7 +35,8 @@ export function startIosTask({ Location }: ExpoModules, { dense }: TaskRequest):
 
 export async function startAndroidTasks(modules: ExpoModules, request: TaskRequest): Promise<void> {
   const { Location } = modules;
-  const resting = { accuracy: Location.Accuracy.Balanced, timeInterval: 30 * SECOND, distanceInterval: 100 };
+  // The distance saves wakes, not positioning. At Expo's 100 m, a car leaving a car park goes unreported.
+  const resting = { accuracy: Location.Accuracy.Balanced, timeInterval: 30 * SECOND, distanceInterval: 50 };
   // Without a screen each fix starts JavaScript anew, which draws on a daily quota of job time.
   const timeInterval = (request.headless ? 10 : 5) * SECOND;
   const dense = { accuracy: Location.Accuracy.High, timeInterval, distanceInterval: 0 };
