@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useBackup } from '../../src/components/backup/useBackup';
 import { Banner } from '../../src/components/common/Banner';
 import { Button } from '../../src/components/common/Button';
 import { RowGroup } from '../../src/components/common/Card';
@@ -9,24 +10,12 @@ import { PageHeader } from '../../src/components/common/ScreenHeader';
 import { Section } from '../../src/components/common/Section';
 import { Text } from '../../src/components/common/Text';
 import { JobProblem, JobProgress } from '../../src/components/export/JobStatus';
-import { useJob } from '../../src/components/export/useJob';
-import { useApp } from '../../src/hooks/useApp';
 import { useSnapshot } from '../../src/hooks/useSnapshot';
-import { backupFile } from '../../src/lib/backup/backupFile';
-import { NOT_MADE, shareFile } from '../../src/lib/export/shareFile';
-import { settleBackupReminder } from '../../src/lib/logbook/backupReminder';
 import { counted } from '../../src/utils/format';
 
 export default function BackupScreen(): ReactNode {
-  const { device, send } = useApp();
   const drives = useSnapshot(({ saved, pending }) => saved.length + pending.length);
-  const job = useJob();
-
-  const backUp = (): Promise<void> =>
-    job.start(async (onProgress) => {
-      await shareFile(device.files, await backupFile(send, onProgress));
-      await send(settleBackupReminder());
-    }, NOT_MADE);
+  const { job, backUp } = useBackup();
 
   const footer = (
     <>
