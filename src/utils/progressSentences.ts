@@ -1,6 +1,6 @@
 import type { Goal } from '../lib/logbook/goals';
 import type { Pace } from '../lib/logbook/pace';
-import { presetById } from '../lib/logbook/presets';
+import { requirementOf, type Requirement } from '../lib/logbook/requirement';
 import type { Totals } from '../lib/logbook/totals';
 import type { RegionRule, Setup } from '../lib/logbook/types';
 import { counted, DAYS_WITHOUT_YEAR, formatDuration, formatHours, type DateFormats } from './format';
@@ -34,17 +34,20 @@ export function paceSentence(pace: Pace | null, today: Day, formats: DateFormats
   return `At your recent ${weekly} a week, you’ll finish ${whenWords(pace.finishOn, today, formats)}.`;
 }
 
+/** Never a bare "limit": in a driving log, being over that means something else. */
+const capWords = ({ dailyCapHours }: Requirement): string => (dailyCapHours ? 'daily cap' : 'weekly cap');
+
 /** Why the counted hours are not the driven ones. Null when they are. */
-export function differenceSentence({
-  driven,
-  overCapMin,
-  lessonCreditMin,
-  broughtForward,
-}: Totals): string | null {
+export function differenceSentence(
+  { driven, overCapMin, lessonCreditMin, broughtForward }: Totals,
+  requirement: Requirement,
+): string | null {
+  const earlier = broughtForward.total > 0 ? `${formatDuration(broughtForward.total)} brought forward` : null;
+  if (driven.total === 0) return earlier;
   const reasons = [
-    overCapMin > 0 && `less ${formatDuration(overCapMin)} over the limit`,
+    overCapMin > 0 && `less ${formatDuration(overCapMin)} over the ${capWords(requirement)}`,
     lessonCreditMin > 0 && `plus ${formatDuration(lessonCreditMin)} of lesson credit`,
-    broughtForward.total > 0 && `plus ${formatDuration(broughtForward.total)} brought forward`,
+    earlier && `plus ${earlier}`,
   ].filter(Boolean);
   return reasons.length > 0 ? `${formatDuration(driven.total)} driven, ${reasons.join(', ')}` : null;
 }
@@ -61,14 +64,15 @@ export function reckoningOf(
   { settings, requirementSet }: Setup,
   formats: DateFormats,
 ): ReckoningLine[] {
-  const preset = presetById(requirementSet.id);
+  const requirement = requirementOf({ settings, requirementSet });
+  const { preset } = requirement;
   const because = (rule: RegionRule): string | undefined => (preset ? ruleSentence(rule, preset) : undefined);
   const asOf = settings.broughtForward
     ? `As of ${formats.date(dayFromIso(settings.broughtForward.asOf))}`
     : undefined;
   const steps = [
     {
-      title: 'Over the limit',
+      title: `Over the ${capWords(requirement)}`,
       detail: because(preset?.dailyCapHours ? 'dailyCap' : 'weeklyCap'),
       minutes: -totals.overCapMin,
     },

@@ -84,7 +84,7 @@ test('Progress shows driven and counted hours with the reason, until the rule is
   const phone = await phoneIn('US-TX');
   await typeIn(phone, '2027-03-01 09:00-12:00', { supervisor: 'Dad' });
   await mountApp(phone);
-  expect(screen.getByText('3 h driven, less 1 h over the limit')).toBeOnTheScreen();
+  expect(screen.getByText('3 h driven, less 1 h over the daily cap')).toBeOnTheScreen();
   await press('Total: 2 of 30 hours');
   expect(screen.getByText('At most 2 hours a day count')).toBeOnTheScreen();
   expect(screen.getByText('At your recent 2 hours a week, you’ll finish in early June.')).toBeOnTheScreen();

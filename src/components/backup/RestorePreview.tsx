@@ -3,6 +3,7 @@ import { useApp } from '../../hooks/useApp';
 import { logbookOf } from '../../lib/backup/holdings';
 import type { Outcome } from '../../lib/backup/outcome';
 import type { Backup } from '../../lib/backup/types';
+import { requirementOf } from '../../lib/logbook/requirement';
 import { tally } from '../../lib/logbook/totals';
 import { counted, formatDuration } from '../../utils/format';
 import { dayOf } from '../../utils/localTime';
@@ -37,7 +38,7 @@ export const RestorePreview = memo(function RestorePreview({ backup, outcome }: 
         heading={`Backup of ${made}`}
         minutes={totals.counted}
         detail={contents.filter(Boolean).join(' · ')}
-        note={differenceSentence(totals)}
+        note={differenceSentence(totals, requirementOf(backup))}
       />
       <Section title="Restoring will">
         <RowGroup>

@@ -15,8 +15,8 @@ interface Props extends Pick<ExportChoices, 'format'> {
 }
 
 /** Why the figure is not the hours driven, or not the one on Home. */
-function noteOn({ totals, settings }: Extract, format: Props['format']): string | null {
-  const difference = differenceSentence(totals);
+function noteOn({ totals, settings, requirement }: Extract, format: Props['format']): string | null {
+  const difference = differenceSentence(totals, requirement);
   if (format === 'csv') {
     return (
       difference &&

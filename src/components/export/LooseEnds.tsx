@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useRequirement } from '../../hooks/useLogbook';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { lacksSupervisor, sessionsIn } from '../../lib/export/extract';
+import { lackingLicence, lacksSupervisor, sessionsIn } from '../../lib/export/extract';
 import { counted } from '../../utils/format';
 import type { DayRange } from '../../utils/localTime';
 import { RowGroup } from '../common/Card';
@@ -9,13 +10,15 @@ import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { openDrive } from '../drive/DriveRow';
 
-/** The drives of these dates that are best settled before anyone signs. */
+/** What, within these dates, is best settled before anyone signs. */
 export function LooseEnds({ range }: { range?: DayRange }): ReactNode {
   const lists = useSnapshot(({ saved, pending }) => [saved, pending]);
   const [saved, pending] = lists.map((sessions) => sessionsIn(range, sessions));
   const unchecked = saved.filter((session) => session.unchecked).length;
   const unnamed = saved.filter(lacksSupervisor).length;
-  if (unchecked + pending.length + unnamed === 0) return null;
+  const supervisors = useSnapshot((snapshot) => snapshot.supervisors);
+  const unlicensed = lackingLicence(supervisors, saved, useRequirement());
+  if (unchecked + pending.length + unnamed + unlicensed.length === 0) return null;
 
   const next = pending.length === 1 ? pending[0] : pending.findLast(({ doubt }) => !doubt);
   return (
@@ -48,6 +51,16 @@ export function LooseEnds({ range }: { range?: DayRange }): ReactNode {
             onPress={() => router.navigate('/no-supervisor')}
           />
         )}
+        {unlicensed.map(({ id, name }) => (
+          <Row
+            key={id}
+            icon="card-outline"
+            color="accent"
+            title={`No licence number for ${name}`}
+            detail="Your region asks for it beside each drive."
+            onPress={() => router.navigate(`/settings/supervisor/${id}`)}
+          />
+        ))}
       </RowGroup>
     </Section>
   );

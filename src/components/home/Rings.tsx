@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../constants/categories';
 import { space } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useApp';
+import { useRequirement } from '../../hooks/useLogbook';
 import type { Goal, Goals } from '../../lib/logbook/goals';
 import type { Totals } from '../../lib/logbook/totals';
 import { formatHours } from '../../utils/format';
@@ -35,7 +36,7 @@ export function Rings({ goals, totals }: { goals: Goals; totals: Totals }): Reac
   const done = formatHours(total.doneMin);
   const target = targetOf(total);
   const fitsAcross = `${done}/${target}`.length <= LONGEST_FIGURE;
-  const difference = differenceSentence(totals);
+  const difference = differenceSentence(totals, useRequirement());
 
   return (
     <Card onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < NARROW_CARD)}>

@@ -1,7 +1,7 @@
 import { dayOfDrive, type DayRange } from '../../utils/localTime';
 import { requirementOf, type Requirement } from '../logbook/requirement';
 import { tally, type Totals } from '../logbook/totals';
-import type { Logbook, Session, Setup } from '../logbook/types';
+import type { Logbook, Session, Setup, Supervisor } from '../logbook/types';
 
 /** The part of the logbook that goes out. */
 export interface Extract extends Setup {
@@ -40,4 +40,16 @@ export function extractOf(logbook: Logbook, range?: DayRange): Extract | null {
 /** An unchecked drive has no supervisor either, but gets one when it is confirmed. */
 export function lacksSupervisor({ supervisorName, unchecked }: Session): boolean {
   return supervisorName === '' && !unchecked;
+}
+
+/** Who supervised these drives and has given no licence number, where the region's log needs one. */
+export function lackingLicence(
+  supervisors: readonly Supervisor[],
+  sessions: readonly Session[],
+  { preset }: Requirement,
+): Supervisor[] {
+  if (!preset?.entryNeeds?.includes('supervisor licence number')) return [];
+  return supervisors.filter(
+    ({ id, licence }) => !licence && sessions.some(({ supervisorId }) => supervisorId === id),
+  );
 }

@@ -32,7 +32,9 @@ test('counted hours stand beside driven ones, with the hours brought forward', a
   const recipe = { drives: 1, preset: 'US-TX', each: () => ({ durationMin: 180 }) };
   const { words } = await pdf({ ...recipe, settings: { broughtForward: PAPER_HOURS } });
   expect(words).toContain('Brought forward, 20 Dec 2022 1080.0 240.0 1320.0 60.0');
-  expect(words).toMatch(/Driven 1 drive 3 h Over the limit .* − 1 h Brought forward .* \+ 22 h Counted 24 h/);
+  expect(words).toMatch(
+    /Driven 1 drive 3 h Over the daily cap .* − 1 h Brought forward .* \+ 22 h Counted 24 h/,
+  );
   expect((await pdf({ drives: 1 })).words).not.toMatch(/Counted|Brought forward/);
 });
 
@@ -49,6 +51,7 @@ test.each([
   [{ overridden: true }, 'E'],
   [{ typedIn: true }, 'T'],
   [{ lesson: true }, 'L'],
+  [{ startOffsetMin: 660, endOffsetMin: 600 }, 'C'],
 ])('a drive with %j is marked %s, and the mark is explained', async (session, letter) => {
   const { words } = await pdf({ drives: 1, preset: 'AU-NSW', each: () => session });
   expect(words).toContain(`6.3 ${letter} Mum`);

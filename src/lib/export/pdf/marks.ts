@@ -31,6 +31,12 @@ const MARKS: Mark[] = [
     meaning: 'bad weather',
     fits: ({ badWeather }, { badWeatherHours }) => badWeather && badWeatherHours > 0,
   },
+  {
+    // Without it, the row's times and its minutes would seem to contradict each other.
+    letter: 'C',
+    meaning: 'the clocks changed during the drive',
+    fits: ({ startOffsetMin, endOffsetMin }) => startOffsetMin !== endOffsetMin,
+  },
 ];
 
 export function marksOf(session: Session, requirement: Requirement): string {

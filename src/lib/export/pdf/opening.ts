@@ -38,7 +38,7 @@ function figures({ totals, requirement }: Log): Content {
 }
 
 function remarks({ totals, settings, requirement, formats }: Log): Content {
-  const difference = differenceSentence(totals);
+  const difference = differenceSentence(totals, requirement);
   const { unchecked } = totals.driven;
   const sentences = [
     difference && `The total is ${difference}.`,
