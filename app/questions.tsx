@@ -15,12 +15,16 @@ export default function QuestionsScreen(): ReactNode {
   const sessions = useSnapshot(({ pending }) => pending.filter((session) => session.doubt));
   const { remove } = useRemoval();
   const rides = sessions.filter(probablyNotDriven).map(({ id }) => id);
+  const onlyRides = rides.length === sessions.length;
+
+  async function dismissRides(): Promise<void> {
+    if ((await remove(rides, 'discarded')) && onlyRides) goBack();
+  }
+
   const dismissAll = rides.length > 1 && (
     <Button
-      label={
-        rides.length === sessions.length ? 'Dismiss all' : `Dismiss ${rides.length} rides and usual trips`
-      }
-      onPress={() => remove(rides, 'discarded')}
+      label={onlyRides ? 'Dismiss all' : `Dismiss ${rides.length} rides and usual trips`}
+      onPress={dismissRides}
     />
   );
 

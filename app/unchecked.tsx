@@ -6,16 +6,21 @@ import { PageHeader } from '../src/components/common/ScreenHeader';
 import { Section } from '../src/components/common/Section';
 import { Text } from '../src/components/common/Text';
 import { SupervisorChoice } from '../src/components/drive/SupervisorChoice';
+import { DiscardAlike } from '../src/components/review/DiscardAlike';
 import { TriageList } from '../src/components/review/TriageList';
 import { useCommand } from '../src/hooks/useCommand';
 import { goBack } from '../src/hooks/useLeave';
 import { useRemoval } from '../src/hooks/useRemoval';
 import { useSnapshot } from '../src/hooks/useSnapshot';
 import { nameInput } from '../src/lib/logbook/inputs';
+import { matchesRejections } from '../src/lib/logbook/regularTrips';
 import { saveSession } from '../src/lib/logbook/saving';
 
 export default function UncheckedScreen(): ReactNode {
   const sessions = useSnapshot(({ saved }) => saved.filter((session) => session.unchecked));
+  const alike = useSnapshot(({ rejectedTrips }) =>
+    sessions.filter((session) => matchesRejections(rejectedTrips, session)),
+  );
   const run = useCommand();
   const { remove } = useRemoval();
   const [name, setName] = useState('');
@@ -25,7 +30,13 @@ export default function UncheckedScreen(): ReactNode {
     <Screen
       list
       header={<PageHeader title="Unchecked drives" />}
-      footer={sessions.length === 0 && <Button label="Done" onPress={goBack} />}
+      footer={
+        sessions.length === 0 ? (
+          <Button label="Done" onPress={goBack} />
+        ) : (
+          alike.length > 1 && <DiscardAlike sessions={alike} />
+        )
+      }
     >
       <TriageList
         sessions={sessions}

@@ -97,7 +97,9 @@ for (const [width, textSize] of [
       await sim.tap('Close');
       await sim.tap(/^Were you driving/);
       await look('questions');
-      await sim.tap(/^Dismiss all/);
+      await sim.button('Dismiss').last().click();
+      await expect(sim.button('Dismiss')).toHaveCount(1);
+      await sim.tap('Dismiss');
       await look('questions-done');
       await sim.tap('Done');
       await sim.set('Storage', 'Disk', 'Unwritable');

@@ -138,6 +138,23 @@ test('unchecked drives are confirmed or discarded with a tap each', async () => 
   ]);
 });
 
+test('once two of a daily ride are discarded, the rest go with one tap and other drives stay', async () => {
+  const phone = await onboardedPhone();
+  const practice = await pendingDrive(phone, (road) => road.move(40, 15));
+  await nextDay(phone, practice.startAt);
+  for (let day = 0; day < 5; day++) await nextDay(phone, (await pendingDrive(phone)).startAt);
+  await phone.wait(DAY);
+  await mountApp(phone);
+  await press(/ unchecked/);
+  for (const { id } of phone.snapshot().saved.slice(0, 2)) {
+    expect(screen.queryByText(/^Discard \d/)).toBeNull();
+    await meanwhile(() => phone.send(removeSessions([id], 'discarded')));
+  }
+  await press('Discard 3 matching trips');
+
+  expect(minutesSaved(phone)).toEqual([40]);
+});
+
 test('Review of a drive that is saved, removed or gone shows what became of it', async () => {
   const phone = await onboardedPhone();
   const { id } = await pendingDrive(phone);

@@ -1,5 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { RequirementSet, Session, Settings, StoredSession, Supervisor } from '../logbook/types';
+import type {
+  RejectedTrip,
+  RequirementSet,
+  Session,
+  Settings,
+  StoredSession,
+  Supervisor,
+} from '../logbook/types';
 import { overlay } from '../storage/changes';
 import { newestFirst, type Draft, type StorageLevel } from '../storage/draft';
 import type { OpenFailure } from '../storage/errors';
@@ -16,6 +23,7 @@ export interface Snapshot {
   saved: Session[];
   pending: Session[];
   discarded: Session[];
+  rejectedTrips: RejectedTrip[];
   tracking: TrackingStatus;
   storage: StorageLevel;
 }
@@ -66,6 +74,7 @@ export function createPublisher(): Publisher {
         saved: await listOf('saved', draft, last),
         pending: await listOf('pending', draft, last),
         discarded: await listOf('discarded', draft, last),
+        rejectedTrips: draft.read('rejectedTrips'),
         tracking,
         storage: draft.level(),
       };

@@ -24,11 +24,13 @@ function alike(a: RejectedTrip | null, b: RejectedTrip | null): boolean {
   return sameTime && samePlace(a.from, b.from) && samePlace(a.to, b.to);
 }
 
-export function isRegularTrip(draft: Draft, session: Session): boolean {
+export function matchesRejections(rejections: readonly RejectedTrip[], session: Session): boolean {
   const trip = session.source === 'auto' ? tripOf(session) : null;
-  return (
-    draft.read('rejectedTrips').filter((rejected) => alike(rejected, trip)).length >= REJECTIONS_TO_DOUBT
-  );
+  return rejections.filter((rejected) => alike(rejected, trip)).length >= REJECTIONS_TO_DOUBT;
+}
+
+export function isRegularTrip(draft: Draft, session: Session): boolean {
+  return matchesRejections(draft.read('rejectedTrips'), session);
 }
 
 /** Remembers a rejected trip, unless it is known already or the learner has also driven it. */
