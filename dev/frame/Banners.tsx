@@ -4,7 +4,6 @@ import { Banner } from '../../src/components/common/Banner';
 import { space } from '../../src/constants/theme';
 import { SECOND } from '../../src/constants/time';
 import { useStatus } from '../simulator/useSimulator';
-import { Notification } from './Notification';
 import { STATUS_BAR_HEIGHT } from './SystemBars';
 
 const SHOWN_FOR = 6 * SECOND;
@@ -19,25 +18,11 @@ function Briefly({ news, children }: { news: object; children: ReactNode }): Rea
   return news !== stale && children;
 }
 
-function NewNotifications(): ReactNode {
-  const tray = useStatus((status) => status.tray);
-  const [alreadyThere] = useState(tray);
-  return tray
-    .filter((shown) => !alreadyThere.includes(shown))
-    .map((shown) => (
-      <Briefly key={shown.id} news={shown}>
-        <Notification {...shown} />
-      </Briefly>
-    ));
-}
-
-/** What drops in at the top of the screen: a new notification over the app, and what the phone says aloud. */
+/** Captions what a phone would say aloud. Notifications stay in the tray, as the open app asks for no banner. */
 export function Banners(): ReactNode {
   const caption = useStatus((status) => status.caption);
-  const appOpen = useStatus(({ app }) => app !== null);
   return (
     <View role="log" style={styles.banners}>
-      {appOpen && <NewNotifications />}
       {caption && (
         <Briefly news={caption}>
           <Banner

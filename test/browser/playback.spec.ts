@@ -36,7 +36,7 @@ test('with the app open a drive shows live, and once cancelled it ends by silenc
   await expect(sim.panel.getByRole('status')).toContainText('Cancelled');
 
   await sim.moveClock('1 hour');
-  await sim.tap(/^Notification:/);
+  await sim.tapNotification();
   await expect(sim.app.getByRole('heading', { name: 'Review Drive' })).toBeVisible();
 });
 
