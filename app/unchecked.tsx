@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
 import { Button } from '../src/components/common/Button';
 import { EmptyState } from '../src/components/common/EmptyState';
 import { Screen } from '../src/components/common/Screen';
@@ -24,7 +25,7 @@ export default function UncheckedScreen(): ReactNode {
   const run = useCommand();
   const { remove } = useRemoval();
   const [name, setName] = useState('');
-  const { data: supervisor, error } = nameInput.safeParse(name);
+  const supervisor = v.safeParse(nameInput, name);
 
   return (
     <Screen
@@ -54,7 +55,7 @@ export default function UncheckedScreen(): ReactNode {
               one.
             </Text>
             <Section title="Supervisor for the ones you confirm">
-              <SupervisorChoice name={name} onChange={setName} error={error?.issues[0].message} />
+              <SupervisorChoice name={name} onChange={setName} error={supervisor.issues?.[0].message} />
             </Section>
           </>
         }
@@ -66,8 +67,11 @@ export default function UncheckedScreen(): ReactNode {
               kind="tinted"
               icon="checkmark"
               label="I drove"
-              disabled={error !== undefined}
-              onPress={() => run(saveSession(id, { supervisor }), { haptic: 'saved' })}
+              disabled={!supervisor.success}
+              onPress={() =>
+                supervisor.success &&
+                run(saveSession(id, { supervisor: supervisor.output }), { haptic: 'saved' })
+              }
             />
           </>
         )}

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { Text } from '../../src/components/common/Text';
 import {
   EarlierHoursFields,
@@ -13,7 +13,7 @@ import { useRequirement, useSettings } from '../../src/hooks/useLogbook';
 import { useToday } from '../../src/hooks/useSnapshot';
 import { bringForward } from '../../src/lib/logbook/settings';
 
-const schema = z.object({ earlier: earlierHoursSchema });
+const schema = v.object({ earlier: earlierHoursSchema });
 
 const REMOVAL = {
   label: 'Remove',
@@ -29,7 +29,7 @@ export default function BroughtForwardScreen(): ReactNode {
   const { broughtForward } = useSettings();
   const requirement = useRequirement();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: { earlier: earlierHoursOf(broughtForward, useToday()) },
   });
   return (

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { Banner } from '../../src/components/common/Banner';
 import { Button } from '../../src/components/common/Button';
 import { Screen } from '../../src/components/common/Screen';
@@ -14,17 +14,17 @@ import { useSubmit } from '../../src/hooks/useSubmit';
 import { deleteAllData } from '../../src/lib/tracking/commands';
 import { counted } from '../../src/utils/format';
 
-const schema = z.object({
-  word: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^DELETE$/, 'That isn’t the word DELETE, so nothing was deleted.'),
+const schema = v.object({
+  word: v.pipe(
+    v.string(),
+    v.trim(),
+    v.regex(/^DELETE$/i, 'That isn’t the word DELETE, so nothing was deleted.'),
+  ),
 });
 
 export default function DeleteScreen(): ReactNode {
   const drives = useSnapshot(({ saved, pending }) => saved.length + pending.length);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { word: '' } });
+  const form = useForm({ resolver: valibotResolver(schema), defaultValues: { word: '' } });
   const erase = useSubmit(form, {
     command: deleteAllData,
     toast: 'All data deleted',

@@ -1,18 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { FormPage } from '../../src/components/settings/FormPage';
 import { LearnerNameField } from '../../src/components/settings/LearnerNameField';
 import { useSettings } from '../../src/hooks/useLogbook';
 import { nameInput } from '../../src/lib/logbook/inputs';
 import { setPreferences } from '../../src/lib/logbook/settings';
 
-const schema = z.object({ learnerName: nameInput });
+const schema = v.object({ learnerName: nameInput });
 
 export default function NameScreen(): ReactNode {
   const { learnerName } = useSettings();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { learnerName } });
+  const form = useForm({ resolver: valibotResolver(schema), defaultValues: { learnerName } });
   return (
     <FormPage title="Learner" form={form} command={setPreferences}>
       <LearnerNameField />

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Text } from '../../src/components/common/Text';
@@ -15,7 +15,7 @@ export default function RegionScreen(): ReactNode {
   const settings = useSettings();
   const askToRecount = useRecountQuestion();
   const form = useForm({
-    resolver: zodResolver(targetSchema),
+    resolver: valibotResolver(targetSchema),
     defaultValues: targetValuesOf(useRequirement()),
   });
 

@@ -1,7 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Activity, Fix } from '../../src/lib/detection/types';
 
 export interface Trace {
@@ -27,39 +27,68 @@ function isTimeZone(timeZone: string): boolean {
 }
 
 const NOT_MILLISECONDS = 'expected a time in milliseconds since 1970';
-const epochMs = z.number().min(Date.UTC(1980, 0), NOT_MILLISECONDS).max(Date.UTC(2200, 0), NOT_MILLISECONDS);
-const activityKind = z.enum(['automotive', 'cycling', 'walking', 'running', 'stationary', 'unknown']);
+const epochMs = v.pipe(
+  v.number(),
+  v.minValue(Date.UTC(1980, 0), NOT_MILLISECONDS),
+  v.maxValue(Date.UTC(2200, 0), NOT_MILLISECONDS),
+);
+const activityKind = v.picklist(['automotive', 'cycling', 'walking', 'running', 'stationary', 'unknown']);
 
-const traceFile = z.object({
-  id: z.string().optional(),
-  timeZone: z.string().refine(isTimeZone, 'expected a time zone such as "Australia/Sydney"').default('UTC'),
-  fixes: z.array(z.tuple([epochMs, z.number(), z.number(), z.number().nullable(), z.number().nullable()])),
-  activities: z.array(z.tuple([epochMs, activityKind, z.number()])).default([]),
+const timeZone = v.pipe(v.string(), v.check(isTimeZone, 'expected a time zone such as "Australia/Sydney"'));
+
+const traceFile = v.object({
+  id: v.optional(v.string()),
+  timeZone: v.optional(timeZone, 'UTC'),
+  fixes: v.array(
+    v.strictTuple([epochMs, v.number(), v.number(), v.nullable(v.number()), v.nullable(v.number())]),
+  ),
+  activities: v.optional(v.array(v.strictTuple([epochMs, activityKind, v.number()])), []),
 });
 
-const decimal = z.string().min(1).transform(Number).pipe(z.number('expected a number such as -33.8688'));
+const decimal = v.pipe(
+  v.string(),
+  v.nonEmpty(),
+  v.transform(Number),
+  v.finite('expected a number such as -33.8688'),
+);
 
-const gpxPoint = z.object({
-  lat: decimal.pipe(z.number().min(-90).max(90)),
-  lon: decimal.pipe(z.number().min(-180).max(180)),
-  time: z.iso.datetime({ offset: true, local: true, error: 'expected a time such as 2027-03-02T08:15:00Z' }),
-  speed: decimal.optional(),
+/** GPX times are in UTC, whether or not they say so. */
+const gpxTime = v.message(
+  v.pipe(
+    v.string(),
+    v.includes('T'),
+    v.transform((time) => parseISO(time, { in: tz('UTC') }).getTime()),
+    v.finite(),
+  ),
+  'expected a time such as 2027-03-02T08:15:00Z',
+);
+
+const gpxPoint = v.object({
+  lat: v.pipe(decimal, v.minValue(-90), v.maxValue(90)),
+  lon: v.pipe(decimal, v.minValue(-180), v.maxValue(180)),
+  time: v.optional(gpxTime, ''),
+  speed: v.optional(decimal),
 });
 
 /** The parser gives an empty element as an empty string. */
-function element<Shape extends z.ZodRawShape>(shape: Shape) {
-  return z.preprocess((value) => (value === '' ? {} : value), z.object(shape));
+function element<Entries extends v.ObjectEntries>(entries: Entries) {
+  return v.pipe(
+    v.unknown(),
+    v.transform((value): unknown => value || {}),
+    v.object(entries),
+  );
 }
 
-const gpxSegment = element({ trkpt: z.array(gpxPoint).default([]) });
-const gpxTrack = element({ trkseg: z.array(gpxSegment).default([]) });
-const gpxFile = z.object({ gpx: element({ trk: z.array(gpxTrack).default([]) }) });
+const gpxSegment = element({ trkpt: v.optional(v.array(gpxPoint), []) });
+const gpxTrack = element({ trkseg: v.optional(v.array(gpxSegment), []) });
+const gpxFile = v.object({ gpx: element({ trk: v.optional(v.array(gpxTrack), []) }) });
 
-function check<Value>(schema: z.ZodType<Value>, value: unknown, format: string): Value {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  const [{ path, message }] = result.error.issues;
-  throw new TraceError(`not ${format}: at ${z.core.toDotPath(path) || 'the top'}, ${message}`);
+function check<Value>(schema: v.GenericSchema<unknown, Value>, value: unknown, format: string): Value {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (result.success) return result.output;
+  const [issue] = result.issues;
+  const path = v.getDotPath(issue)?.replace(/\.(\d+)/g, '[$1]') ?? 'the top';
+  throw new TraceError(`not ${format}: at ${path}, ${issue.message}`);
 }
 
 function parseJson(text: string): unknown {
@@ -100,8 +129,7 @@ function fromGpx(text: string, id: string): Trace {
   const { gpx } = check(gpxFile, parser.parse(text), 'a timed GPX track');
   const points = gpx.trk.flatMap(({ trkseg }) => trkseg).flatMap(({ trkpt }) => trkpt);
   const fixes = points.map(({ time, lat, lon, speed }) => ({
-    // GPX times are in UTC, whether or not they say so.
-    t: parseISO(time, { in: tz('UTC') }).getTime(),
+    t: time,
     lat,
     lon,
     speedMps: speed ?? null,

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { DAY, MINUTE } from '../../src/constants/time';
 import { Refusal } from '../../src/lib/app/command';
 import { nameInput, notesInput } from '../../src/lib/logbook/inputs';
@@ -13,10 +14,10 @@ import { drive, phoneIn } from '../logbook';
 import { backUp, everythingOn, restore } from './backups';
 
 const typed = fc.string({ unit: 'binary', maxLength: 15 });
-const name = fc.oneof(fc.constantFrom('Mum', 'mum', 'Dad'), typed).map((text) => nameInput.parse(text));
+const name = fc.oneof(fc.constantFrom('Mum', 'mum', 'Dad'), typed).map((text) => v.parse(nameInput, text));
 const details = fc.record({
   supervisor: name,
-  notes: typed.map((text) => notesInput.parse(`"${text}\n${text}`)),
+  notes: typed.map((text) => v.parse(notesInput, `"${text}\n${text}`)),
   lesson: fc.boolean(),
   badWeather: fc.boolean(),
 });

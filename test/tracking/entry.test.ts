@@ -20,7 +20,7 @@ function loadedBy(file: string, loaded = new Set<string>()): Set<string> {
 test('a background wake loads no router, screen, form or export code', () => {
   const loaded = [...loadedBy('index.ts')];
   const heavy =
-    /^(app\/|src\/(components|hooks|lib\/export)\/|expo-router|zod|react-native-|react-hook-form|date-fns$)/;
+    /^(app\/|src\/(components|hooks|lib\/export)\/|expo-router|valibot|react-native-|react-hook-form|date-fns$)/;
   expect(loaded).toContain('src/lib/detection/detector.ts');
   expect(loaded.filter((name) => heavy.test(name))).toEqual(['src/components/root/lazyRootFor.tsx']);
 });

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { Note } from '../../../src/components/common/Note';
 import { FormField } from '../../../src/components/common/TextField';
 import { FormPage } from '../../../src/components/settings/FormPage';
@@ -10,8 +10,8 @@ import { useSnapshot } from '../../../src/hooks/useSnapshot';
 import { licenceInput, nameInput } from '../../../src/lib/logbook/inputs';
 import { deleteSupervisor, editSupervisor } from '../../../src/lib/logbook/supervisors';
 
-const schema = z.object({
-  name: nameInput.refine((name) => name !== '', 'Enter a name.'),
+const schema = v.object({
+  name: v.pipe(nameInput, v.nonEmpty('Enter a name.')),
   licence: licenceInput,
 });
 
@@ -25,7 +25,7 @@ export default function SupervisorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const supervisor = useSnapshot(({ supervisors }) => supervisors.find((each) => each.id === id));
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: { name: supervisor?.name ?? '', licence: supervisor?.licence ?? '' },
   });
   return (

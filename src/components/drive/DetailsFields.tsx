@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useRequirement } from '../../hooks/useLogbook';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { nameInput, notesInput } from '../../lib/logbook/inputs';
@@ -12,11 +12,11 @@ import { Section } from '../common/Section';
 import { FormField } from '../common/TextField';
 import { SupervisorChoice } from './SupervisorChoice';
 
-export const detailsSchema = z.object({
+export const detailsSchema = v.object({
   supervisor: nameInput,
   notes: notesInput,
-  lesson: z.boolean(),
-  badWeather: z.boolean(),
+  lesson: v.boolean(),
+  badWeather: v.boolean(),
 });
 
 /** `suggest` offers the last supervisor to a drive that has none. The two marks are never carried over. */

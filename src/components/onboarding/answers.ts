@@ -1,23 +1,30 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { createContext } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useProvided } from '../../hooks/useApp';
 import { useToday } from '../../hooks/useSnapshot';
 import { nameInput } from '../../lib/logbook/inputs';
 import type { Onboarding } from '../../lib/logbook/settings';
 import { earlierHoursOf, earlierHoursSchema } from '../requirement/EarlierHoursFields';
 
-const learnerSchema = z.discriminatedUnion('hasHours', [
-  z.object({ learnerName: nameInput, hasHours: z.literal(true), earlier: earlierHoursSchema }),
-  z.object({
+const learnerSchema = v.variant('hasHours', [
+  v.object({ learnerName: nameInput, hasHours: v.literal(true), earlier: earlierHoursSchema }),
+  v.object({
     learnerName: nameInput,
-    hasHours: z.literal(false),
-    earlier: z.unknown().transform(() => null),
+    hasHours: v.literal(false),
+    earlier: v.pipe(
+      v.unknown(),
+      v.transform(() => null),
+    ),
   }),
 ]);
 
-type LearnerForm = UseFormReturn<z.input<typeof learnerSchema>, unknown, z.output<typeof learnerSchema>>;
+type LearnerForm = UseFormReturn<
+  v.InferInput<typeof learnerSchema>,
+  unknown,
+  v.InferOutput<typeof learnerSchema>
+>;
 
 /** What the steps have gathered. Nothing is stored until the last one. */
 export interface Answers {
@@ -35,7 +42,7 @@ export function useAnswers(): Answers {
 
 export function useLearnerForm(): LearnerForm {
   return useForm({
-    resolver: zodResolver(learnerSchema),
+    resolver: valibotResolver(learnerSchema),
     defaultValues: { learnerName: '', hasHours: false, earlier: earlierHoursOf(null, useToday()) },
   });
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useSnapshot, useToday } from '../../hooks/useSnapshot';
 import { partHoursInput, partsWithinTotal, totalHoursInput } from '../../lib/logbook/inputs';
 import type { Requirement } from '../../lib/logbook/requirement';
@@ -11,18 +11,19 @@ import { FieldPair } from '../common/Field';
 import { PickerField } from '../common/PickerField';
 import { HoursField, hoursText } from './HoursField';
 
-export const earlierHoursSchema = z
-  .object({
+export const earlierHoursSchema = v.pipe(
+  v.object({
     totalMin: totalHoursInput,
     nightMin: partHoursInput,
     highwayMin: partHoursInput,
     lessonMin: partHoursInput,
     badWeatherMin: partHoursInput,
-    asOf: z.number().transform(isoOfDay),
-  })
-  .superRefine(partsWithinTotal);
+    asOf: v.pipe(v.number(), v.transform(isoOfDay)),
+  }),
+  partsWithinTotal(),
+);
 
-type EarlierHours = z.input<typeof earlierHoursSchema>;
+type EarlierHours = v.InferInput<typeof earlierHoursSchema>;
 
 export function earlierHoursOf(stored: BroughtForward | null, today: Day): EarlierHours {
   return {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { hoursInput } from '../../lib/logbook/inputs';
+import * as v from 'valibot';
+import { partHoursInput } from '../../lib/logbook/inputs';
 import { formatDuration } from '../../utils/format';
 import { FormField } from '../common/TextField';
 
@@ -13,7 +14,7 @@ export function hoursText(minutes: number): string {
 
 /** A fraction is read back, since 22.45 hours is not the 22:45 of a paper logbook. */
 export function HoursField({ name, label, hint }: { name: string; label: string; hint?: string }): ReactNode {
-  const minutes = hoursInput.safeParse(useWatch({ name })).data ?? 0;
+  const minutes = v.parse(v.fallback(partHoursInput, 0), useWatch({ name }));
   const reading = minutes % 60 === 0 ? hint : `That is ${formatDuration(minutes)}.`;
   return <FormField name={name} label={label} hint={reading} inputMode="decimal" placeholder="0" />;
 }

@@ -1,18 +1,22 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { CUSTOM_SET } from '../../lib/logbook/defaults';
 import { partHoursInput, partsWithinTotal, totalHoursInput } from '../../lib/logbook/inputs';
-import { presetById, type Preset } from '../../lib/logbook/presets';
+import { presetById } from '../../lib/logbook/presets';
 import { setOfPreset } from '../../lib/logbook/requirement';
 import type { RequirementSet } from '../../lib/logbook/types';
 import { hoursText } from './HoursField';
 
-export interface TargetValues {
+const isChoice = (setId: string): boolean => setId === CUSTOM_SET.id || presetById(setId) !== null;
+
+const typed = v.object({
   /** A preset's id, the custom set's, or empty before a choice. */
-  setId: string;
-  totalMin: string;
-  nightMin: string;
-  highwayMin: string;
-}
+  setId: v.pipe(v.string(), v.check(isChoice, 'Choose where you’re learning, or Custom.')),
+  totalMin: v.string(),
+  nightMin: v.string(),
+  highwayMin: v.string(),
+});
+
+export type TargetValues = v.InferInput<typeof typed>;
 
 export const NO_TARGET: TargetValues = { setId: '', totalMin: '', nightMin: '', highwayMin: '' };
 
@@ -23,35 +27,38 @@ export function targetValuesOf({ id, totalHours, nightHours, highwayHours }: Req
   return { setId: id, totalMin, nightMin, highwayMin };
 }
 
-const customSchema = z
-  .object({ totalMin: totalHoursInput, nightMin: partHoursInput, highwayMin: partHoursInput })
-  .superRefine(partsWithinTotal)
-  .transform(({ totalMin, nightMin, highwayMin }) => ({
+const customSchema = v.pipe(
+  v.object({
+    ...typed.entries,
+    totalMin: totalHoursInput,
+    nightMin: partHoursInput,
+    highwayMin: partHoursInput,
+  }),
+  partsWithinTotal(),
+  v.transform(({ totalMin, nightMin, highwayMin }): RequirementSet => ({
     ...CUSTOM_SET,
     totalHours: totalMin / 60,
     nightHours: nightMin / 60,
     highwayHours: highwayMin / 60,
-  }));
-
-function presetSchema(preset: Preset): z.ZodType<RequirementSet> {
-  if (preset.totalHours !== null) return z.unknown().transform(() => setOfPreset(preset, 0));
-  return z
-    .object({ totalMin: totalHoursInput })
-    .transform(({ totalMin }) => setOfPreset(preset, totalMin / 60));
-}
+  })),
+);
 
 /** Which fields count depends on the choice, so a figure left in a hidden field blocks nothing. */
-export const targetSchema = z.custom<TargetValues>().transform((values, context): RequirementSet => {
-  const preset = presetById(values.setId);
-  if (!preset && values.setId !== CUSTOM_SET.id) {
-    context.addIssue({
-      code: 'custom',
-      path: ['setId'],
-      message: 'Choose where you’re learning, or Custom.',
-    });
-    return z.NEVER;
-  }
-  const { data, error } = (preset ? presetSchema(preset) : customSchema).safeParse(values);
-  for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
-  return data ?? z.NEVER;
-});
+function schemaFor({ setId }: TargetValues): v.GenericSchema<TargetValues, RequirementSet> {
+  const preset = presetById(setId);
+  if (!preset) return customSchema;
+  if (preset.totalHours !== null)
+    return v.pipe(
+      typed,
+      v.transform(() => setOfPreset(preset, 0)),
+    );
+  return v.pipe(
+    v.object({ ...typed.entries, totalMin: totalHoursInput }),
+    v.transform(({ totalMin }) => setOfPreset(preset, totalMin / 60)),
+  );
+}
+
+export const targetSchema = v.pipe(
+  typed,
+  v.lazy((values) => schemaFor(values as TargetValues)),
+);

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useLeave } from '../../hooks/useLeave';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useRemoval } from '../../hooks/useRemoval';
@@ -22,7 +22,7 @@ import { ReviewActions } from './ReviewActions';
 import { TrimPanel } from './TrimPanel';
 import { useSelection } from './useSelection';
 
-const schema = detailsSchema.extend({ times: z.custom<Trim | null>() });
+const schema = v.object({ ...detailsSchema.entries, times: v.custom<Trim | null>(() => true) });
 
 const DISCARD = {
   title: 'Discard this drive?',
@@ -36,7 +36,7 @@ export function ReviewDrive({ session, track }: { session: Session; track: Track
   const { confirm } = useOverlays();
   const removal = useRemoval();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: { ...useDetailsOf(session, true), times: firstTrimOf(session) },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'times' });

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useApp } from '../../hooks/useApp';
 import { useLeave } from '../../hooks/useLeave';
 import { useLogbook } from '../../hooks/useLogbook';
@@ -23,9 +23,10 @@ import { OverrideFields, overridesOf } from './OverrideFields';
 import { SessionMarks } from './SessionMarks';
 import { WhenFields } from './WhenFields';
 
-const schema = detailsSchema.extend({
-  times: z.custom<TypedTimes>(),
-  overrides: z.object({ nightMin: minutesInput, highwayMin: minutesInput }),
+const schema = v.object({
+  ...detailsSchema.entries,
+  times: v.custom<TypedTimes>(() => true),
+  overrides: v.object({ nightMin: minutesInput, highwayMin: minutesInput }),
 });
 
 interface Props {
@@ -45,7 +46,7 @@ export function SessionForm({ session, initial, track }: Props): ReactNode {
     overridesOf(session, figuresAfterEdit(session, initial, track, logbook)),
   );
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: {
       ...useDetailsOf(session, !session),
       times: typedTimesOf(initial),
@@ -66,7 +67,8 @@ export function SessionForm({ session, initial, track }: Props): ReactNode {
     const route = session && { session, track, counted: [span] };
     return { span, problem, route, computed: figuresAfterEdit(session, span, track, logbook) };
   }, [times.value, session, initial, track, logbook, clock]);
-  const typed = schema.shape.overrides.safeParse(useWatch({ control, name: 'overrides' })).data;
+  const reading = v.safeParse(schema.entries.overrides, useWatch({ control, name: 'overrides' }));
+  const typed = reading.success ? reading.output : null;
   const figures = {
     ...computed,
     nightMin: typed?.nightMin ?? computed.nightMin,

@@ -39,10 +39,10 @@ test('a file that was cut short, lost a line or was edited says so', async () =>
 });
 
 test.each([
-  ['(minutes)', ({ session }) => (session.durationMin += 1)],
-  ['(minutes)', ({ session }) => (session.nightMin = session.durationMin + 1)],
-  ['(times)', ({ session }) => (session.endAt = session.startAt - 1)],
-  ['(times)', ({ session }) => (session.startAt = 0)],
+  ['(durationMin)', ({ session }) => (session.durationMin += 1)],
+  ['(durationMin)', ({ session }) => (session.nightMin = session.durationMin + 1)],
+  ['(endAt)', ({ session }) => (session.endAt = session.startAt - 1)],
+  ['(endAt)', ({ session }) => (session.startAt = 0)],
   ['(status)', ({ session }) => (session.status = 'recording')],
   ['(status)', ({ session }) => (session.status = 'discarded')],
   ['(notes)', ({ session }) => (session.notes = 'a'.repeat(1001))],
@@ -50,6 +50,7 @@ test.each([
   ['(route)', ({ route }) => route.push(1, 200e6, 0, 0, 0)],
   ['(route)', ({ route }) => route.push(1)],
   ['(broughtForward)', ({ setup }) => (setup.settings.broughtForward.nightMin = 9999)],
+  ['(asOf)', ({ setup }) => (setup.settings.broughtForward.asOf = '2026-02-31')],
   ['(totalHours)', ({ setup }) => (setup.requirementSet.totalHours = 0)],
   ['the same drive twice', ({ values }) => values.push(values[2])],
 ])('a logbook that could not exist is refused: %s', async (cause, change) => {

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 import { inBatches, type OnProgress } from '../../utils/inBatches';
 import { Refusal } from '../app/command';
 import type { Files } from '../device/files';
@@ -24,10 +24,10 @@ function jsonOf(line = ''): unknown {
   }
 }
 
-function parse<Value>(schema: z.ZodType<Value>, line: string, subject: string): Value {
-  const { data, error } = schema.safeParse(jsonOf(line));
-  if (!error) return data;
-  const field = error.issues[0].path.findLast((step) => typeof step === 'string');
+function parse<Value>(schema: v.GenericSchema<unknown, Value>, line: string, subject: string): Value {
+  const result = v.safeParse(schema, jsonOf(line), { abortEarly: true });
+  if (result.success) return result.output;
+  const field = result.issues[0].path?.findLast(({ key }) => typeof key === 'string')?.key;
   throw damaged(field ? `${subject} has an impossible value (${field})` : `${subject} can’t be read`);
 }
 
@@ -39,15 +39,15 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
     .map((line) => line.trim())
     .filter(Boolean);
   if (lines.length === 0) throw damaged('the file is empty');
-  const label = labelLine.safeParse(jsonOf(lines[0])).data;
-  if (!label) throw new Refusal(PROBLEMS.foreign);
+  const label = jsonOf(lines[0]);
+  if (!v.is(labelLine, label)) throw new Refusal(PROBLEMS.foreign);
   if (label.format > FORMAT) throw new Refusal(PROBLEMS.newer);
-  const ending = checksumLine.safeParse(jsonOf(lines.at(-1))).data;
-  if (!ending) throw damaged('its end is missing');
+  const ending = jsonOf(lines.at(-1));
+  if (!v.is(checksumLine, ending)) throw damaged('its end is missing');
 
   const setup = parse(setupLine, lines[1], 'its setup');
   let crc32 = checksumOf(lines.slice(0, 2));
-  function read(batch: string[]): z.infer<typeof driveLine>[] {
+  function read(batch: string[]): v.InferOutput<typeof driveLine>[] {
     crc32 = checksumOf(batch, crc32);
     return batch.map((line) => parse(driveLine, line, 'a drive'));
   }

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { HOUR, LONGEST_DRIVE, MINUTE } from '../../constants/time';
-import { MINUTES_PER_DAY } from '../../utils/localTime';
+import { dayFromIso, isoOfDay, MINUTES_PER_DAY } from '../../utils/localTime';
 import { LONGEST_LICENCE, LONGEST_NAME, LONGEST_NOTES, MOST_HOURS } from '../logbook/inputs';
 import type { RejectedTrip, RequirementSet, Session, Settings, Supervisor } from '../logbook/types';
 import { APP } from './format';
@@ -9,135 +9,150 @@ import type { Steps } from './types';
 
 // Format 1. A field that the logbook gains later needs a default here, or else a new format.
 
-const text = (limit: number): z.ZodString =>
-  z.string().refine((typed) => typed.length <= limit || [...typed].length <= limit);
-const id = z.string().regex(/^[\w-]{1,64}$/);
-const instant = z.number().min(0).max(Date.UTC(2200, 0));
-const offsetMin = z.int().min(-MINUTES_PER_DAY).max(MINUTES_PER_DAY);
-const hours = z.number().min(0).max(MOST_HOURS);
-const minutes = z
-  .number()
-  .min(0)
-  .max(MOST_HOURS * 60);
-const clockTime = z.iso.time({ precision: -1 });
-const position = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+const text = (limit: number): v.GenericSchema<string> => v.pipe(v.string(), v.maxCodePoints(limit));
+const matching = (pattern: RegExp): v.GenericSchema<string> => v.pipe(v.string(), v.regex(pattern));
+const between = (least: number, most: number): v.GenericSchema<number> =>
+  v.pipe(v.number(), v.minValue(least), v.maxValue(most));
 
-const broughtForward = z
-  .object({
+const id = matching(/^[\w-]{1,64}$/);
+const instant = between(0, Date.UTC(2200, 0));
+const offsetMin = v.pipe(between(-MINUTES_PER_DAY, MINUTES_PER_DAY), v.integer());
+const hours = between(0, MOST_HOURS);
+const minutes = between(0, MOST_HOURS * 60);
+const clockTime = v.pipe(v.string(), v.isoTime());
+const position = v.object({ lat: between(-90, 90), lon: between(-180, 180) });
+
+/** The pattern of a date lets 31 February through. */
+function isInCalendar(iso: string): boolean {
+  const day = dayFromIso(iso);
+  return Number.isInteger(day) && isoOfDay(day) === iso;
+}
+
+const broughtForward = v.pipe(
+  v.object({
     totalMin: minutes,
     nightMin: minutes,
     highwayMin: minutes,
     lessonMin: minutes,
     badWeatherMin: minutes,
-    asOf: z.iso.date(),
-  })
-  .refine(({ asOf, totalMin, ...parts }) => Math.max(...Object.values(parts)) <= totalMin);
+    asOf: v.pipe(v.string(), v.isoDate(), v.check(isInCalendar)),
+  }),
+  v.check(({ asOf, totalMin, ...parts }) => Math.max(...Object.values(parts)) <= totalMin),
+);
 
-const settings: z.ZodType<Settings> = z.object({
+const settings: v.GenericSchema<Settings> = v.object({
   learnerName: text(LONGEST_NAME),
-  units: z.enum(['km', 'mi']),
-  autoDetect: z.boolean(),
-  nightMode: z.enum(['solar', 'region', 'fixed']),
+  units: v.picklist(['km', 'mi']),
+  autoDetect: v.boolean(),
+  nightMode: v.picklist(['solar', 'region', 'fixed']),
   nightStart: clockTime,
   nightEnd: clockTime,
-  nightWindow: z.object({ afterSunsetMin: offsetMin, beforeSunriseMin: offsetMin }),
-  onboarded: z.literal(true),
-  rulesOff: z.array(z.enum(['dailyCap', 'weeklyCap', 'lessonCredit', 'badWeather'])),
-  broughtForward: broughtForward.nullable(),
-  backupOfferedAtMin: z.number().min(0),
+  nightWindow: v.object({ afterSunsetMin: offsetMin, beforeSunriseMin: offsetMin }),
+  onboarded: v.literal(true),
+  rulesOff: v.array(v.picklist(['dailyCap', 'weeklyCap', 'lessonCredit', 'badWeather'])),
+  broughtForward: v.nullable(broughtForward),
+  backupOfferedAtMin: between(0, Number.MAX_VALUE),
 });
 
-const requirementSet: z.ZodType<RequirementSet> = z.object({
+const requirementSet: v.GenericSchema<RequirementSet> = v.object({
   id,
   label: text(LONGEST_NAME),
-  region: z.string().regex(/^[A-Z-]{0,8}$/),
-  totalHours: hours.positive(),
+  region: matching(/^[A-Z-]{0,8}$/),
+  totalHours: v.pipe(hours, v.gtValue(0)),
   nightHours: hours,
   highwayHours: hours,
-  custom: z.boolean(),
+  custom: v.boolean(),
 });
 
-const supervisor: z.ZodType<Supervisor> = z.object({
+const supervisor: v.GenericSchema<Supervisor> = v.object({
   id,
-  name: text(LONGEST_NAME).min(1),
+  name: v.pipe(text(LONGEST_NAME), v.nonEmpty()),
   licence: text(LONGEST_LICENCE),
   lastUsedAt: instant,
 });
 
-const rejectedTrip: z.ZodType<RejectedTrip> = z.object({
+const rejectedTrip: v.GenericSchema<RejectedTrip> = v.object({
   sessionId: id,
   from: position,
   to: position,
-  minuteOfDay: z.int().min(0).max(MINUTES_PER_DAY),
+  minuteOfDay: v.pipe(between(0, MINUTES_PER_DAY), v.integer()),
 });
 
+const sessionFields = v.object({
+  id,
+  startAt: instant,
+  endAt: instant,
+  startOffsetMin: offsetMin,
+  endOffsetMin: offsetMin,
+  source: v.picklist(['auto', 'manual', 'voice']),
+  status: v.picklist(['pending', 'saved', 'discarded']),
+  distanceM: between(0, 1e8),
+  distanceIncomplete: v.boolean(),
+  durationMin: minutes,
+  nightMin: minutes,
+  highwayMin: minutes,
+  overridden: v.boolean(),
+  supervisorId: v.nullable(id),
+  supervisorName: text(LONGEST_NAME),
+  supervisorLicence: text(LONGEST_LICENCE),
+  notes: text(LONGEST_NOTES),
+  lesson: v.boolean(),
+  badWeather: v.boolean(),
+  autoSaved: v.boolean(),
+  unchecked: v.boolean(),
+  doubt: v.nullable(v.picklist(['bicycle', 'left-running', 'regular-trip', 'overlap'])),
+  typedIn: v.boolean(),
+  edited: v.boolean(),
+  outline: matching(/^(\d+,\d+( |$))*$/),
+  startPlace: v.nullable(position),
+  endPlace: v.nullable(position),
+  removal: v.nullable(
+    v.object({
+      at: instant,
+      reason: v.picklist(['deleted', 'discarded', 'passenger']),
+      from: v.picklist(['pending', 'saved']),
+    }),
+  ),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+type Fields = v.InferOutput<typeof sessionFields>;
+
 /** A detected drive's ends are estimates, so it may run a little over the limit. */
-function hasPossibleTimes({ startAt, endAt }: Session): boolean {
+function hasPossibleTimes({ startAt, endAt }: Fields): boolean {
   return startAt <= endAt && endAt - startAt <= LONGEST_DRIVE + HOUR;
 }
 
-function minutesFitTimes({ startAt, endAt, durationMin, nightMin, highwayMin }: Session): boolean {
+function minutesFitTimes({ startAt, endAt, durationMin, nightMin, highwayMin }: Fields): boolean {
   const roundedToATenth = Math.abs(durationMin - (endAt - startAt) / MINUTE) < 0.06;
   return roundedToATenth && Math.max(nightMin, highwayMin) <= durationMin;
 }
 
-function hasPossibleStatus({ status, removal, doubt }: Session): boolean {
+function hasPossibleStatus({ status, removal, doubt }: Fields): boolean {
   return (status === 'discarded') === (removal !== null) && !(status === 'saved' && doubt);
 }
 
-const session: z.ZodType<Session> = z
-  .object({
-    id,
-    startAt: instant,
-    endAt: instant,
-    startOffsetMin: offsetMin,
-    endOffsetMin: offsetMin,
-    source: z.enum(['auto', 'manual', 'voice']),
-    status: z.enum(['pending', 'saved', 'discarded']),
-    distanceM: z.number().min(0).max(1e8),
-    distanceIncomplete: z.boolean(),
-    durationMin: minutes,
-    nightMin: minutes,
-    highwayMin: minutes,
-    overridden: z.boolean(),
-    supervisorId: id.nullable(),
-    supervisorName: text(LONGEST_NAME),
-    supervisorLicence: text(LONGEST_LICENCE),
-    notes: text(LONGEST_NOTES),
-    lesson: z.boolean(),
-    badWeather: z.boolean(),
-    autoSaved: z.boolean(),
-    unchecked: z.boolean(),
-    doubt: z.enum(['bicycle', 'left-running', 'regular-trip', 'overlap']).nullable(),
-    typedIn: z.boolean(),
-    edited: z.boolean(),
-    outline: z.string().regex(/^(\d+,\d+( |$))*$/),
-    startPlace: position.nullable(),
-    endPlace: position.nullable(),
-    removal: z
-      .object({
-        at: instant,
-        reason: z.enum(['deleted', 'discarded', 'passenger']),
-        from: z.enum(['pending', 'saved']),
-      })
-      .nullable(),
-    createdAt: instant,
-    updatedAt: instant,
-  })
-  .refine(hasPossibleTimes, { path: ['times'] })
-  .refine(minutesFitTimes, { path: ['minutes'] })
-  .refine(hasPossibleStatus, { path: ['status'] });
+const session: v.GenericSchema<Session> = v.pipe(
+  sessionFields,
+  v.forward(v.check(hasPossibleTimes), ['endAt']),
+  v.forward(v.check(minutesFitTimes), ['durationMin']),
+  v.forward(v.check(hasPossibleStatus), ['status']),
+);
 
-export const labelLine = z.object({ app: z.literal(APP), format: z.int().positive() });
+export const labelLine = v.object({
+  app: v.literal(APP),
+  format: v.pipe(v.number(), v.integer(), v.minValue(1)),
+});
 
-export const setupLine = z.object({
+export const setupLine = v.object({
   madeAt: instant,
   settings,
   requirementSet,
-  supervisors: z.array(supervisor),
-  rejectedTrips: z.array(rejectedTrip),
+  supervisors: v.array(supervisor),
+  rejectedTrips: v.array(rejectedTrip),
 });
 
-export const driveLine = z.object({ session, route: z.custom<Steps>(areSteps) });
+export const driveLine = v.object({ session, route: v.custom<Steps>(areSteps) });
 
-export const checksumLine = z.object({ crc32: z.int() });
+export const checksumLine = v.object({ crc32: v.number() });

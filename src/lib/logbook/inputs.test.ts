@@ -1,14 +1,15 @@
+import * as v from 'valibot';
 import { hoursInput, minutesInput, nameInput, notesInput } from './inputs';
 
-const problemWith = (input, typed) => input.safeParse(typed).error?.issues[0].message;
+const problemWith = (input, typed) => v.safeParse(input, typed).issues?.[0].message;
 
 test.each(['7.5', '7,5', ' 7.5 ', '7,50', '7:30', '7h30', '7 h 30 min', '7.5 Hours', '450 mins', '７．５'])(
   '"%s" is seven and a half hours',
-  (typed) => expect(hoursInput.parse(typed)).toBe(450),
+  (typed) => expect(v.parse(hoursInput, typed)).toBe(450),
 );
 
 test('a bare number of minutes is minutes, and an empty field is nothing', () => {
-  expect(['45', '1:15', '1 h', ' '].map((typed) => minutesInput.parse(typed))).toEqual([45, 75, 60, null]);
+  expect(['45', '1:15', '1 h', ' '].map((typed) => v.parse(minutesInput, typed))).toEqual([45, 75, 60, null]);
 });
 
 test.each([
@@ -24,11 +25,11 @@ test.each([
 });
 
 test('names are tidied, and counted in characters of any script', () => {
-  expect(nameInput.parse(' Me\u0300re \t ')).toBe('Mère');
-  expect(nameInput.parse('𠮷'.repeat(60))).toHaveLength(120);
+  expect(v.parse(nameInput, ' Me\u0300re \t ')).toBe('Mère');
+  expect(v.parse(nameInput, '𠮷'.repeat(60))).toHaveLength(120);
   expect(problemWith(nameInput, 'a'.repeat(62))).toMatch(/2 too many/);
 });
 
 test('notes keep their lines and lose control characters', () => {
-  expect(notesInput.parse('one\r\ntwo\u0000')).toBe('one\ntwo');
+  expect(v.parse(notesInput, 'one\r\ntwo\u0000')).toBe('one\ntwo');
 });

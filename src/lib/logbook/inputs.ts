@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { toTenth } from './minutes';
 
 // The rules of everything that the user types. Commands take what these produce.
@@ -8,13 +8,17 @@ export const LONGEST_LICENCE = 30;
 export const LONGEST_NOTES = 1000;
 export const MOST_HOURS = 2000;
 
-function limited(clean: (typed: string) => string, limit: number): z.ZodType<string, string> {
-  return z.string().transform((typed, context) => {
-    const text = clean(typed.normalize('NFC')).trim();
-    const over = [...text].length - limit;
-    if (over > 0) context.addIssue(`Use ${limit} characters at most. That is ${over} too many.`);
-    return text;
-  });
+function limited(clean: (typed: string) => string, limit: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.normalize('NFC'),
+    v.transform(clean),
+    v.trim(),
+    v.maxCodePoints(
+      limit,
+      ({ received }) => `Use ${limit} characters at most. That is ${Number(received) - limit} too many.`,
+    ),
+  );
 }
 
 const oneLine = (typed: string): string => typed.replace(/[\s\p{Cc}]+/gu, ' ');
@@ -41,46 +45,53 @@ function readMinutes(text: string, bareUnitMin: number): number | null {
 }
 
 /** Reads "7.5", "7,5", "7:30", "7 h 30 min" or "450 min" as minutes, and an empty field as null. */
-function lengthOfTime(bareUnitMin: number, example: string): z.ZodType<number | null, string> {
-  return z.string().transform((typed, context) => {
+function lengthOfTime(bareUnitMin: number, example: string): v.GenericSchema<string, number | null> {
+  const minutesOf = (text: string): number | null => readMinutes(text, bareUnitMin);
+  return v.pipe(
+    v.string(),
+    v.normalize('NFKC'),
+    v.trim(),
+    v.toLowerCase(),
     // A space between two digits stays, so that "7 30" is refused and not read as 730.
-    const text = typed
-      .normalize('NFKC')
-      .trim()
-      .toLowerCase()
-      .replace(/\s*([^\d\s])\s*/g, '$1');
-    if (text === '') return null;
-    const minutes = readMinutes(text, bareUnitMin);
-    if (text.startsWith('-')) context.addIssue('This can’t be negative.');
-    else if (minutes === null) context.addIssue(`Enter ${example}.`);
-    else if (THOUSANDS_OR_DECIMAL.test(text))
-      context.addIssue('That comma could mark thousands or decimals. Leave it out, or use a point.');
-    else if (minutes > MOST_HOURS * 60) context.addIssue(`Enter ${MOST_HOURS} hours at most.`);
-    return toTenth(minutes ?? 0);
-  });
+    v.transform((text) => text.replace(/\s*([^\d\s])\s*/g, '$1')),
+    v.check((text) => !text.startsWith('-'), 'This can’t be negative.'),
+    v.check((text) => text === '' || minutesOf(text) !== null, `Enter ${example}.`),
+    v.check(
+      (text) => !THOUSANDS_OR_DECIMAL.test(text),
+      'That comma could mark thousands or decimals. Leave it out, or use a point.',
+    ),
+    v.transform(minutesOf),
+    v.check((minutes) => (minutes ?? 0) <= MOST_HOURS * 60, `Enter ${MOST_HOURS} hours at most.`),
+    v.transform((minutes) => minutes && toTenth(minutes)),
+  );
 }
 
 /** Both give minutes. They differ in what a bare number means. */
 export const hoursInput = lengthOfTime(60, 'a number of hours, such as 7.5');
 export const minutesInput = lengthOfTime(1, 'a number of minutes, such as 45');
 
-export const totalHoursInput = hoursInput.pipe(
-  z.number('Enter the hours.').positive('Enter more than 0 hours.'),
+export const partHoursInput = v.pipe(
+  hoursInput,
+  v.transform((minutes) => minutes ?? 0),
 );
-export const partHoursInput = hoursInput.transform((minutes) => minutes ?? 0);
+export const totalHoursInput = v.pipe(
+  hoursInput,
+  v.number('Enter the hours.'),
+  v.gtValue(0, 'Enter more than 0 hours.'),
+);
 
 /** A check for a form of hours: no part may exceed `totalMin`. */
-export function partsWithinTotal<Values extends { totalMin: number }>(
-  values: Values,
-  context: z.RefinementCtx,
-): void {
-  for (const [field, minutes] of Object.entries(values)) {
-    if (field.endsWith('Min') && minutes > values.totalMin) {
-      context.addIssue({
-        code: 'custom',
-        path: [field],
-        message: 'This is part of the total, so it can’t be more.',
-      });
+export function partsWithinTotal<Values extends { totalMin: number }>(): v.RawCheckAction<Values> {
+  return v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) return;
+    const input = dataset.value;
+    for (const [key, value] of Object.entries(input)) {
+      if (key.endsWith('Min') && value > input.totalMin) {
+        addIssue({
+          message: 'This is part of the total, so it can’t be more.',
+          path: [{ type: 'object', origin: 'value', input, key, value }],
+        });
+      }
     }
-  }
+  });
 }
