@@ -10,9 +10,11 @@ import { meanwhile, mountApp, pick, press, type } from './harness';
 
 const minutesSaved = (phone) => phone.snapshot().saved.map(({ durationMin }) => Math.round(durationMin));
 
-test('a usual drive is one tap, with the last supervisor chosen and no lesson carried over', async () => {
+test('a usual drive is one tap, with the last supervisor chosen and nothing carried over from a lesson', async () => {
   const phone = await phoneIn('AU-NSW');
-  await typeIn(phone, '2027-03-01 10:00-11:00', { supervisor: 'Mum', lesson: true });
+  await typeIn(phone, '2027-03-01 10:00-11:00', { supervisor: 'Mum' });
+  await phone.wait(DAY);
+  await typeIn(phone, '2027-03-02 16:00-17:00', { supervisor: 'Instructor', lesson: true });
   await mountApp(phone);
   await meanwhile(() => drive(phone));
   await meanwhile(() => phone.tap(phone.tray[0].id));

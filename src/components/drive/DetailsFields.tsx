@@ -5,6 +5,7 @@ import { useRequirement } from '../../hooks/useLogbook';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { nameInput, notesInput } from '../../lib/logbook/inputs';
 import type { Details } from '../../lib/logbook/saving';
+import { likelySupervisor } from '../../lib/logbook/supervisors';
 import type { Session } from '../../lib/logbook/types';
 import { Chip, ChipRow } from '../common/Chip';
 import type { IconName } from '../common/Icon';
@@ -19,11 +20,11 @@ export const detailsSchema = v.object({
   badWeather: v.boolean(),
 });
 
-/** `suggest` offers the last supervisor to a drive that has none. The two marks are never carried over. */
+/** `suggest` offers a supervisor to a drive that has none. The two marks are never carried over. */
 export function useDetailsOf(session: Session | null, suggest: boolean): Details {
-  const lastSupervisor = useSnapshot(({ supervisors }) => supervisors[0]?.name ?? '');
+  const likely = useSnapshot(({ supervisors, saved }) => likelySupervisor(supervisors, saved));
   return {
-    supervisor: session?.supervisorName || (suggest ? lastSupervisor : ''),
+    supervisor: session?.supervisorName || (suggest ? likely : ''),
     notes: session?.notes ?? '',
     lesson: session?.lesson ?? false,
     badWeather: session?.badWeather ?? false,

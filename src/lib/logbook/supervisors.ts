@@ -17,6 +17,13 @@ export function creditTo({ id, name, licence }: Supervisor): Credit {
   return { supervisorId: id, supervisorName: name, supervisorLicence: licence };
 }
 
+/** The last one named, passing over instructors: the drive after a lesson is seldom another lesson. */
+export function likelySupervisor(supervisors: readonly Supervisor[], saved: readonly Session[]): string {
+  const isInstructor = ({ id }: Supervisor): boolean =>
+    saved.find(({ supervisorId }) => supervisorId === id)?.lesson ?? false;
+  return (supervisors.find((supervisor) => !isInstructor(supervisor)) ?? supervisors.at(0))?.name ?? '';
+}
+
 /** Puts the named supervisor on a session, and adds them to the list if they are new. */
 export async function withSupervisor(context: Context, session: Session, name: string): Promise<Session> {
   const { draft, device, now } = context;
