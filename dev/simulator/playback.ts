@@ -14,7 +14,7 @@ const SHORTEST_FRAME = 50;
 /** The detector gives the same result for fixes that come up to a minute late. */
 const LONGEST_BATCH = 55 * SECOND;
 /** Above this speed a browser cannot keep up, so fixes come in bursts, as from a phone that saves power. */
-const BURSTS = { aboveSpeed: 5000, longest: 5 * MINUTE };
+const BURSTS = { aboveSpeed: 5000, longest: 8 * MINUTE };
 /** A longer silence in a recording is skipped, not sat through. */
 const LONGEST_WAIT = 10 * MINUTE;
 const LARGEST_FILE_MB = 20;
