@@ -47,11 +47,11 @@ for (const [width, textSize] of [
       await sim.type('name', LONGEST_NAME);
       await look('welcome-name');
       await sim.tap('Continue');
-      await sim.tap('Allow motion');
+      await sim.answerPrompt();
       await look('welcome-permissions');
-      await sim.tap('Not now');
-      await sim.tap('Allow notifications');
-      await sim.tap('Finish');
+      await sim.set('Permissions', 'Location', 'Denied');
+      await expect(sim.app.getByRole('heading', { name: 'Notifications' })).toBeVisible();
+      await sim.answerPrompts();
 
       for (const tab of ['Home', 'Sessions', 'Progress', 'Export', 'Settings']) {
         await sim.openTab(tab);

@@ -42,10 +42,7 @@ test('a backup takes the logbook to a new phone, which refuses a damaged copy fi
   await chooseFile(sim, text);
   await expect(sim.app.getByText('Add 90 drives')).toBeVisible();
   await sim.tap('Restore');
-  for (const permission of ['motion', 'location', 'location all the time', 'notifications']) {
-    await sim.tap(`Allow ${permission}`);
-  }
-  await sim.tap('Finish');
+  await sim.answerPrompts();
   expect(await hoursOnHome(sim)).toBe(hours);
   await expect(sim.button('Watching for drives')).toBeVisible();
   await expect(sim.button('Back up')).toBeHidden();

@@ -63,20 +63,26 @@ export class SimulatorPage {
       await this.type('Total hours', String(hours));
     }
     await this.tap('Continue');
-    await expect(this.app.getByRole('img', { name: 'Step 2 of 3' })).toBeVisible();
+    await this.reachStep(2);
     if (name) await this.type('name', name);
     await this.tap('Continue');
-    await this.allowEverything();
+    await this.answerPrompts();
   }
 
-  /** Goes through the permission requests that end onboarding or a restore. */
-  async allowEverything() {
-    const next = this.button(/^(Allow .*|Finish)$/);
-    for (let label = ''; label !== 'Finish';) {
-      label = await next.innerText();
-      await this.tap(label);
-      await expect(this.button(label)).toBeHidden();
-    }
+  /** Goes on from one permission's explanation. The panel says how the prompt is answered. */
+  async answerPrompt() {
+    await this.reachStep(3);
+    const heading = this.app.getByRole('heading');
+    const permission = await heading.innerText();
+    await this.tap('Continue');
+    await expect(heading).not.toHaveText(permission);
+  }
+
+  /** Goes through the permissions that end onboarding or a restore. */
+  async answerPrompts() {
+    await this.reachStep(3);
+    while (await this.button('Finish').isHidden()) await this.answerPrompt();
+    await this.tap('Finish');
     await expect(this.app.getByRole('tab', { name: 'Home' })).toBeVisible();
   }
 
@@ -161,6 +167,10 @@ export class SimulatorPage {
   async startOver() {
     await this.unfold('Start over');
     await Promise.all([this.page.waitForEvent('load'), this.panelButton('Erase and start over').click()]);
+  }
+
+  private reachStep(step: number) {
+    return expect(this.app.getByRole('img', { name: `Step ${step} of 3` })).toBeVisible();
   }
 
   /** Waits for as long as the test has. */

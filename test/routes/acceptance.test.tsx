@@ -14,8 +14,9 @@ test('acceptance check 1: a fresh install with a custom target of 50 hours shows
   await type('Total hours', '50');
   await press('Continue');
   await press('Continue');
-  for (const permission of ['motion', 'location', 'location all the time', 'notifications']) {
-    await press(`Allow ${permission}`);
+  for (const permission of ['Motion', 'Location', 'Location all the time', 'Notifications']) {
+    expect(screen.getByRole('heading', { name: permission })).toBeOnTheScreen();
+    await press('Continue');
   }
   await press('Finish');
 

@@ -35,7 +35,7 @@ test('a new phone restores from the first step of onboarding, and is then asked 
   expect(phone.snapshot().saved).toEqual([]);
 
   await press('Restore');
-  for (let asked = 0; asked < 4; asked++) await press(/^Allow/);
+  for (let asked = 0; asked < 4; asked++) await press('Continue');
   await press('Finish');
   expect(routes.getPathname()).toBe('/');
   expect(screen.getByText('New South Wales')).toBeVisible();

@@ -25,9 +25,8 @@ test('onboarding finds a region, brings hours forward and survives every refusal
   await type('Night hours', '7,5');
   await press('Continue');
 
-  await press('Allow motion');
-  await press('Allow location');
-  await press('Not now');
+  expect(screen.queryByText('Not now')).toBeNull();
+  for (let asked = 0; asked < 3; asked++) await press('Continue');
   await press('Finish');
   expect(screen.getByRole('button', { name: 'Night: 7.5 of 10 hours' })).toBeOnTheScreen();
   expect(screen.getByText('Location isn’t allowed')).toBeOnTheScreen();
@@ -36,6 +35,17 @@ test('onboarding finds a region, brings hours forward and survives every refusal
     units: 'mi',
     nightMode: 'region',
   });
+});
+
+test('on Android a permission can be put off without its prompt', async () => {
+  const phone = newPhone({ access: NOTHING_ASKED, manner: 'android' });
+  await mountApp(phone);
+  await press(/^Victoria/);
+  await press('Continue');
+  await press('Continue');
+  await press('Not now');
+  await press('Continue');
+  expect(phone.access).toMatchObject({ motion: 'askable', location: 'granted' });
 });
 
 test('a region says what its figures rest on, and asks for a target where it has none', async () => {

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useApp } from '../../hooks/useApp';
 import { useAskPermission } from '../../hooks/useAskPermission';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Permission } from '../../lib/device/permissions';
@@ -14,6 +15,8 @@ import { Step } from './Step';
 export function PermissionStep({ onFinish }: { onFinish(): unknown }): ReactNode {
   const access = useSnapshot(({ tracking }) => tracking.access);
   const ask = useAskPermission();
+  // Apple wants an explanation to lead only to its own prompt, and Google wants a way to decline.
+  const mayPutOff = useApp().device.system === 'android';
   const [passed, setPassed] = useState<Permission[]>([]);
 
   const isOpen = (permission: Permission): boolean =>
@@ -28,10 +31,10 @@ export function PermissionStep({ onFinish }: { onFinish(): unknown }): ReactNode
   const footer = current ? (
     <>
       <Button
-        label={`Allow ${current.name.toLowerCase()}`}
+        label="Continue"
         onPress={() => ask(current.permission).finally(() => pass(current.permission))}
       />
-      <Button kind="quiet" label="Not now" onPress={() => pass(current.permission)} />
+      {mayPutOff && <Button kind="quiet" label="Not now" onPress={() => pass(current.permission)} />}
     </>
   ) : (
     <Button label="Finish" onPress={onFinish} />
