@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { goalsOf, type Goals } from '../lib/logbook/goals';
 import { requirementOf, type Requirement } from '../lib/logbook/requirement';
 import { tally, type Totals } from '../lib/logbook/totals';
@@ -11,6 +11,11 @@ export function useSettings(): Settings {
 
 export function useLogbook(): Logbook {
   return useSnapshot(({ settings, requirementSet, saved }) => ({ settings, requirementSet, saved }));
+}
+
+/** For a drive's own screens, which would otherwise measure and draw it again as they close after a save. */
+export function useLogbookAsOpened(): Logbook {
+  return useState(useLogbook())[0];
 }
 
 export function useRequirement(): Requirement {

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Polyline } from 'react-native-svg';
 import { colors, space } from '../../constants/theme';
-import { useLogbook } from '../../hooks/useLogbook';
+import { useLogbookAsOpened } from '../../hooks/useLogbook';
 import type { Span, TrackPoint } from '../../lib/conditions/geo';
 import { sketchOf, type Sketch, type StrokeKind } from '../../lib/conditions/sketch';
 import { nightTestFor } from '../../lib/logbook/measure';
@@ -33,7 +33,7 @@ interface Props {
 }
 
 export function RouteSketch({ session, track, counted, spoken }: Props): ReactNode {
-  const logbook = useLogbook();
+  const logbook = useLogbookAsOpened();
   const [width, setWidth] = useState(0);
   const sketch = useMemo(() => {
     const box = { width: width - 2 * MARGIN, height: HEIGHT - 2 * MARGIN - ROOM_FOR_SCALE };

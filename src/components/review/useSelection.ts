@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useApp } from '../../hooks/useApp';
-import { useLogbook } from '../../hooks/useLogbook';
+import { useLogbookAsOpened } from '../../hooks/useLogbook';
 import type { TrackPoint } from '../../lib/conditions/geo';
 import {
   selectionOf,
@@ -17,8 +17,7 @@ export function useSelection(
   trim: Trim | null,
 ): Selection & { stretches: Stretch[] } {
   const { clock } = useApp().device;
-  // As it was on opening, so that the figures hold still while the screen closes after a save.
-  const [logbook] = useState(useLogbook());
+  const logbook = useLogbookAsOpened();
   const stretches = useMemo(() => stretchesOf(session, track), [session, track]);
   return useMemo(
     () => ({ stretches, ...selectionOf({ session, track, stretches }, trim, logbook, clock) }),

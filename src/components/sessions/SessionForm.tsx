@@ -4,7 +4,7 @@ import { FormProvider, useController, useForm, useWatch } from 'react-hook-form'
 import * as v from 'valibot';
 import { useApp } from '../../hooks/useApp';
 import { useLeave } from '../../hooks/useLeave';
-import { useLogbook } from '../../hooks/useLogbook';
+import { useLogbookAsOpened } from '../../hooks/useLogbook';
 import { useRemoval } from '../../hooks/useRemoval';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { TrackPoint } from '../../lib/conditions/geo';
@@ -40,7 +40,7 @@ interface Props {
 /** Session Detail, which is also where a drive is typed in. */
 export function SessionForm({ session, initial, track }: Props): ReactNode {
   const { clock } = useApp().device;
-  const logbook = useLogbook();
+  const logbook = useLogbookAsOpened();
   const { remove } = useRemoval();
   const [overrides] = useState(() =>
     overridesOf(session, figuresAfterEdit(session, initial, track, logbook)),
