@@ -1,4 +1,3 @@
-import type { LocationTaskOptions } from 'expo-location';
 import { SECOND } from '../../../constants/time';
 import type { ExpoModules } from './modules';
 
