@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { space, tones } from '../../constants/theme';
 import { Card } from '../common/Card';
 import { FieldError } from '../common/Field';
@@ -7,7 +8,8 @@ import { ProgressBar } from '../common/ProgressBar';
 import type { Job } from './useJob';
 
 /** Stands above the button that started the job. */
-export function JobProgress({ job: { percent }, label }: { job: Job; label: string }): ReactNode {
+export function JobProgress({ job, label }: { job: Job; label: string }): ReactNode {
+  const percent = useStore(job.percent);
   if (percent === null) return null;
   return (
     <View style={styles.progress}>

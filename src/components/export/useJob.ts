@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import { useApp } from '../../hooks/useApp';
 import { Refusal } from '../../lib/app/command';
 import { StorageError } from '../../lib/storage/errors';
@@ -7,8 +8,8 @@ import type { OnProgress } from '../../utils/inBatches';
 /** Work that can take a while, and whose failure stays on the screen. */
 export interface Job {
   busy: boolean;
-  /** Null until the work turns out to be long. */
-  percent: number | null;
+  /** Null until the work turns out to be long. It is a store, so that each step redraws only the bar. */
+  percent: StoreApi<number | null>;
   problem: string | null;
   /** `otherwise` is said of a failure that has no message for the user. */
   start(work: (onProgress: OnProgress) => Promise<void>, otherwise: string): Promise<void>;
@@ -17,7 +18,7 @@ export interface Job {
 export function useJob(): Job {
   const { haptics } = useApp().device;
   const [busy, setBusy] = useState(false);
-  const [percent, setPercent] = useState<number | null>(null);
+  const [percent] = useState(() => createStore<number | null>(() => null));
   const [problem, setProblem] = useState<string | null>(null);
 
   return {
@@ -28,13 +29,13 @@ export function useJob(): Job {
       setBusy(true);
       setProblem(null);
       try {
-        await work((fraction) => setPercent(Math.floor(fraction * 20) * 5));
+        await work((fraction) => percent.setState(Math.floor(fraction * 20) * 5));
       } catch (error) {
         haptics.refused();
         setProblem(error instanceof Refusal || error instanceof StorageError ? error.message : otherwise);
       }
       setBusy(false);
-      setPercent(null);
+      percent.setState(null);
     },
   };
 }
