@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -13,7 +13,7 @@ import { useApp } from '../../src/hooks/useApp';
 export default function WelcomeScreen(): ReactNode {
   const { haptics } = useApp().device;
   const { answer } = useAnswers();
-  const form = useForm({ resolver: valibotResolver(targetSchema), defaultValues: NO_TARGET });
+  const form = useForm({ resolver: standardSchemaResolver(targetSchema), defaultValues: NO_TARGET });
   const next = form.handleSubmit((requirementSet) => {
     answer({ requirementSet });
     router.navigate('/learner');

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -29,7 +29,7 @@ export default function BroughtForwardScreen(): ReactNode {
   const { broughtForward } = useSettings();
   const requirement = useRequirement();
   const form = useForm({
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { earlier: earlierHoursOf(broughtForward, useToday()) },
   });
   return (

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -24,7 +24,7 @@ const schema = v.object({
 
 export default function DeleteScreen(): ReactNode {
   const drives = useSnapshot(({ saved, pending }) => saved.length + pending.length);
-  const form = useForm({ resolver: valibotResolver(schema), defaultValues: { word: '' } });
+  const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues: { word: '' } });
   const erase = useSubmit(form, {
     command: deleteAllData,
     toast: 'All data deleted',

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -12,7 +12,7 @@ const schema = v.object({ learnerName: nameInput });
 
 export default function NameScreen(): ReactNode {
   const { learnerName } = useSettings();
-  const form = useForm({ resolver: valibotResolver(schema), defaultValues: { learnerName } });
+  const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues: { learnerName } });
   return (
     <FormPage title="Learner" form={form} command={setPreferences}>
       <LearnerNameField />

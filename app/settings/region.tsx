@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Text } from '../../src/components/common/Text';
@@ -15,7 +15,7 @@ export default function RegionScreen(): ReactNode {
   const settings = useSettings();
   const askToRecount = useRecountQuestion();
   const form = useForm({
-    resolver: valibotResolver(targetSchema),
+    resolver: standardSchemaResolver(targetSchema),
     defaultValues: targetValuesOf(useRequirement()),
   });
 

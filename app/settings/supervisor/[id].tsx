@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -25,7 +25,7 @@ export default function SupervisorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const supervisor = useSnapshot(({ supervisors }) => supervisors.find((each) => each.id === id));
   const form = useForm({
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { name: supervisor?.name ?? '', licence: supervisor?.licence ?? '' },
   });
   return (

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { createContext } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
@@ -42,7 +42,7 @@ export function useAnswers(): Answers {
 
 export function useLearnerForm(): LearnerForm {
   return useForm({
-    resolver: valibotResolver(learnerSchema),
+    resolver: standardSchemaResolver(learnerSchema),
     defaultValues: { learnerName: '', hasHours: false, earlier: earlierHoursOf(null, useToday()) },
   });
 }

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -36,7 +36,7 @@ export function ReviewDrive({ session, track }: { session: Session; track: Track
   const { confirm } = useOverlays();
   const removal = useRemoval();
   const form = useForm({
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { ...useDetailsOf(session, true), times: firstTrimOf(session) },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'times' });

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -46,7 +46,7 @@ export function SessionForm({ session, initial, track }: Props): ReactNode {
     overridesOf(session, figuresAfterEdit(session, initial, track, logbook)),
   );
   const form = useForm({
-    resolver: valibotResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {
       ...useDetailsOf(session, !session),
       times: typedTimesOf(initial),
