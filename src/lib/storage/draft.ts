@@ -11,6 +11,7 @@ import {
   UNCHANGED_TRACK,
 } from './changes';
 import { BLANK_RECORDS, type Changes, type Records, type SessionQuery } from './repository';
+import { needsScrub } from './scrubbing';
 import type { Store } from './store';
 import { packPoint, unpackPoint } from './trackTable';
 
@@ -84,6 +85,7 @@ export function beginDraft(store: Store): Draft {
   async function flush(onProgress?: OnProgress): Promise<void> {
     if (isEmpty(changes)) return;
     await repository.write(changes, onProgress);
+    if (needsScrub(changes, store.records)) await repository.scrub();
     store.records = { ...store.records, ...changes.records };
     if (store.unwritten) await repository.refillReserve();
     store.unwritten = null;

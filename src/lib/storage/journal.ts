@@ -14,6 +14,15 @@ export function deleteJournal(db: SqlDriver): Promise<void> {
   return db.exec(`PRAGMA journal_mode = DELETE; ${KEEP_JOURNAL}`);
 }
 
+/**
+ * Covers those pages and keeps their room. A secure delete copies the reserve's padding into the journal,
+ * and is then undone. On a full disk it fails, but only once it has reached the journal's end.
+ */
+export async function overwriteJournal(db: SqlDriver): Promise<void> {
+  await db.exec('BEGIN; DELETE FROM reserve').catch(() => {});
+  await db.exec('ROLLBACK').catch(() => {});
+}
+
 /** A last resort, since a crash during the work could not be rolled back. */
 export async function withJournalInMemory(db: SqlDriver, work: () => Promise<void>): Promise<void> {
   await db.exec('PRAGMA journal_mode = MEMORY');

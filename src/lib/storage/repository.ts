@@ -59,6 +59,8 @@ export interface Repository {
   holdsReserve(): boolean;
   /** Holds that room back again, if the disk has it. */
   refillReserve(): Promise<void>;
+  /** Overwrites the copies that SQLite keeps of what earlier writes replaced. It needs the reserve. */
+  scrub(): Promise<void>;
   /** Leaves an empty logbook, with no byte of the old one in the file or its journal. */
   erase(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { SqlDriver } from './driver';
+import { overwriteJournal } from './journal';
 
 /** A twelve-hour drive's points take about 280 KB. */
 const RESERVE_BYTES = 384 * 1024;
@@ -20,8 +21,8 @@ export async function openReserve(db: SqlDriver): Promise<Reserve> {
         () => true,
         () => false,
       );
-      // Rewriting the padding stretches the journal, which needs its room held back as well.
-      if (held) await db.exec(`UPDATE reserve SET padding = randomblob(${RESERVE_BYTES})`).catch(() => {});
+      // This stretches the journal, which needs its room held back as well.
+      if (held) await overwriteJournal(db);
     },
     async release() {
       // Scrubbing the freed pages would copy them all into a journal that has no room to grow.

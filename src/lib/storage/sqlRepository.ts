@@ -3,7 +3,7 @@ import type { Session } from '../logbook/types';
 import { inTransaction, type SqlDriver } from './driver';
 import { eraseDatabase } from './erase';
 import { OpenError, StorageError } from './errors';
-import { KEEP_JOURNAL } from './journal';
+import { KEEP_JOURNAL, overwriteJournal } from './journal';
 import { migrate, schemaVersion } from './migrations';
 import type { Changes, Repository } from './repository';
 import { openReserve } from './reserve';
@@ -77,6 +77,7 @@ async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository>
     },
     holdsReserve: () => reserve.isHeld(),
     refillReserve: () => reserve.hold(),
+    scrub: () => overwriteJournal(db),
     async erase() {
       try {
         await eraseDatabase(db);
