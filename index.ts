@@ -1,4 +1,4 @@
-import { registerRootComponent, requireNativeModule } from 'expo';
+import { registerRootComponent, requireOptionalNativeModule } from 'expo';
 import * as Crypto from 'expo-crypto';
 import * as FileSystem from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
@@ -32,7 +32,7 @@ const modules: ExpoModules = {
   Sharing,
   Speech,
   TaskManager,
-  VoiceModule: requireNativeModule('VoiceModule'),
+  VoiceModule: requireOptionalNativeModule('VoiceModule'),
 };
 
 // This defines the location tasks. It comes first, since a background wake may render nothing.

@@ -1,4 +1,4 @@
-import type { ExpoModules } from '../../src/lib/device/expo/modules';
+import type { VoiceModule } from '../../src/lib/device/expo/modules';
 import type { VoiceRequest } from '../../src/lib/device/voice';
 import type { System } from './system';
 
@@ -24,7 +24,7 @@ export function createAssistant(system: System, openApp: () => Promise<unknown>)
     requestListeners.forEach((listener) => listener());
   }
 
-  const VoiceModule: ExpoModules['VoiceModule'] = {
+  const voiceModule: VoiceModule = {
     takeRequest() {
       const request = waiting;
       waiting = null;
@@ -40,7 +40,7 @@ export function createAssistant(system: System, openApp: () => Promise<unknown>)
   };
 
   return {
-    modules: { VoiceModule, Speech: { speak } },
+    modules: { VoiceModule: voiceModule, Speech: { speak } },
     /** All that the phone has said aloud, oldest first. */
     replies,
     onReply(listener: (reply: string) => void) {

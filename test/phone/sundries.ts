@@ -24,7 +24,11 @@ export function createSundries(system: System, locale: Locale) {
       NotificationFeedbackType: FEEDBACK as ExpoModules['Haptics']['NotificationFeedbackType'],
       notificationAsync: async (type) => void vibrations.push(String(type)),
     },
-    Linking: { openURL: open, openSettings: async () => void open('app-settings:') },
+    Linking: {
+      openURL: open,
+      openSettings: async () => void open('app-settings:'),
+      sendIntent: async (action) => void open(action),
+    },
     Localization: {
       getLocales: () => [{ languageTag: locale.languageTag, regionCode: locale.country } as ExpoLocale],
       getCalendars: () => [{ uses24hourClock: locale.uses24HourClock } as Calendar],

@@ -12,7 +12,7 @@ import { Banner, type BannerProps } from '../common/Banner';
 /** Names what stands in detection's way, and opens the fix. Red means that drives are being missed. */
 export function HealthBanner(): ReactNode {
   const health = useSnapshot(({ tracking }) => tracking.health);
-  const { openSettings } = useApp().device.permissions;
+  const { openSettings, openLocationSwitch } = useApp().device.permissions;
   const ask = useAskPermission();
   const run = useCommand();
   if (health === 'ok') return null;
@@ -22,7 +22,7 @@ export function HealthBanner(): ReactNode {
       icon: 'pause-circle-outline',
       onPress: () => run(setPreferences({ autoDetect: true })),
     },
-    'services-off': { icon: 'location-outline', tone: 'danger', onPress: openSettings },
+    'services-off': { icon: 'location-outline', tone: 'danger', onPress: openLocationSwitch },
     'no-location': { icon: 'navigate-outline', tone: 'danger', onPress: () => ask('location') },
     approximate: { icon: 'locate-outline', tone: 'danger', onPress: openSettings },
     'only-while-open': { icon: 'radio-outline', tone: 'danger', onPress: () => ask('alwaysLocation') },

@@ -13,4 +13,6 @@ export interface Permissions {
   /** Shows the system's prompt. It waits on the user, so it is never called from a command. */
   request(permission: Permission): Promise<void>;
   openSettings(): Promise<void>;
+  /** Opens the switch for the whole phone's location. iOS lets an app open only its own page. */
+  openLocationSwitch(): Promise<void>;
 }

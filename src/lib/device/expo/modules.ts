@@ -12,13 +12,18 @@ import type * as TaskManager from 'expo-task-manager';
 import type { AppState } from 'react-native';
 import type { Voice } from '../voice';
 
+/** Our own, from plugins/native. */
+export interface VoiceModule extends Pick<Voice, 'takeRequest' | 'keepProgress'> {
+  addListener(event: 'onVoiceRequest', listener: () => void): { remove(): void };
+}
+
 /** The parts of Expo and React Native that the adapters use. The entry point hands them in. */
 export interface ExpoModules {
   AppState: Pick<AppState, 'currentState' | 'addEventListener'>;
   Crypto: Pick<typeof Crypto, 'randomUUID'>;
   FileSystem: Pick<typeof FileSystem, 'Directory' | 'File' | 'Paths'>;
   Haptics: Pick<typeof Haptics, 'NotificationFeedbackType' | 'notificationAsync'>;
-  Linking: Pick<typeof Linking, 'openSettings' | 'openURL'>;
+  Linking: Pick<typeof Linking, 'openSettings' | 'openURL' | 'sendIntent'>;
   Localization: Pick<typeof Localization, 'getCalendars' | 'getLocales'>;
   Location: Pick<
     typeof Location,
@@ -58,8 +63,6 @@ export interface ExpoModules {
   Sharing: Pick<typeof Sharing, 'isAvailableAsync' | 'shareAsync'>;
   Speech: Pick<typeof Speech, 'speak'>;
   TaskManager: Pick<typeof TaskManager, 'defineTask'>;
-  /** Our own, from plugins/native. */
-  VoiceModule: Pick<Voice, 'takeRequest' | 'keepProgress'> & {
-    addListener(event: 'onVoiceRequest', listener: () => void): { remove(): void };
-  };
+  /** Null in a build that left it out, which must still detect drives. */
+  VoiceModule: VoiceModule | null;
 }

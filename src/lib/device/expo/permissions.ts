@@ -52,5 +52,9 @@ export function expoPermissions(modules: ExpoModules, system: Device['system']):
       await prompts[permission]();
     },
     openSettings: () => Linking.openSettings(),
+    openLocationSwitch: () =>
+      system === 'ios'
+        ? Linking.openSettings()
+        : Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
   };
 }
