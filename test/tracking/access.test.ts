@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '../../src/constants/time';
 import { startDrive, stopDrive, tick } from '../../src/lib/tracking/commands';
 import { closedPhone, onboardedPhone } from '../phone/nodePhone';
 import { script } from '../phone/script';
-import { NOTHING_ASKED } from '../phone/system';
+import { FULL_ACCESS, NOTHING_ASKED } from '../phone/system';
 import { relaunched, titles, usualDrive } from './helpers';
 
 const REOPEN = 'Open Roadtally to keep logging';
@@ -191,4 +191,46 @@ test('a location error from iOS changes nothing', async () => {
   const phone = await closedPhone({ manner: 'ios' });
   await phone.deliver([]);
   expect((await relaunched(phone)).tracking).toMatchObject({ health: 'ok', lastFixAt: null });
+});
+
+test('"always" taken away while the app runs in the background brings a request to open it', async () => {
+  const phone = await onboardedPhone({ manner: 'ios' });
+  await phone.background();
+  phone.setAccess({ alwaysLocation: 'blocked' });
+  await phone.feed(script(phone.now).still(2).fixes());
+  expect(phone.sampling).toBe('off');
+  await phone.wait(4 * DAY);
+  expect(titles(phone.tray)).toEqual([REOPEN]);
+
+  await phone.open();
+  await phone.background();
+  expect(phone).toMatchObject({ tray: [], scheduledIds: [] });
+});
+
+test.each([{ location: 'blocked' }, { alwaysLocation: 'blocked' }, { locationServices: false }])(
+  'days with %j are not reported as silence once that is mended',
+  async (obstacle) => {
+    const phone = await closedPhone();
+    await phone.feed(script(phone.now).fixes());
+    phone.setAccess(obstacle);
+    await phone.wait(30 * DAY);
+    await phone.open();
+    phone.setAccess(FULL_ACCESS);
+    expect((await relaunched(phone)).tracking.health).toBe('ok');
+  },
+);
+
+test('an iPhone that refuses notifications is not asked again at every fix', async () => {
+  let attempts = 0;
+  const phone = await closedPhone({
+    manner: 'ios',
+    access: { notifications: 'blocked' },
+    beforeCall(name) {
+      if (name !== 'scheduleNotificationAsync') return;
+      attempts += 1;
+      throw new Error('Notifications are not allowed');
+    },
+  });
+  await usualDrive(phone);
+  expect(attempts).toBe(0);
 });

@@ -1,3 +1,4 @@
+import type { Fix } from '../detection/types';
 import type { Device } from '../device/device';
 import { beginDraft } from '../storage/draft';
 import { OpenError } from '../storage/errors';
@@ -5,9 +6,13 @@ import { openRepository } from '../storage/sqlRepository';
 import { storeOver, type Store } from '../storage/store';
 import { createAligner } from '../tracking/aligner';
 import { receiveActivity, receiveFixes } from '../tracking/commands';
+import { askToBeOpened } from '../tracking/noticeAligner';
 import { createProgressKeeper } from '../voice/progress';
 import type { Command, Send } from './command';
 import { createPublisher, type Publisher } from './publisher';
+
+/** Over five hours, at the one a second that iOS sends. */
+const MOST_WAITING_FIXES = 20_000;
 
 export interface App {
   device: Device;
@@ -23,6 +28,8 @@ export function createApp(device: Device): App {
   const aligner = createAligner(device);
   const progressKeeper = createProgressKeeper();
   let store: Store | undefined;
+  /** Those that came while the logbook would not open. The system does not send them again. */
+  let waitingFixes: Fix[] = [];
   let queue: Promise<unknown> = Promise.resolve();
 
   async function open(): Promise<Store> {
@@ -30,12 +37,14 @@ export function createApp(device: Device): App {
       return storeOver(await openRepository(device.openDatabase));
     } catch (error) {
       publisher.fail(error instanceof OpenError ? error.failure : 'unreadable');
+      if (!device.lifecycle.isOnScreen()) await askToBeOpened(device.notifier).catch(() => {});
       throw error;
     }
   }
 
   async function run<Result>(command: Command<Result>): Promise<Result> {
     store ??= await open();
+    if (waitingFixes.length > 0) await run(receiveFixes(waitingFixes.splice(0)));
     const draft = beginDraft(store);
     const context = { draft, device, now: device.clock.now() };
     const before = { tracker: draft.read('tracker'), storage: draft.level() };
@@ -55,7 +64,11 @@ export function createApp(device: Device): App {
   };
 
   device.location.listen({
-    onFixes: (fixes) => send(receiveFixes(fixes)),
+    onFixes: (fixes) =>
+      send(receiveFixes(fixes)).catch((error: unknown) => {
+        if (!(error instanceof OpenError)) throw error;
+        waitingFixes = waitingFixes.concat(fixes).slice(-MOST_WAITING_FIXES);
+      }),
     onActivity: (activity) => send(receiveActivity(activity)),
   });
 

@@ -52,6 +52,7 @@ export function createAligner(device: Device): Aligner {
     if (shallow(current, access)) return;
     access = current;
     applied = null;
+    notices.forget();
   }
 
   async function alignSampling(situation: Situation): Promise<void> {

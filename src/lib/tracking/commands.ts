@@ -3,7 +3,7 @@ import type { Command } from '../app/command';
 import type { Activity, Fix } from '../detection/types';
 import { autoSaveDue, purgeExpired } from '../logbook/upkeep';
 import { advance } from './coordinator';
-import { recordHeartbeat, recordVisit } from './health';
+import { excuseSilence, recordHeartbeat, recordVisit } from './health';
 import { wantsLocation } from './sampling';
 
 const HEARTBEAT_EVERY = MINUTE;
@@ -65,6 +65,7 @@ export function comeToForeground(): Command {
   return async (context) => {
     if (!context.draft.read('settings').onboarded) return;
     await context.draft.refillReserve();
+    await excuseSilence(context);
     await tick()(context);
     await purgeExpired(context);
   };

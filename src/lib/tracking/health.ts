@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../../constants/time';
 import type { Context } from '../app/command';
-import { metresBetween, type Position } from '../conditions/geo';
+import { coarse, metresBetween, type Position } from '../conditions/geo';
+import type { Access } from '../device/permissions';
 import { updateTracker } from './coordinator';
 import type { Situation } from './situation';
 import type { Health } from './status';
@@ -18,11 +19,10 @@ function suggestsLostService(last: Heartbeat, next: Heartbeat): boolean {
   return rebooted || leapt;
 }
 
-export async function recordHeartbeat(context: Context, { lat, lon }: Position): Promise<void> {
+export async function recordHeartbeat(context: Context, position: Position): Promise<void> {
   const { draft, device, now } = context;
   const tracker = draft.read('tracker');
-  const place = { lat: Math.round(lat * 100) / 100, lon: Math.round(lon * 100) / 100 };
-  const heartbeat = { at: now, uptime: device.clock.uptime(), place };
+  const heartbeat = { at: now, uptime: device.clock.uptime(), place: coarse(position) };
   const suspected =
     tracker.serviceLost || (tracker.heartbeat !== null && suggestsLostService(tracker.heartbeat, heartbeat));
   const serviceLost =
@@ -38,16 +38,35 @@ export function recordVisit(context: Context): void {
   if (!recorded && device.lifecycle.isOnScreen()) updateTracker(context, { openedAt: now });
 }
 
-export function healthOf({ draft, now, access }: Situation, running: boolean): Health {
+function isSilent({ draft, now }: Context): boolean {
   const { heartbeat, serviceLost } = draft.read('tracker');
+  return serviceLost || (heartbeat !== null && now - heartbeat.at >= LONG_SILENCE);
+}
+
+/** A setting or a permission that keeps drives from being detected. */
+function obstacleOf({ draft }: Context, access: Access): Health | null {
   if (!draft.read('settings').autoDetect) return 'auto-detect-off';
   // Before the permission, which iOS reports as denied while location services are off.
   if (!access.locationServices) return 'services-off';
   if (access.location !== 'granted') return 'no-location';
   if (!access.preciseLocation) return 'approximate';
   if (access.alwaysLocation !== 'granted') return 'only-while-open';
+  return null;
+}
+
+/** Forgets a silence whose cause Home is showing, so that mending the cause brings no second warning. */
+export async function excuseSilence(context: Context): Promise<void> {
+  if (!isSilent(context)) return;
+  const access = await context.device.permissions.read().catch(() => null);
+  if (access && obstacleOf(context, access)) updateTracker(context, { heartbeat: null, serviceLost: false });
+}
+
+export function healthOf(situation: Situation, running: boolean): Health {
+  const { access } = situation;
+  const obstacle = obstacleOf(situation, access);
+  if (obstacle) return obstacle;
   if (!running) return 'not-running';
-  if (serviceLost || (heartbeat && now - heartbeat.at >= LONG_SILENCE)) return 'silent';
+  if (isSilent(situation)) return 'silent';
   if (access.notifications !== 'granted') return 'no-notifications';
   if (access.motion !== 'granted') return 'no-motion';
   return 'ok';

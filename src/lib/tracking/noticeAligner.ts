@@ -1,5 +1,6 @@
 import type { HeldNotice, Notifier } from '../device/notifier';
 import { planNotices, type PlannedNotice } from './noticePlan';
+import { REOPEN_NOTICE } from './notices';
 import type { Situation } from './situation';
 
 interface NoticeAligner {
@@ -32,6 +33,8 @@ export function createNoticeAligner(notifier: Notifier): NoticeAligner {
       known = null;
     },
     async align(situation) {
+      // Nothing would show, and what iOS refused to schedule would be tried again at every fix.
+      if (situation.access.notifications !== 'granted') return;
       const mayHaveFired = known?.some(
         ({ scheduledAt }) => scheduledAt !== null && scheduledAt <= situation.now,
       );
@@ -49,4 +52,11 @@ export function createNoticeAligner(notifier: Notifier): NoticeAligner {
       }
     },
   };
+}
+
+/** Shows now the request that would follow days of silence. It is then no longer scheduled, so it shows once. */
+export async function askToBeOpened(notifier: Notifier): Promise<void> {
+  const held = await notifier.held();
+  const scheduled = held.some(({ id, scheduledAt }) => id === REOPEN_NOTICE.id && scheduledAt !== null);
+  if (scheduled) await notifier.show(REOPEN_NOTICE);
 }

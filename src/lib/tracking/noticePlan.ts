@@ -64,9 +64,13 @@ function storageNotices({ draft, now, before }: Situation): PlannedNotice[] {
 }
 
 /** Scheduled ahead and put off by every sign of life, since a dead tracker can send nothing. */
-function reopenNotices({ draft, now, before, access }: Situation): PlannedNotice[] {
+function reopenNotices(situation: Situation, held: HeldNotice[]): PlannedNotice[] {
+  const { draft, device, now, before, access } = situation;
   const { onboarded, autoDetect } = draft.read('settings');
-  if (!onboarded || !autoDetect || access.alwaysLocation !== 'granted') return [];
+  if (!onboarded || !autoDetect) return [];
+  // Access that is lost in the background is a silence like any other, until Home has named it.
+  const stillOwed = !device.lifecycle.isOnScreen() && held.some(({ id }) => id === REOPEN_NOTICE.id);
+  if (access.alwaysLocation !== 'granted' && !stillOwed) return [];
   const { heartbeat, openedAt, serviceLost } = draft.read('tracker');
   if (serviceLost) return [{ notice: REOPEN_NOTICE, at: now, fresh: !before.tracker.serviceLost }];
   return [
@@ -80,6 +84,6 @@ export async function planNotices(situation: Situation, held: HeldNotice[]): Pro
     ...(await reviewNotices(situation, held)),
     ...openDriveNotices(situation.draft.read('tracker').recording, situation.outlook),
     ...storageNotices(situation),
-    ...reopenNotices(situation),
+    ...reopenNotices(situation, held),
   ];
 }
