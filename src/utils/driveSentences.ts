@@ -3,7 +3,9 @@ import type { Doubt, RemovalReason, Session } from '../lib/logbook/types';
 const drives = (count: number): string => (count === 1 ? 'Drive' : `${count} drives`);
 
 export function removedSentence(count: number, reason: RemovalReason): string {
-  return `${drives(count)} ${reason === 'deleted' ? 'deleted' : 'discarded'}`;
+  if (reason === 'deleted') return `${drives(count)} deleted`;
+  // Only rides are discarded several at a time.
+  return count === 1 ? 'Drive discarded' : `${count} trips discarded`;
 }
 
 export function restoredSentence(restored: readonly Session[]): string {

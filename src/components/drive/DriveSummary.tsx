@@ -50,7 +50,7 @@ export function DriveSummary({ span, figures, route, children }: Props): ReactNo
             </Text>
           </View>
         </View>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.figures]}>
           <Figure
             label={distanceIncomplete ? 'Distance, incomplete' : 'Distance'}
             value={distanceM > 0 ? distance : '–'}
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
+  figures: { alignItems: 'flex-start' },
   figure: { flexGrow: 1, flexShrink: 1 },
   yielding: { flexGrow: 4, flexBasis: 72 },
   shrinking: { flexShrink: 1 },

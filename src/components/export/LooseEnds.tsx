@@ -20,7 +20,8 @@ export function LooseEnds({ range }: { range?: DayRange }): ReactNode {
   const unlicensed = lackingLicence(supervisors, saved, useRequirement());
   if (unchecked + pending.length + unnamed + unlicensed.length === 0) return null;
 
-  const next = pending.length === 1 ? pending[0] : pending.findLast(({ doubt }) => !doubt);
+  const toReview = pending.filter(({ doubt }) => !doubt);
+  const doubted = pending.length - toReview.length;
   return (
     <Section title="Before you export">
       <RowGroup>
@@ -33,13 +34,22 @@ export function LooseEnds({ range }: { range?: DayRange }): ReactNode {
             onPress={() => router.navigate('/unchecked')}
           />
         )}
-        {pending.length > 0 && (
+        {toReview.length > 0 && (
           <Row
             icon="flag-outline"
             color="accent"
-            title={counted(pending.length, 'pending drive')}
+            title={counted(toReview.length, 'pending drive')}
             detail="Left out until saved."
-            onPress={() => (next ? openDrive(next) : router.navigate('/questions'))}
+            onPress={() => openDrive(toReview[toReview.length - 1])}
+          />
+        )}
+        {doubted > 0 && (
+          <Row
+            icon="help-circle-outline"
+            color="accent"
+            title={`${counted(doubted, 'trip')} in doubt`}
+            detail="Left out unless you say that you drove."
+            onPress={() => router.navigate('/questions')}
           />
         )}
         {unnamed > 0 && (

@@ -16,7 +16,7 @@ export function DiscardAlike({ sessions }: { sessions: readonly Session[] }): Re
         onPress={() => remove(ids, 'discarded')}
       />
       <Text variant="caption" color="secondary" centered>
-        They have the places and time of day of trips that you didn’t drive. Confirm any that you drove first.
+        Same places and times as trips that you didn’t drive.
       </Text>
     </>
   );
