@@ -3,7 +3,7 @@ import { findChromium } from './test/browser/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
-  testMatch: '*.spec.ts',
+  testMatch: '**/*.spec.ts',
   globalSetup: './test/browser/serve.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -9,7 +9,7 @@ import type { Shown } from '../../test/phone/notifications';
 import { tapNotification } from '../simulator/actions';
 import { useSimulator, useStatus } from '../simulator/useSimulator';
 
-export function Notification({ id, title, body, at }: Shown): ReactNode {
+function Notification({ id, title, body, at }: Shown): ReactNode {
   const simulator = useSimulator();
   return (
     <Entrance rise={-space.lg}>
