@@ -3,7 +3,8 @@ import { removeSessions } from '../../src/lib/logbook/removal';
 import { closedPhone, onboardedPhone } from '../phone/nodePhone';
 import { openNodeDatabase } from '../phone/nodeSqlite';
 import { script } from '../phone/script';
-import { temporaryDatabaseFile } from './databaseFile';
+import { fillFileSystem, temporaryDatabaseFile } from './databaseFile';
+import { relaunched } from './helpers';
 
 const file = temporaryDatabaseFile();
 
@@ -26,7 +27,10 @@ async function drive(phone, road, minutes) {
   return route;
 }
 
-test('"I was a passenger" leaves none of the route on disk', async () => {
+test.each([
+  ['with room', () => {}],
+  ['on which no file can grow', fillFileSystem],
+])('"I was a passenger" leaves none of the route on a disk %s', async (_, limitDisk) => {
   const phone = await onboardedPhone({ database: openNodeDatabase(file.path()) });
   const road = script(phone.now);
   await drive(phone, road, 17);
@@ -35,8 +39,10 @@ test('"I was a passenger" leaves none of the route on disk', async () => {
   await drive(phone, road, 23);
   expect(readable(route)).toHaveLength(route.length);
 
+  limitDisk();
   await phone.send(removeSessions([id], 'passenger'));
   expect(readable(route).length).toBe(0);
+  expect(await relaunched(phone)).toMatchObject({ discarded: [{ id }], storage: 'ok' });
 });
 
 test('a removed drive leaves none of its route on disk after thirty days', async () => {
@@ -51,6 +57,15 @@ test('a removed drive leaves none of its route on disk after thirty days', async
 test('a short drive leaves none of its route on disk', async () => {
   const phone = await closedPhone({ database: openNodeDatabase(file.path()) });
   expect(readable(await drive(phone, script(phone.now), 4)).length).toBe(0);
+});
+
+test('when fixes stop, only the last is on disk once the app is next opened', async () => {
+  const phone = await closedPhone({ database: openNodeDatabase(file.path()) });
+  const walk = script(phone.now).move(3, 1.3).fixes();
+  await phone.feed(walk);
+  await phone.wait(DAY);
+  await phone.open();
+  expect(readable(walk)).toEqual(walk.slice(-1));
 });
 
 test('a walk is gone from the disk soon after', async () => {

@@ -4,8 +4,8 @@ import type { Changes, Records } from './repository';
 
 const SCRUB_EVERY = 10 * MINUTE;
 
-function periodOf({ heartbeat }: TrackerState): number {
-  return Math.floor((heartbeat?.at ?? 0) / SCRUB_EVERY);
+function periodOf({ heartbeat, openedAt }: TrackerState): number {
+  return Math.floor(Math.max(heartbeat?.at ?? 0, openedAt) / SCRUB_EVERY);
 }
 
 /** Dropped points leave the disk at once. The fixes that pass through between drives go every few minutes. */
