@@ -3,14 +3,16 @@ import * as v from 'valibot';
 import { DAY, MINUTE } from '../../src/constants/time';
 import { Refusal } from '../../src/lib/app/command';
 import { nameInput, notesInput } from '../../src/lib/logbook/inputs';
+import { remainderOf } from '../../src/lib/logbook/overlap';
 import { removeSessions, restoreSessions } from '../../src/lib/logbook/removal';
-import { addSession, saveSession } from '../../src/lib/logbook/saving';
+import { addSession, saveParts, saveSession } from '../../src/lib/logbook/saving';
 import { bringForward, defineNight, setPreferences } from '../../src/lib/logbook/settings';
 import { deleteSupervisor, editSupervisor } from '../../src/lib/logbook/supervisors';
 import { hourJustGone, typedTimesOf } from '../../src/lib/logbook/typedTimes';
 import { deleteAllData, startDrive, stopDrive, tick } from '../../src/lib/tracking/commands';
 import { PAPER_HOURS } from '../export/madeUp';
-import { drive, phoneIn } from '../logbook';
+import { drive, phoneIn, typeIn } from '../logbook';
+import { script } from '../phone/script';
 import { backUp, everythingOn, restore } from './backups';
 
 const typed = fc.string({ unit: 'binary', maxLength: 15 });
@@ -25,7 +27,8 @@ const details = fc.record({
 /** Sends a command about one of a list's items, if it has any. */
 const onOneOf = (list, command) => (phone, number, edit) => {
   const items = phone.snapshot()[list];
-  return items.length > 0 && phone.send(command(items[number % items.length].id, edit));
+  const item = items[number % items.length];
+  return item && phone.send(command(item.id, edit, item));
 };
 
 const ACTIONS = {
@@ -39,6 +42,14 @@ const ACTIONS = {
     phone.send(addSession({ ...edit, times: typedTimesOf(hourJustGone(phone.app.device.clock)) })),
   waitADay: (phone) => phone.wait(DAY).then(() => phone.send(tick())),
   review: onOneOf('pending', saveSession),
+  split: onOneOf('pending', (id, edit, { startAt, endAt }) =>
+    saveParts(
+      id,
+      remainderOf({ startAt, endAt }, [{ startAt: startAt + MINUTE, endAt: startAt + 2 * MINUTE }]),
+      edit,
+    ),
+  ),
+  setClock: (phone, number) => phone.setClock(phone.now + (number - 15) * 5 * MINUTE),
   override: onOneOf('saved', (id) => saveSession(id, { overrides: { nightMin: 1.5, highwayMin: null } })),
   reject: onOneOf('pending', (id) => removeSessions([id], 'passenger')),
   remove: onOneOf('saved', (id) => removeSessions([id], 'deleted')),
@@ -87,4 +98,25 @@ test('backup, delete all and restore gives the identical logbook, and restoring 
     },
   );
   await fc.assert(property, { seed: 5, numRuns: 25 });
+});
+
+test('a run that follows a saved drive leaves no drive that ends before it starts', async () => {
+  const phone = await phoneIn('AU-NSW');
+  const road = script(phone.now);
+  await phone.feed(road.move(6, 14).still(1).move(1, 3).fixes());
+  await phone.wait(11 * MINUTE);
+  await phone.send(tick());
+  await phone.send(saveSession(phone.snapshot().pending[0].id));
+  await phone.feed(road.silence(11, 12).move(30, 3).still(10).fixes());
+  expect(phone.snapshot().pending).toEqual([]);
+});
+
+test('a longest name that was pasted with half an emoji comes back as it was saved', async () => {
+  const phone = await phoneIn('AU-NSW');
+  const supervisor = v.parse(nameInput, `${'a'.repeat(59)}🚗`.slice(0, 60));
+  await typeIn(phone, '2027-03-01 10:00-11:00', { supervisor });
+  const file = await backUp(phone);
+  await phone.send(deleteAllData());
+  await restore(phone, file);
+  expect(phone.snapshot().saved).toMatchObject([{ supervisorName: supervisor }]);
 });

@@ -12,6 +12,8 @@ function limited(clean: (typed: string) => string, limit: number): v.GenericSche
   return v.pipe(
     v.string(),
     v.normalize('NFC'),
+    // SQLite would turn half of an emoji into three other characters.
+    v.transform((typed) => typed.replace(/\p{Cs}/gu, '')),
     v.transform(clean),
     v.trim(),
     v.maxCodePoints(

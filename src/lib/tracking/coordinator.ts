@@ -59,6 +59,11 @@ async function apply(context: Context, event: DetectorEvent, input: DetectorInpu
       return conclude(context, sessionId, event, event.reason);
     case 'ended': {
       const span = { startAt: Math.max(startAt, event.startAt), endAt: event.endAt };
+      // What seemed to carry on from a reviewed drive can prove to be a run, dated back to before it began.
+      if (recording.source === 'auto' && span.endAt <= span.startAt) {
+        draft.purgeSession(sessionId);
+        return updateTracker(context, { recording: null });
+      }
       // The walk away from the car is not part of the drive, so it is not kept.
       draft.dropPoints(sessionId, span.endAt);
       const session = await finishRecording(context, sessionId, span, event.doubt);
