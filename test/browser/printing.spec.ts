@@ -10,7 +10,7 @@ import { expect, test } from './fixtures';
 const filled = (words: string, length: number) => [...words.repeat(length)].slice(0, length).join('');
 
 /** A drive's number, date and times, and then its day, night and total minutes. */
-const ROW = /(\d+) \d+ \w+ 20\d\d [\d:]+ [ap]m – [\d:]+ [ap]m \S+ \S+ (\S+)/g;
+const ROW = /(\d+) \w+ \w+,? 20\d\d [\d:]+ [ap]m – [\d:]+ [ap]m \S+ \S+ (\S+)/gi;
 
 const numbersIn = (text: string, pattern: RegExp, group = 1) =>
   [...text.matchAll(pattern)].map((match) => Number(match[group]));
@@ -85,3 +85,10 @@ for (const [preset, font] of [
     expect(tooWide).toBe(0);
   });
 }
+
+test('American times, which are wider, fit as many drives on a page', async ({ page }) => {
+  const holdings = madeUpLogbook({ drives: 100, preset: 'US-TX' });
+  const locale = { languageTag: 'en-US', country: 'US', uses24HourClock: false };
+  const pages = await printedPages(page, (await exported(holdings, { locale })).content);
+  expect(numbersIn(pages[1], ROW).length).toBeGreaterThanOrEqual(22);
+});

@@ -6,7 +6,7 @@ import type { Locale } from '../device/locale';
 import { csvOf } from './csv';
 import type { Extract } from './extract';
 import { logHtml } from './pdf/logHtml';
-import { paperNameFor, PAPERS } from './pdf/paper';
+import { localeOnPaper, paperNameFor, PAPERS } from './pdf/paper';
 
 export interface ExportChoices {
   format: 'pdf' | 'csv';
@@ -31,6 +31,7 @@ export async function exportFile(
     return { kind: 'csv', name: `${stem}-${extract.settings.units}.csv`, text };
   }
   const paper = PAPERS[paperNameFor(extract.requirement, locale)];
-  const html = await logHtml({ ...extract, paper, formats: dateFormats(locale), today }, onProgress);
+  const formats = dateFormats(localeOnPaper(extract.requirement, locale));
+  const html = await logHtml({ ...extract, paper, formats, today }, onProgress);
   return { kind: 'pdf', name: `${stem}.pdf`, html, paper };
 }

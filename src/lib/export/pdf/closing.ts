@@ -62,7 +62,9 @@ function signatureLine(signer: string): Content {
 /** It repeats the sum, so that the signature vouches for a figure on its own page. */
 function declaration({ totals }: Log): Content {
   const sum = `${counted(totals.drives, 'supervised drive')}, ${formatDuration(totals.driven.total)} in all`;
-  const words = `I declare that this log of ${sum}, is true and correct to the best of my knowledge.`;
+  const earlierMin = totals.broughtForward.total;
+  const earlier = earlierMin > 0 ? `, as is the figure of ${formatDuration(earlierMin)} brought forward` : '';
+  const words = `I declare that this log of ${sum}, is true and correct to the best of my knowledge${earlier}.`;
   return section(
     'Declaration',
     flow(text('body', words), signatureLine('parent or supervisor'), signatureLine('learner')),

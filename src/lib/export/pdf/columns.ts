@@ -45,9 +45,9 @@ export function columnsOf(log: Log): Column[] {
   const minutesWidth = roomFor(Math.max(100, driven.total + broughtForward.total).toFixed(1));
   const figures: Column[] = [
     { field: 'number', head: 'No.', width: roomFor(String(drives)) },
-    { field: 'date', head: 'Date', width: 58 },
+    { field: 'date', head: 'Date', width: 60 },
     // Where room is short, the two times go one above the other.
-    { field: 'times', head: 'Start and end', width: tight ? 51 : 90 },
+    { field: 'times', head: 'Start and end', width: tight ? 52 : 93 },
     { field: 'day', head: 'Day\nmin', width: minutesWidth, look: 'right' },
     { field: 'night', head: 'Night\nmin', width: minutesWidth, look: 'right' },
     { field: 'total', head: 'Total\nmin', width: minutesWidth, look: 'right' },

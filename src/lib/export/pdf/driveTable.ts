@@ -66,6 +66,15 @@ export function driveTable(log: Log): DriveTable {
     );
   }
 
+  /** It stops short of the boxes, which are to be written in. */
+  function noteRow(notes: string): Block {
+    const boxes = columns
+      .filter(({ look }) => look === 'boxed')
+      .map(({ look }) => ({ content: gap(0), look }));
+    const note = { content: text('small', compact(notes)), span: columns.length - 1 - boxes.length };
+    return row(widths, 'joined', [{ content: gap(0) }, note, ...boxes]);
+  }
+
   const { driven, broughtForward } = totals;
   const first: Block[] = [];
   const drives = {
@@ -96,8 +105,7 @@ export function driveTable(log: Log): DriveTable {
         licence: session.supervisorLicence,
       };
       const rows = [row(widths, 'light', cellsOf(entry, 'cell'))];
-      const note = { content: text('small', compact(session.notes)), span: columns.length - 1 };
-      if (session.notes) rows.push(row(widths, 'joined', [{ content: gap(0) }, note]));
+      if (session.notes) rows.push(noteRow(session.notes));
       return within('tbody', stack(rows));
     },
   };

@@ -31,7 +31,7 @@ test.each([
 test('counted hours stand beside driven ones, with the hours brought forward', async () => {
   const recipe = { drives: 1, preset: 'US-TX', each: () => ({ durationMin: 180 }) };
   const { words } = await pdf({ ...recipe, settings: { broughtForward: PAPER_HOURS } });
-  expect(words).toContain('Brought forward, 20 Dec 2022 1080.0 240.0 1320.0 60.0');
+  expect(words).toContain('Brought forward, Dec 20, 2022 1080.0 240.0 1320.0 60.0');
   expect(words).toMatch(
     /Driven 1 drive 3 h Over the daily cap .* − 1 h Brought forward .* \+ 22 h Counted 24 h/,
   );
@@ -90,4 +90,29 @@ test('notes go out only when asked for', async () => {
   const recipe = { drives: 1, each: () => ({ notes: 'Stalled twice' }) };
   expect((await pdf(recipe)).words).toContain('Stalled twice');
   expect((await pdf(recipe, { withNotes: false })).words).not.toContain('Stalled');
+});
+
+test.each([
+  ['AU-NSW', 'fa-IR', 'IR', '1 Jan 2023 7:30 am'],
+  ['US-TX', 'th-TH', 'TH', 'Jan 1, 2023 7:30 AM'],
+  ['', 'zh-Hans-US', 'US', 'Jan 1, 2023 7:30 AM'],
+  ['', 'ar', null, '1 Jan 2023 7:30 am'],
+])(
+  'for region %j, a phone set to %s prints dates that the clerk can read',
+  async (preset, languageTag, country, when) => {
+    const locale = { languageTag, country, uses24HourClock: false };
+    expect((await pdf({ drives: 1, preset }, { locale })).words).toContain(when);
+  },
+);
+
+test('the signature covers the hours brought forward too', async () => {
+  const { words } = await pdf({ drives: 1, settings: { broughtForward: PAPER_HOURS } });
+  expect(words).toMatch(/I declare [^.]* 9 min in all[^.]* 22 h brought forward\./);
+});
+
+test('night hours that a cap took away are accounted for', async () => {
+  const capped = (nightMin) =>
+    pdf({ drives: 1, preset: 'US-TX', each: () => ({ durationMin: 180, nightMin }) });
+  expect((await capped(150)).words).toContain('Of the time over the cap, 30 min comes off the night hours.');
+  expect((await capped(120)).words).not.toContain('comes off');
 });

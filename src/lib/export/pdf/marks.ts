@@ -55,5 +55,6 @@ export function keyToMarks({ sessions, requirement }: Log): string {
     ...used.map(({ letter, meaning }) => `${letter}: ${meaning}.`),
     ...(sessions.some(isPartlyMeasured) ? ['>: part of the distance was not measured.'] : []),
     'Highway time is an estimate from speed, and is part of the total.',
+    'Each figure in hours and minutes is rounded down, so a total can differ slightly from its parts.',
   ].join(' ');
 }

@@ -7,7 +7,16 @@ export const PAPERS = {
   Letter: { width: 612, height: 792 },
 } satisfies Record<string, Paper>;
 
-/** It follows the authority that gets the log, and the phone's country for a custom target. */
-export function paperNameFor({ preset }: Requirement, { country }: Locale): keyof typeof PAPERS {
-  return (preset?.country ?? country) === 'US' ? 'Letter' : 'A4';
+/** Where the log will be read: in the authority's country, or the phone's for a custom target. */
+function countryOf({ preset }: Requirement, { country }: Locale): string {
+  return preset?.country ?? country ?? 'GB';
+}
+
+export function paperNameFor(requirement: Requirement, locale: Locale): keyof typeof PAPERS {
+  return countryOf(requirement, locale) === 'US' ? 'Letter' : 'A4';
+}
+
+/** The phone's own language may have digits or a calendar that a clerk cannot read. */
+export function localeOnPaper(requirement: Requirement, locale: Locale): Locale {
+  return { ...locale, languageTag: `en-${countryOf(requirement, locale)}` };
 }

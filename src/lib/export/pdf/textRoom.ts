@@ -2,7 +2,7 @@
 // ems, are generous for Helvetica, Arial, Roboto and the fonts that stand in for other scripts.
 
 const WIDTHS: [characters: RegExp, ems: number][] = [
-  [/[ \u202fijlftI.,:;'’!]/, 0.32],
+  [/[ \u00a0\u202fijlftI.,:;'’!]/, 0.32],
   [/[mwMW@%]/, 1],
   [/[A-Z&]/, 0.76],
   [/[ -~–]/, 0.58],
