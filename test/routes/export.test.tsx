@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
+import { basename } from 'node:path';
 import { bringForward } from '../../src/lib/logbook/settings';
 import { PAPER_HOURS } from '../export/madeUp';
 import { pendingDrive, phoneIn, typeIn } from '../logbook';
@@ -66,13 +67,34 @@ test('a custom range starts out with the hours brought forward, and says when it
   expect(screen.getByText('The hours brought forward are outside these dates.')).toBeVisible();
 });
 
+test('with only hours brought forward, it says what becomes of them', async () => {
+  const phone = await onboardedPhone();
+  await phone.send(bringForward(PAPER_HOURS));
+  await openExport(phone);
+  expect(screen.getByText('No sessions in this range.')).toBeVisible();
+  expect(screen.getByText(/The PDF will include your 22 h brought forward/)).toBeVisible();
+});
+
+test('only the latest file of each kind stays on the phone', async () => {
+  const phone = await phoneWithThreeDrives();
+  await openExport(phone);
+  await press('Export PDF');
+  await press('30 days');
+  await press('Export PDF');
+  await exportCsv(phone);
+  expect(phone.files.paths().map((path) => basename(path))).toEqual([
+    'roadtally-2027-02-01-to-2027-03-02.pdf',
+    'roadtally-2027-02-01-to-2027-03-02-km.csv',
+  ]);
+});
+
 test('without sharing it says so and keeps the file', async () => {
   const phone = await phoneWithThreeDrives();
   phone.files.setSharing(false);
   await openExport(phone);
   await press('Export PDF');
   expect(screen.getByText(/^Sharing isn’t available/)).toBeVisible();
-  expect(phone.files.paths()).toEqual(['cache/Exports/roadtally-2027-01-31-to-2027-03-01.pdf']);
+  expect(phone.files.paths()).toEqual(['cache/Exports/pdf/roadtally-2027-01-31-to-2027-03-01.pdf']);
 
   phone.files.setSharing(true);
   await press('Export PDF');

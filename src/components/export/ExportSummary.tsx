@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useApp } from '../../hooks/useApp';
+import { useSettings } from '../../hooks/useLogbook';
 import type { ExportChoices } from '../../lib/export/exportFile';
 import type { Extract } from '../../lib/export/extract';
 import { rangeWords } from '../../lib/export/ranges';
+import type { Settings } from '../../lib/logbook/types';
 import { counted, formatDuration } from '../../utils/format';
 import { differenceSentence } from '../../utils/progressSentences';
 import { Card } from '../common/Card';
@@ -30,15 +32,23 @@ function noteOn({ totals, settings, requirement }: Extract, format: Props['forma
   );
 }
 
+function beforeFirstDrive({ broughtForward }: Settings): string {
+  const advice = 'Once a drive is saved, you can export it here.';
+  return broughtForward
+    ? `${advice} The PDF will include your ${formatDuration(broughtForward.totalMin)} brought forward.`
+    : advice;
+}
+
 export function ExportSummary({ extract, format, allDates }: Props): ReactNode {
   const { formats } = useApp();
+  const settings = useSettings();
   if (!extract) {
     return (
       <Card flush>
         <EmptyState
           icon="calendar-clear-outline"
           title="No sessions in this range."
-          body={allDates ? 'Once a drive is saved, you can export it here.' : 'Try other dates.'}
+          body={allDates ? beforeFirstDrive(settings) : 'Try other dates.'}
         />
       </Card>
     );

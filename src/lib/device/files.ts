@@ -13,7 +13,7 @@ export type PickedFile = { text: string } | { problem: 'too-large' | 'unreadable
 
 /** Files live in the app's cache, which no cloud backup takes. */
 export interface Files {
-  /** Replaces any file of the same name. */
+  /** Replaces the last file of its kind. */
   make(file: OutgoingFile): Promise<void>;
   /** Opens the share sheet, or rejects if there is none. The phone never says whether the file was sent. */
   share(file: OutgoingFile): Promise<void>;

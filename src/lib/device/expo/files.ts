@@ -1,6 +1,6 @@
 import type { File } from 'expo-file-system';
 import type { Device } from '../device';
-import type { Files, PickedFile } from '../files';
+import type { Files, OutgoingFile, PickedFile } from '../files';
 import type { ExpoModules } from './modules';
 
 const OUR_FOLDER = 'Exports';
@@ -14,10 +14,15 @@ const TYPES = {
 };
 
 export function expoFiles({ FileSystem, Print, Sharing }: ExpoModules, system: Device['system']): Files {
-  function fileNamed(name: string): File {
-    const folder = new FileSystem.Directory(FileSystem.Paths.cache, OUR_FOLDER);
-    folder.create({ idempotent: true });
+  function fileAt({ kind, name }: Pick<OutgoingFile, 'kind' | 'name'>): File {
+    const folder = new FileSystem.Directory(FileSystem.Paths.cache, OUR_FOLDER, kind);
+    folder.create({ idempotent: true, intermediates: true });
     return new FileSystem.File(folder, name);
+  }
+
+  function deleteFolder(...path: string[]): void {
+    const folder = new FileSystem.Directory(FileSystem.Paths.cache, ...path);
+    if (folder.exists) folder.delete();
   }
 
   async function read(file: File, mostBytes: number): Promise<PickedFile> {
@@ -26,21 +31,23 @@ export function expoFiles({ FileSystem, Print, Sharing }: ExpoModules, system: D
 
   async function readCopy(copy: File, mostBytes: number): Promise<PickedFile> {
     // Moved first, so that a purge finds it if the app is killed while reading.
-    const ours = fileNamed('picked');
+    const ours = fileAt({ kind: 'backup', name: 'picked' });
     await copy.move(ours, { overwrite: true });
     return read(ours, mostBytes).finally(() => ours.delete());
   }
 
   return {
     async make(file) {
-      if (file.kind !== 'pdf') return fileNamed(file.name).write(file.text);
+      // Earlier files hold notes and routes that may have been deleted since.
+      deleteFolder(OUR_FOLDER, file.kind);
+      if (file.kind !== 'pdf') return fileAt(file).write(file.text);
       // Without a zoom of its own, Android's WebView takes the phone's text size.
       const { uri } = await Print.printToFileAsync({ html: file.html, ...file.paper, textZoom: 100 });
-      await new FileSystem.File(uri).move(fileNamed(file.name), { overwrite: true });
+      await new FileSystem.File(uri).move(fileAt(file), { overwrite: true });
     },
-    async share({ kind, name }) {
+    async share(file) {
       if (!(await Sharing.isAvailableAsync())) throw new Error('The phone has no share sheet');
-      await Sharing.shareAsync(fileNamed(name).uri, TYPES[kind]);
+      await Sharing.shareAsync(fileAt(file).uri, TYPES[file.kind]);
     },
     async pick(mostBytes) {
       // Any type is offered, since mail and chat apps relabel what they carry.
@@ -51,10 +58,8 @@ export function expoFiles({ FileSystem, Print, Sharing }: ExpoModules, system: D
       return reading.catch((): PickedFile => ({ problem: 'unreadable' }));
     },
     async purge() {
-      for (const name of [OUR_FOLDER, PRINT_FOLDER]) {
-        const folder = new FileSystem.Directory(FileSystem.Paths.cache, name);
-        if (folder.exists) folder.delete();
-      }
+      deleteFolder(OUR_FOLDER);
+      deleteFolder(PRINT_FOLDER);
     },
   };
 }
