@@ -2,6 +2,7 @@ import { MINUTE } from '../../src/constants/time';
 import { bringForward, defineNight, setPreferences } from '../../src/lib/logbook/settings';
 import { deleteSupervisor, editSupervisor } from '../../src/lib/logbook/supervisors';
 import { tally } from '../../src/lib/logbook/totals';
+import { deleteAllData } from '../../src/lib/tracking/commands';
 import { PAPER_HOURS } from '../export/madeUp';
 import { phoneIn, typeIn } from '../logbook';
 import { backUp, restore } from './backups';
@@ -75,4 +76,17 @@ test('a licence number from the backup reaches the phone’s own drives', async 
     '12345678',
     '12345678',
   ]);
+});
+
+test('a backup of only hours brought forward restores, and later changes nothing', async () => {
+  const phone = await phoneIn('US-TX');
+  await phone.send(bringForward(PAPER_HOURS));
+  const file = await backUp(phone);
+  await phone.send(deleteAllData());
+  await restore(phone, file);
+  expect(tally(phone.snapshot()).counted.total).toBe(1320);
+
+  await typeIn(phone, '2027-03-01 10:00-14:00');
+  await backUp(phone);
+  expect(await restore(phone, file)).toMatchObject({ changesAnything: false });
 });

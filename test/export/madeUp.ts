@@ -101,7 +101,7 @@ export function madeUpLogbook({ drives, preset = '', settings, each }: Recipe): 
 export function madeUpBackup(recipe: Recipe): Backup {
   const holdings = madeUpLogbook(recipe);
   const tracks = new Map(holdings.sessions.map((session) => [session.id, stepsOf(trackFor(session))]));
-  return { ...holdings, madeAt: FIRST_START, tracks };
+  return { ...holdings, madeAt: FIRST_START, tracks, impossibleDrives: 0 };
 }
 
 const REQUEST: ExportRequest = {

@@ -77,6 +77,20 @@ test('the preview warns when hours typed in on the phone may be the backup’s o
   expect(screen.getByText(/or they will count twice/)).toBeVisible();
 });
 
+test('one drive that was stored wrongly does not cost the rest of the backup', async () => {
+  const old = await onboardedPhone();
+  await typeIn(old, '2027-02-27 10:00-11:00');
+  const faulty = { ...old.snapshot().saved[0], id: 'faulty', durationMin: -2 };
+  await old.send(async ({ draft }) => draft.putSession(faulty));
+  const file = await backUp(old);
+  const phone = await onboardedPhone();
+  await mountApp(phone);
+  await chooseInSettings(phone, file);
+  expect(screen.getByText('Leave out 1 drive with impossible figures')).toBeVisible();
+  await press('Restore');
+  expect(phone.snapshot().saved).toMatchObject([{ durationMin: 60 }]);
+});
+
 test.each([
   [/isn’t a Roadtally backup/, () => 'Dear diary'],
   [/its end is missing/, (file) => file.slice(0, -40)],

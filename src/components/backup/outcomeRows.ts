@@ -1,5 +1,6 @@
 import { sameNight } from '../../lib/backup/mergeSetup';
 import type { Outcome } from '../../lib/backup/outcome';
+import type { Backup } from '../../lib/backup/types';
 import { requirementOf } from '../../lib/logbook/requirement';
 import { tally } from '../../lib/logbook/totals';
 import type { Setup } from '../../lib/logbook/types';
@@ -29,6 +30,17 @@ function driveRows({ added, updated, removed, overlapping }: Outcome): (RowProps
       detail: 'No minute counts twice.',
     },
   ];
+}
+
+function impossibleRow({ impossibleDrives }: Backup): RowProps | false {
+  return (
+    impossibleDrives > 0 && {
+      icon: 'alert-circle-outline',
+      color: 'accent',
+      title: `Leave out ${counted(impossibleDrives, 'drive')} with impossible figures`,
+      detail: 'You can add a missing drive in Sessions.',
+    }
+  );
 }
 
 function earlierHoursRow({ before, after }: Outcome, backup: Setup): RowProps | false {
@@ -79,7 +91,7 @@ function settingsRow({ kinship, before, after }: Outcome): RowProps {
 }
 
 /** Each row finishes the heading "Restoring will". */
-export function outcomeRows(outcome: Outcome, backup: Setup): RowProps[] {
+export function outcomeRows(outcome: Outcome, backup: Backup): RowProps[] {
   const nothing: RowProps = {
     icon: 'checkmark-done-outline',
     title: 'Change nothing',
@@ -93,5 +105,5 @@ export function outcomeRows(outcome: Outcome, backup: Setup): RowProps[] {
         settingsRow(outcome),
       ]
     : [nothing, earlierHoursRow(outcome, backup)];
-  return rows.filter((row) => row !== false);
+  return [impossibleRow(backup), ...rows].filter((row) => row !== false);
 }

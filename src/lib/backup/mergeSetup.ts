@@ -42,7 +42,10 @@ function fillBlanks(phone: Setup, backup: Setup): Settings {
 export function mergeSetup(phone: Holdings, backup: Holdings, kinship: Kinship): Setup {
   // Here a blank may be one that the user has cleared since the backup was made.
   if (kinship === 'same') return { settings: phone.settings, requirementSet: phone.requirementSet };
-  const backupOfferedAtMin = tally(logbookOf(backup)).driven.total;
+  const backupOfferedAtMin = Math.max(
+    phone.settings.backupOfferedAtMin,
+    tally(logbookOf(backup)).driven.total,
+  );
   return kinship === 'blank'
     ? { settings: { ...backup.settings, backupOfferedAtMin }, requirementSet: backup.requirementSet }
     : {

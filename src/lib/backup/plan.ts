@@ -25,7 +25,10 @@ function isUntouched(session: Session): boolean {
   return awaitsReview(session) && !(supervisorName || notes || edited || overridden || typedIn);
 }
 
-/** The later copy wins, except that auto-save, however late, never outranks the user's own word. */
+/**
+ * The later copy wins, except that auto-save, however late, never outranks a drive that the user confirmed.
+ * A removal in the backup must be the later one, since the user may have undone it on the phone.
+ */
 function replaces(theirs: Session, ours: Session): boolean {
   if (isUntouched(theirs) && !isUntouched(ours)) return false;
   if (isConfirmed(theirs) && isUntouched(ours) && ours.doubt !== 'overlap') return true;

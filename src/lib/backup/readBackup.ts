@@ -24,14 +24,17 @@ function jsonOf(line = ''): unknown {
   }
 }
 
-function parse<Value>(schema: v.GenericSchema<unknown, Value>, line: string, subject: string): Value {
-  const result = v.safeParse(schema, jsonOf(line), { abortEarly: true });
+function setupIn(line: string): v.InferOutput<typeof setupLine> {
+  const result = v.safeParse(setupLine, jsonOf(line), { abortEarly: true });
   if (result.success) return result.output;
   const field = result.issues[0].path?.findLast(({ key }) => typeof key === 'string')?.key;
-  throw damaged(field ? `${subject} has an impossible value (${field})` : `${subject} can’t be read`);
+  throw damaged(field ? `its setup has an impossible value (${field})` : 'its setup can’t be read');
 }
 
-/** Throws a Refusal that names the cause, unless the whole file is sound. */
+/**
+ * Throws a Refusal that names the cause, unless the file is just as it was made. A drive in it that could not
+ * exist is then a fault of the app that made it, and is left out, so that it does not cost all the others.
+ */
 export async function readBackup(text: string, onProgress?: OnProgress): Promise<Backup> {
   // Trimming forgives a byte order mark and Windows line endings.
   const lines = text
@@ -45,18 +48,23 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
   const ending = jsonOf(lines.at(-1));
   if (!v.is(checksumLine, ending)) throw damaged('its end is missing');
 
-  const setup = parse(setupLine, lines[1], 'its setup');
+  const setup = setupIn(lines[1]);
+  const driveLines = lines.slice(2, -1);
   let crc32 = checksumOf(lines.slice(0, 2));
   function read(batch: string[]): v.InferOutput<typeof driveLine>[] {
     crc32 = checksumOf(batch, crc32);
-    return batch.map((line) => parse(driveLine, line, 'a drive'));
+    return batch.flatMap((line) => {
+      const result = v.safeParse(driveLine, jsonOf(line), { abortEarly: true });
+      return result.success ? [result.output] : [];
+    });
   }
-  const drives = await inBatches(lines.slice(2, -1), read, onProgress);
+  const drives = await inBatches(driveLines, read, onProgress);
   if (crc32 !== ending.crc32) throw damaged('it has changed since it was made');
 
   const tracks = new Map(drives.map(({ session, route }) => [session.id, route]));
   if (tracks.size < drives.length) throw damaged('it holds the same drive twice');
-  return { ...setup, sessions: drives.map(({ session }) => session), tracks };
+  const impossibleDrives = driveLines.length - drives.length;
+  return { ...setup, sessions: drives.map(({ session }) => session), tracks, impossibleDrives };
 }
 
 /** Asks the user for a file. Null if they back out. */

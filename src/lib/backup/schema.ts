@@ -8,6 +8,7 @@ import { areSteps } from './steps';
 import type { Steps } from './types';
 
 // Format 1. A field that the logbook gains later needs a default here, or else a new format.
+// No limit here may ever be lowered, including those shared with the forms.
 
 const text = (limit: number): v.GenericSchema<string> => v.pipe(v.string(), v.maxCodePoints(limit));
 const matching = (pattern: RegExp): v.GenericSchema<string> => v.pipe(v.string(), v.regex(pattern));
@@ -135,9 +136,9 @@ function hasPossibleStatus({ status, removal, doubt }: Fields): boolean {
 
 const session: v.GenericSchema<Session> = v.pipe(
   sessionFields,
-  v.forward(v.check(hasPossibleTimes), ['endAt']),
-  v.forward(v.check(minutesFitTimes), ['durationMin']),
-  v.forward(v.check(hasPossibleStatus), ['status']),
+  v.check(hasPossibleTimes),
+  v.check(minutesFitTimes),
+  v.check(hasPossibleStatus),
 );
 
 export const labelLine = v.object({

@@ -15,4 +15,6 @@ export interface Backup extends Holdings {
   madeAt: number;
   /** By session id. */
   tracks: Map<string, Steps>;
+  /** How many drives of the file are not among `sessions`. */
+  impossibleDrives: number;
 }
