@@ -128,7 +128,7 @@ test('half a year in Britain, with a bicycle commute and location denied for a m
     await sim.moveClockTo('2027-04-01T19:00');
     await sim.tap(/^Location isn’t allowed/);
     await sim.set('Permissions', 'Location', 'Allowed');
-    await expect(sim.button(/^Location isn’t allowed/)).toBeHidden();
+    await expect(sim.button('Watching for drives')).toBeVisible();
     await learner.travel(...cycling('2027-04-12', '2027-04-16'));
     await expect(sim.notifications).toHaveCount(0);
     await learner.driveAndReview(locatedAgain);
