@@ -36,12 +36,13 @@ const activityKind = v.picklist(['automotive', 'cycling', 'walking', 'running', 
 
 const timeZone = v.pipe(v.string(), v.check(isTimeZone, 'expected a time zone such as "Australia/Sydney"'));
 
+/** JSON writes a number that is not finite as null. */
+const reading = v.nullable(v.number());
+
 const traceFile = v.object({
   id: v.optional(v.string()),
   timeZone: v.optional(timeZone, 'UTC'),
-  fixes: v.array(
-    v.strictTuple([epochMs, v.number(), v.number(), v.nullable(v.number()), v.nullable(v.number())]),
-  ),
+  fixes: v.array(v.strictTuple([epochMs, reading, reading, reading, reading])),
   activities: v.optional(v.array(v.strictTuple([epochMs, activityKind, v.number()])), []),
 });
 
@@ -106,8 +107,8 @@ function fromJson(text: string, id: string): Trace {
     timeZone: file.timeZone,
     fixes: file.fixes.map(([t, lat, lon, speedMps, accuracyM]) => ({
       t,
-      lat,
-      lon,
+      lat: lat ?? NaN,
+      lon: lon ?? NaN,
       speedMps,
       accuracyM: accuracyM ?? LOGGER_ACCURACY_M,
     })),

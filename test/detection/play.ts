@@ -19,12 +19,15 @@ export const report = (kind: ActivityKind, minutes: number): DetectorInput => ({
   activity: { t: at(minutes), kind, confidence: 90 },
 });
 
-/** Gives inputs to the detector in the order listed. */
-export function feed(inputs: readonly DetectorInput[], from: DetectorState = IDLE_DETECTOR) {
+/** Gives inputs to the detector in the order listed. Uptime follows the clock unless an input has its own. */
+export function feed(
+  inputs: readonly (DetectorInput & { uptime?: number })[],
+  from: DetectorState = IDLE_DETECTOR,
+) {
   const events: DetectorEvent[] = [];
   let state = from;
   for (const input of inputs) {
-    const result = detect(state, input);
+    const result = detect(state, input, input.uptime ?? input.now);
     state = result.state;
     events.push(...result.events);
   }

@@ -14,6 +14,21 @@ test('jitter at a standstill adds no distance', () => {
   expect(distanceOf(standing).distanceM).toBe(0);
 });
 
+test('drift with a speed of its own adds no distance, and creeping does', () => {
+  const drifting = script(0)
+    .still(5)
+    .fixes()
+    .map((fix, i) => ({ ...fix, lat: fix.lat + (i % 2) * 2e-4, speedMps: 1.5, accuracyM: 25 }));
+  expect(distanceOf(drifting).distanceM).toBe(0);
+  expect(distanceOf(script(0).move(10, 1).fixes()).distanceM).toBeGreaterThan(570);
+});
+
+test('a step that no car could make adds no distance', () => {
+  const track = script(0).move(10, 10).fixes();
+  const leaping = track.map((fix) => (fix.t > 5 * MINUTE ? { ...fix, lon: fix.lon + 1 } : fix));
+  expect(distanceOf(leaping).distanceM).toBeCloseTo(5950, -2);
+});
+
 test('fixes worse than 50 m are left out, and mark the distance incomplete', () => {
   const track = script(0).move(10, 10).fixes();
   expect(distanceOf(track)).toEqual({ distanceM: 6000, distanceIncomplete: false });

@@ -47,3 +47,23 @@ it('believes motion reports only if most of them are automotive', () => {
   expect(doubts(fixes, ...reports('cycling', 'automotive'))).toEqual(['bicycle']);
   expect(doubts(fixes, report('automotive', 4))).toEqual(['bicycle']);
 });
+
+it('lets a later report of any kind end a stray automotive one', () => {
+  const reports = Array.from({ length: 12 }, (_, i) => report(i % 4 === 0 ? 'automotive' : 'unknown', i));
+  expect(doubts(road().go(12, 6.5, 0.4).fixes, ...reports)).toEqual(['bicycle']);
+});
+
+it('asks about a fast ride if the phone felt pedalling', () => {
+  const reports = [0, 4, 8].map((minute) => report('cycling', minute));
+  expect(doubts(road().go(10, 38 / 3.6, 0.3).fixes, ...reports)).toEqual(['bicycle']);
+});
+
+it('asks about a drive that a ride is joined to', () => {
+  expect(doubts(road().go(10, 25).stand(4).go(20, 6.5, 0.4).fixes)).toEqual(['bicycle']);
+});
+
+it('asks nothing about town traffic seen through coarse fixes', () => {
+  const way = road({ accuracyM: 100, reportsSpeed: false });
+  for (let i = 0; i < 12; i++) way.go(0.9, 13).stand(0.5);
+  expect(doubts(way.fixes)).toEqual(['none']);
+});

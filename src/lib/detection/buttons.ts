@@ -2,7 +2,7 @@ import { afterStop, become, type Journey, type Transition } from './journey';
 import { endManual, manualFrom } from './manual';
 import { hasDriven, openingEvents } from './starting';
 import { GAP } from './thresholds';
-import { movedAt, verdictOn, type Trip } from './trip';
+import { movedAt, restedAt, verdictOn, type Trip } from './trip';
 
 function isMoving(trip: Trip, now: number): boolean {
   return trip.movement.underWay && now - trip.movement.last.t <= GAP;
@@ -23,5 +23,5 @@ export function onStop(journey: Journey, now: number): Transition {
   if (journey.mode === 'manual') return endManual(journey, now);
   const { trip } = journey;
   if (journey.mode !== 'detected') return become(afterStop(trip, now));
-  return become(afterStop(trip, now), verdictOn(trip, isMoving(trip, now) ? now : movedAt(trip)));
+  return become(afterStop(trip, now), verdictOn(trip, isMoving(trip, now) ? now : restedAt(trip)));
 }

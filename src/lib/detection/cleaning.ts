@@ -1,7 +1,17 @@
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import type { Sighting } from './inbox';
 import { derivedMps, isGap, isReachable, sureMetres, sureMps } from './steps';
-import { DETOUR_RATIO, ELSEWHERE_M, PROBATION, SURPRISE_MPS, TRAIL, TRAIL_POINTS } from './thresholds';
+import {
+  DETOUR_RATIO,
+  ELSEWHERE_M,
+  GAP,
+  MOVING_MPS,
+  PROBATION,
+  SURPRISE_MPS,
+  TRAIL,
+  TRAIL_POINTS,
+  TRAIL_STEP,
+} from './thresholds';
 
 /** Turns sightings into track points: jumps are left out and missing speeds filled in. */
 export interface Cleaner {
@@ -36,8 +46,21 @@ function wasJump(last: TrackPoint | undefined, suspect: Sighting, next: Sighting
   return sureMetres(last, suspect) + sureMetres(suspect, next) > DETOUR_RATIO * metresBetween(last, next);
 }
 
+/** From rest to rest in one step: the phone changed its mind about where it is. */
+function wasHop(last: TrackPoint, suspect: Sighting, next: Sighting): boolean {
+  const landed = suspect.speedMps === null && derivedMps([suspect], next) < MOVING_MPS;
+  return landed && last.speedMps < MOVING_MPS && !isGap(last, suspect) && !isGap(suspect, next);
+}
+
+/** Drops the oldest point that its neighbours can stand in for, or else the oldest of all. */
+function makeRoom(trail: TrackPoint[]): TrackPoint[] {
+  if (trail.length < TRAIL_POINTS) return trail;
+  const spare = trail.slice(2).findIndex((after, i) => after.t - trail[i].t <= TRAIL_STEP) + 1;
+  return trail.filter((_, i) => i !== spare);
+}
+
 function append(before: TrackPoint[], sighting: Sighting): TrackPoint[] {
-  const trail = trimTrail(before, sighting.t).slice(1 - TRAIL_POINTS);
+  const trail = makeRoom(trimTrail(before, sighting.t));
   const speedMps = sighting.speedMps ?? derivedMps(trail, sighting);
   return [...trail, { ...sighting, speedMps: Math.round(speedMps * 100) / 100 }];
 }
@@ -60,12 +83,12 @@ export function clean({ trail, suspects }: Cleaner, sighting: Sighting): Cleaned
   const suspect = suspects.at(0);
   if (!suspect) return last && isExpected(last, sighting) ? accept(trail, [sighting]) : hold([sighting]);
   if (wasJump(last, suspect, sighting)) return clean({ trail, suspects: [] }, sighting);
-  if (sighting.t - suspect.t < PROBATION) return hold([...suspects, sighting]);
+  const reached = last && isReachable(last, suspect);
+  if (sighting.t - suspect.t < (last && !reached ? GAP : PROBATION)) return hold([...suspects, sighting]);
 
-  // Fixes that persist in a place that could not be reached are right, and the trail was stale.
-  const joinsTrail = last && isReachable(last, suspect);
+  // Fixes that persist in a place that was not driven to start a trail of their own.
+  if (!reached || wasHop(last, suspect, sighting)) return accept([], [...suspects, sighting]);
   // With no fix just before it, its speed is best told by the fix after it.
-  const alone = !joinsTrail || isGap(last, suspect);
-  const speedMps = suspect.speedMps ?? (alone ? derivedMps([suspect], sighting) : null);
-  return accept(joinsTrail ? trail : [], [{ ...suspect, speedMps }, ...suspects.slice(1), sighting]);
+  const speedMps = suspect.speedMps ?? (isGap(last, suspect) ? derivedMps([suspect], sighting) : null);
+  return accept(trail, [{ ...suspect, speedMps }, ...suspects.slice(1), sighting]);
 }

@@ -1,11 +1,13 @@
-import { at, deliveries, feed, press, tick } from '../../../test/detection/play';
+import { at, deliveries, feed, play, press, tick } from '../../../test/detection/play';
 import { road } from '../../../test/detection/road';
 import { MINUTE } from '../../constants/time';
 import { outlook } from './detector';
 
 /** The deliveries of a phone whose clock is moved by `minutes` at `atMinute`. */
 const withJump = ({ fixes }, atMinute, minutes) =>
-  deliveries(fixes.map((fix) => (fix.t > at(atMinute) ? { ...fix, t: fix.t + minutes * MINUTE } : fix)));
+  deliveries(fixes.map((fix) => (fix.t > at(atMinute) ? { ...fix, t: fix.t + minutes * MINUTE } : fix))).map(
+    (input, i) => ({ ...input, uptime: fixes[i].t }),
+  );
 
 describe.each([-1440, -60, -3, 3, 60, 1440])('a clock jump of %s minutes', (jump) => {
   it('leaves a drive its length, and the next is found by the new clock', () => {
@@ -36,4 +38,12 @@ it.each([-20, 20])('finds a drive whose fixes are stamped %s minutes off the clo
   const inputs = deliveries(road().stand(3).go(10, 14).stand(10).fixes);
   const { drives } = feed([...inputs.map((i) => ({ ...i, now: i.now - minutes * MINUTE })), tick(at(90))]);
   expect(drives.map(({ from, to }) => to - from)).toEqual([10]);
+});
+
+it('does not take a stop without fixes for a jump of the clock', () => {
+  const { fixes } = road().go(10, 14).stand(60).go(10, 14);
+  expect(play(fixes.filter(({ speedMps }) => speedMps > 8)).drives).toEqual([
+    { from: 0, to: 10 },
+    { from: 70, to: 80 },
+  ]);
 });

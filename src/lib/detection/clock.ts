@@ -10,9 +10,11 @@ export interface DriveClock {
   offset: number;
   /** The drive's time when the state last changed. */
   shownAt: number;
+  /** The phone's uptime then. Setting the clock leaves it alone, but it stops while the phone sleeps. */
+  uptime: number;
 }
 
-/** Two fixes at speed, a step apart on the road but a gap apart in time, leave no room to have stopped. */
+/** The time unaccounted for between two fixes at speed that are a step apart on the road. */
 function skippedBetween(last: Sighting, next: Fix): number {
   const speedMps = Math.min(last.speedMps ?? 0, next.speedMps ?? 0);
   if (!(speedMps >= TOWN_MPS && next.t - last.t > GAP)) return 0;
@@ -21,10 +23,12 @@ function skippedBetween(last: Sighting, next: Fix): number {
 }
 
 /** The offset that undoes any jump of the phone's clock since `last`, the newest sighting. */
-export function offsetFor({ offset, shownAt }: DriveClock, input: DetectorInput, last?: Sighting): number {
+export function offsetFor(clock: DriveClock, input: DetectorInput, uptime: number, last?: Sighting): number {
+  const { offset, shownAt } = clock;
   const elapsed = input.now + offset - shownAt;
   if (elapsed < -LATE_ARRIVAL) return offset - elapsed;
-  if (elapsed <= GAP || input.kind !== 'fixes' || !last) return offset;
+  const unwitnessed = elapsed - (uptime - clock.uptime);
+  if (unwitnessed <= GAP || input.kind !== 'fixes' || !last) return offset;
   const [next] = input.fixes
     .map((fix) => ({ ...fix, t: fix.t + offset }))
     .filter(({ t }) => t > last.t + SLOT && t <= input.now + offset)

@@ -1,7 +1,10 @@
 import { SECOND } from '../../constants/time';
+import { isMeasurable } from '../conditions/distance';
 import { metresBetween, type TrackPoint } from '../conditions/geo';
+import { cameOnFoot } from './running';
 import { isGap, sureMetres } from './steps';
 import {
+  BRISKEST_WALK_MPS,
   ELSEWHERE_M,
   LATEST_WAKE,
   LONGEST_GAP,
@@ -33,17 +36,28 @@ export function arrivedAt(from: TrackPoint, to: TrackPoint): number {
   return Math.min(to.t, from.t + drivingTime(from, to, from.speedMps));
 }
 
-function coversGround(from: TrackPoint, to: TrackPoint): boolean {
+/** Whether good fixes show the phone still at the first of them a while later. */
+function stood([first, ...later]: readonly TrackPoint[]): boolean {
+  return later.some(
+    (point) => point.t - first.t >= PROBATION && isMeasurable(point) && sureMetres(first, point) === 0,
+  );
+}
+
+/** A phone that wakes in another place may be at a red light. If it stays, it got there some time ago. */
+function coversGround(trail: readonly TrackPoint[], i: number): boolean {
+  const [from, to] = [trail[i - 1], trail[i]];
   const metres = sureMetres(from, to);
-  return to.speedMps >= MOVING_MPS ? metres > 0 : isGap(from, to) && metres > ELSEWHERE_M;
+  if (to.speedMps > BRISKEST_WALK_MPS) return metres > 0;
+  return isGap(from, to) && metres > ELSEWHERE_M && !stood(trail.slice(i));
 }
 
 /** The end of the trail, from the moment the car moved off. It leaves out the walk to the car. */
 export function sinceMovingOff(trail: readonly TrackPoint[]): TrackPoint[] {
   let first = trail.length - 1;
   for (let i = first; i >= 0 && trail[first].t - trail[i].t <= MANOEUVRE_PAUSE; i--) {
+    if (trail[i].speedMps < MOVING_MPS && cameOnFoot(trail, trail[i].t)) break;
     const unbroken = i === first - 1 && trail[i].speedMps >= MOVING_MPS;
-    if (unbroken || (i > 0 && coversGround(trail[i - 1], trail[i]))) first = i;
+    if (unbroken || (i > 0 && coversGround(trail, i))) first = i;
   }
   const moving = trail.slice(first);
   if (first === 0) return moving;

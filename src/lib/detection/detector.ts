@@ -27,7 +27,7 @@ export const IDLE_DETECTOR: DetectorState = {
   since: 0,
   wantsDenseFixes: false,
   drive: null,
-  clock: { offset: 0, shownAt: 0 },
+  clock: { offset: 0, shownAt: 0, uptime: 0 },
   ...EMPTY_PIPELINE,
 };
 
@@ -65,23 +65,24 @@ function read(state: DetectorState, input: DetectorInput): Reading {
 }
 
 /** After a jump of the phone's clock, a journey under way keeps its own time. Otherwise all starts afresh. */
-function withClockFor(input: DetectorInput, state: DetectorState): DetectorState {
+function withClockFor(input: DetectorInput, uptime: number, state: DetectorState): DetectorState {
   const { clock, inbox, journey } = state;
-  const offset = offsetFor(clock, input, inbox.sightings.at(-1) ?? state.cleaner.trail.at(-1));
+  const offset = offsetFor(clock, input, uptime, inbox.sightings.at(-1) ?? state.cleaner.trail.at(-1));
   const open = journey.mode === 'detected' || journey.mode === 'manual';
   const followed = (journey.mode === 'candidate' || journey.mode === 'dismissed') && input.kind !== 'start';
   if (offset !== 0 && !open && !followed) return IDLE_DETECTOR;
   return offset === clock.offset ? state : { ...state, clock: { ...clock, offset } };
 }
 
-/** Pure. It returns the very same state when the input changes nothing. */
+/** Pure. It returns the very same state when the input changes nothing. `uptime` is the phone's. */
 export function detect(
   state: DetectorState,
   input: DetectorInput,
+  uptime: number,
 ): { state: DetectorState; events: DetectorEvent[] } {
-  const before = withClockFor(input, state);
+  const before = withClockFor(input, uptime, state);
   const { offset } = before.clock;
-  const clock = { offset, shownAt: input.now + offset };
+  const clock = { offset, shownAt: input.now + offset, uptime };
   const { events, ...pipeline } = read(before, shifted(input, offset));
   const nothingNew =
     pipeline.inbox === before.inbox &&

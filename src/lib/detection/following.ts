@@ -9,7 +9,6 @@ import {
   type Transition,
 } from './journey';
 import { hasWalkedAway } from './movement';
-import { isRun } from './running';
 import { watchForMovement } from './starting';
 import { extend, hasParked, movedAt, verdictOn } from './trip';
 import type { DetectorEvent } from './types';
@@ -17,16 +16,12 @@ import type { DetectorEvent } from './types';
 export function followDetected({ trip: before }: Detected, moment: Moment): Transition {
   const { point, activity } = moment;
   const trip = extend(before, point, activity);
-  if (trip.crawl && isRun(trip.crawl)) {
-    return become(resting(point.t), verdictOn(trip, trip.crawl.restedAt, trip.crawl.pedalled));
-  }
   if (hasParked(before, trip) || point.t - trip.startAt > LONGEST_DRIVE) {
     return become(watchForMovement(resting(movedAt(before)), moment).journey, verdictOn(before));
   }
   if (hasWalkedAway(trip.movement)) {
     // A walk is no part of the route or its distance.
-    const { distanceM, lastMeasured } = before;
-    return become({ mode: 'detected', trip: { ...trip, distanceM, lastMeasured } });
+    return become({ mode: 'detected', trip: { ...trip, odometer: before.odometer } });
   }
   return become({ mode: 'detected', trip }, { kind: 'points', points: [point] });
 }

@@ -48,8 +48,7 @@ export function receiveFixes(inbox: Inbox, fixes: readonly Fix[], now: number): 
 
 export function receiveReport(inbox: Inbox, activity: Activity, now: number): Inbox {
   const report = { ...activity, t: arrivedBy(activity.t, now) };
-  const telling =
-    report.kind !== 'unknown' && report.confidence >= CONFIDENT_PERCENT && Number.isFinite(report.t);
+  const telling = report.confidence >= CONFIDENT_PERCENT && Number.isFinite(report.t);
   const repeated = inbox.reports.some(({ t, kind }) => t === report.t && kind === report.kind);
   if (!telling || repeated) return inbox;
   const reports = [...inbox.reports, report].sort((a, b) => byTime(a, b) || a.kind.localeCompare(b.kind));

@@ -1,4 +1,4 @@
-import { metresBetween, type Span, type TrackPoint } from '../conditions/geo';
+import { metresBetween, pointsIn, type Span, type TrackPoint } from '../conditions/geo';
 import { follow, movementFrom, restBetween } from './movement';
 import { ELSEWHERE_M, SEAT_SWAP } from './thresholds';
 
@@ -24,7 +24,7 @@ function movingStretches([first, ...points]: readonly TrackPoint[]): Stretch[] {
 
 /** The stretches of a drive in which the car moved, split at stops long enough to swap seats. */
 export function legsOf(points: readonly TrackPoint[], span: Span): Span[] {
-  const inside = points.filter(({ t }) => span.startAt <= t && t <= span.endAt);
+  const inside = pointsIn(span, points);
   if (inside.length === 0) return [];
   return movingStretches(inside)
     .filter(({ metres }) => metres > ELSEWHERE_M)

@@ -1,19 +1,22 @@
+import { isMeasurable } from '../conditions/distance';
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import { arrivedAt, leftAt } from './dating';
 import type { Sighting } from './inbox';
 import { isGap, isReachable, sureMetres, sureMps } from './steps';
 import {
   BEYOND_WALKING_MPS,
+  DRIFT_RADII,
   DRIVING_MPS,
   ELSEWHERE_M,
   GAP,
   LONGEST_GAP,
   MOVING_MPS,
+  SLOT,
   STOPPING_AFTER,
   STROLLING_MPS,
   WALKED_AWAY,
 } from './thresholds';
-import type { ActivityKind } from './types';
+import type { Activity, ActivityKind } from './types';
 
 /** Follows the car, which stays where it is when the phone is carried away from it. */
 export interface Movement {
@@ -45,9 +48,11 @@ export function hasWalkedAway(movement: Movement): boolean {
   return movement.walkedMs >= WALKED_AWAY;
 }
 
+const isOnFoot = (kind: ActivityKind | null): boolean => kind === 'walking' || kind === 'running';
+
 /** The slowest pace that can be taken for the car's. */
 function slowestCarMps(movement: Movement, activity: ActivityKind | null): number {
-  if (activity === 'walking' || activity === 'running') return DRIVING_MPS;
+  if (isOnFoot(activity)) return DRIVING_MPS;
   return hasWalkedAway(movement) && activity !== 'automotive' ? BEYOND_WALKING_MPS : MOVING_MPS;
 }
 
@@ -56,17 +61,28 @@ function followSlowly(movement: Movement, previous: TrackPoint): Movement {
   const { last, moved } = movement;
   if (hasWalkedAway(movement)) return movement;
   const strolling = isGap(previous, last) ? sureMetres(previous, last) > 0 : last.speedMps >= STROLLING_MPS;
-  if (!strolling) return { ...movement, walkedMs: 0 };
-  const walkedMs = movement.walkedMs + last.t - previous.t;
-  const crept = walkedMs < WALKED_AWAY && sureMetres(moved, last) >= ELSEWHERE_M;
-  return { ...movement, walkedMs, moved: crept ? last : moved };
+  if (strolling) return { ...movement, walkedMs: movement.walkedMs + last.t - previous.t };
+  // A burst passes the mark by a little. Far beyond it, the fix has hopped.
+  const metres = sureMetres(moved, last);
+  const crept =
+    movement.walkedMs > 2 * SLOT && isMeasurable(last) && metres >= ELSEWHERE_M && metres < 2 * ELSEWHERE_M;
+  return { ...movement, walkedMs: 0, moved: crept ? last : moved };
 }
 
-/** With the signal lost at speed, a phone that still feels a car is still in a moving one. */
-export function feelMovement(movement: Movement, at: number): Movement {
+/** With the signal lost at speed, the car goes on while the phone feels one, and is parked once it feels steps. */
+export function feelMovement(movement: Movement, { kind, t }: Activity): Movement {
   const { last, moved } = movement;
-  const unseen = last.speedMps > DRIVING_MPS && at - last.t > GAP && at - last.t <= LONGEST_GAP;
-  return unseen && at > moved.t ? { ...movement, moved: { ...moved, t: at } } : movement;
+  const unseen = last.speedMps > DRIVING_MPS && t - last.t > GAP && t - last.t <= LONGEST_GAP;
+  if (!unseen || t <= moved.t) return movement;
+  if (isOnFoot(kind)) return { ...movement, last: { ...last, speedMps: 0 } };
+  return kind === 'automotive' ? { ...movement, moved: { ...moved, t } } : movement;
+}
+
+/** A car that has stood for a while must get further than its fixes ever drift. */
+function leadsSomewhere(moved: TrackPoint, point: TrackPoint, activity: ActivityKind | null): boolean {
+  const mayBeParked = isGap(moved, point) && activity !== 'automotive';
+  const driftM = DRIFT_RADII * Math.max(moved.accuracyM, point.accuracyM);
+  return metresBetween(moved, point) > (mayBeParked ? driftM : point.accuracyM);
 }
 
 export function follow(movement: Movement, point: TrackPoint, activity: ActivityKind | null): Movement {
@@ -74,7 +90,8 @@ export function follow(movement: Movement, point: TrackPoint, activity: Activity
   const underWay = point.speedMps >= slowestCarMps(movement, activity);
   const next = { ...movement, last: point, underWay };
 
-  if (keptTravelling(movement, point)) {
+  const braked = movement.underWay && !underWay && moved.t === last.t && !isGap(last, point);
+  if (braked || keptTravelling(movement, point)) {
     return {
       ...next,
       moved: underWay ? point : { ...point, t: Math.max(moved.t, arrivedAt(last, point)) },
@@ -84,7 +101,7 @@ export function follow(movement: Movement, point: TrackPoint, activity: Activity
   if (!underWay) return followSlowly(next, last);
   // One quick step may be a wobble of the fix. Two in a row that lead somewhere are the car.
   if (!movement.underWay || isGap(last, point)) return { ...next, setOffAt: leftAt(last, point) };
-  return metresBetween(moved, point) > point.accuracyM ? { ...next, moved: point, walkedMs: 0 } : next;
+  return leadsSomewhere(moved, point, activity) ? { ...next, moved: point, walkedMs: 0 } : next;
 }
 
 /** How long the car had stood, as shown by the point that led from `before` to `after`. */

@@ -31,7 +31,7 @@ function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
     const { startAt, trip } = journey;
     return {
       startAt,
-      distanceM: trip?.distanceM ?? 0,
+      distanceM: trip?.odometer.metres ?? 0,
       startedByUser: true,
       lastMovedAt: trip && trip.travelledM > 0 ? movedAt(trip) : null,
       endsBySilenceAt: startAt + LONGEST_DRIVE - offset,
@@ -43,7 +43,7 @@ function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
   const endsAt = Math.max(givenUpAt(trip), (awaitedSighting(pipeline)?.t ?? 0) + GAP) + LATE_ARRIVAL;
   return {
     startAt: trip.startAt,
-    distanceM: trip.distanceM,
+    distanceM: trip.odometer.metres,
     startedByUser: false,
     lastMovedAt: movedAt(trip),
     endsBySilenceAt: verdictOn(trip).kind === 'ended' ? endsAt - offset : null,

@@ -1,29 +1,62 @@
+import { isMeasurable } from '../conditions/distance';
 import type { TrackPoint } from '../conditions/geo';
 import { looksPedalled } from './bicycle';
 import { isGap } from './steps';
-import { DRIVING_MPS, LONGEST_CRAWL, MOVING_MPS, UNSTEADY_WEIGHT } from './thresholds';
+import {
+  DRIVING_MPS,
+  LONGEST_CRAWL,
+  SPRINT_MPS,
+  STROLLING_MPS,
+  UNSTEADY_WEIGHT,
+  WALKING_MPS,
+} from './thresholds';
 import type { Trip } from './trip';
 import type { ActivityKind } from './types';
 
-/** A spell at the pace of both a jam and a run. A jam keeps stopping and surging, and a runner does not. */
+/** A spell at the pace of both a jam and a person. A jam keeps stopping and surging, and a person does not. */
 export interface Crawl {
   steadyMs: number;
+  /** When it last moved. A halt counts against it only once it goes on. */
+  movedAt: number;
   /** When the car came to rest before it, and whether the trip looked pedalled then. */
   restedAt: number;
   pedalled: boolean;
 }
 
-export function followCrawl(trip: Trip, point: TrackPoint, activity: ActivityKind | null): Crawl | null {
-  const { last, moved } = trip.movement;
-  const runningPace = point.speedMps >= MOVING_MPS && point.speedMps <= DRIVING_MPS;
-  const steady = runningPace && activity !== 'automotive' && !isGap(last, point);
-  const steadyMs = (trip.crawl?.steadyMs ?? 0) + (point.t - last.t) * (steady ? 1 : -UNSTEADY_WEIGHT);
-  if (trip.crawl && (steadyMs > 0 || runningPace)) return { ...trip.crawl, steadyMs: Math.max(0, steadyMs) };
+/** The crawl that a step from the trip's last point belongs to. */
+function crawlBefore({ crawl, movement, signs }: Trip): Omit<Crawl, 'movedAt'> | null {
+  const { last, moved } = movement;
+  if (crawl) {
+    const steadyMs = crawl.steadyMs - UNSTEADY_WEIGHT * (last.t - crawl.movedAt);
+    if (steadyMs >= 0) return { ...crawl, steadyMs };
+  }
   // Nobody leaves a moving car, so a run starts from a halt.
-  if (point.speedMps >= MOVING_MPS) return null;
-  return { steadyMs: 0, restedAt: moved.t, pedalled: looksPedalled(trip.signs) };
+  if (last.speedMps >= WALKING_MPS || !isMeasurable(last)) return null;
+  return { steadyMs: 0, restedAt: moved.t, pedalled: looksPedalled(signs) };
 }
 
-export function isRun(crawl: Crawl): boolean {
-  return crawl.steadyMs >= LONGEST_CRAWL;
+export function followCrawl(trip: Trip, point: TrackPoint, activity: ActivityKind | null): Crawl | null {
+  if (point.speedMps < WALKING_MPS) return trip.crawl;
+  const crawl = point.speedMps > SPRINT_MPS ? null : crawlBefore(trip);
+  if (!crawl) return null;
+  const { last } = trip.movement;
+  const telling = activity !== 'automotive' && !isGap(last, point);
+  const weight = point.speedMps > DRIVING_MPS ? -UNSTEADY_WEIGHT : Number(telling);
+  return { ...crawl, steadyMs: crawl.steadyMs + weight * (point.t - last.t), movedAt: point.t };
+}
+
+/** The crawl, if it has been too even for too long to be the car's. */
+export function onFoot(crawl: Crawl | null): Crawl | null {
+  return crawl && crawl.steadyMs >= LONGEST_CRAWL ? crawl : null;
+}
+
+/** Whether the minutes before `at` passed with no halt and nothing faster than a sprint. */
+export function cameOnFoot(trail: readonly TrackPoint[], at: number): boolean {
+  const from = trail.findLastIndex(({ t }) => t <= at - LONGEST_CRAWL);
+  if (from < 0) return false;
+  const spell = trail.slice(from).filter(({ t }) => t <= at);
+  return spell.slice(1).every((next, i) => {
+    const point = spell[i];
+    return point.speedMps >= STROLLING_MPS && point.speedMps <= SPRINT_MPS && !isGap(point, next);
+  });
 }

@@ -1,12 +1,24 @@
 import { feltMovingOffAt, sinceMovingOff } from './dating';
 import { become, resting, type Candidate, type Moment, type Resting, type Transition } from './journey';
-import { ELSEWHERE_M, GAP, PARKED_AFTER, STOPPING_AFTER, SUSTAINED, SUSTAINED_M } from './thresholds';
+import { cameOnFoot } from './running';
+import {
+  ELSEWHERE_M,
+  GAP,
+  LONGEST_GAP,
+  PARKED_AFTER,
+  SPRINT_MPS,
+  STOPPING_AFTER,
+  SUSTAINED,
+  SUSTAINED_M,
+} from './thresholds';
 import { extend, givenUpAt, hasParked, isDriving, movedAt, tripFrom, type Trip } from './trip';
 import type { DetectorEvent } from './types';
 
 export function watchForMovement(journey: Resting, moment: Moment): Transition {
   const { point, trail, activity, activitySince } = moment;
   if (!isDriving(point, activity) || point.t < journey.notBefore) return become(journey);
+  const spurt = activity !== 'automotive' && point.speedMps <= SPRINT_MPS && cameOnFoot(trail, point.t);
+  if (spurt) return become(journey);
   const points = sinceMovingOff(trail).filter(({ t }) => t >= journey.notBefore);
   const trip = points.slice(1).reduce((sum, next) => extend(sum, next, null), tripFrom(points[0]));
   const movedOffAt =
@@ -29,9 +41,8 @@ function isHeldUp(trip: Trip): boolean {
 /** A car that is held up may wait as long as in any drive. A false alarm goes sooner, to spare the battery. */
 export function expireCandidate({ trip }: Candidate, at: number): Transition | null {
   if (hasDriven(trip)) return at >= givenUpAt(trip) ? become({ mode: 'interrupted', trip }) : null;
-  return at >= trip.drivenAt + (isHeldUp(trip) ? PARKED_AFTER : STOPPING_AFTER)
-    ? become(resting(trip.startAt))
-    : null;
+  const queued = isHeldUp(trip) && at < Math.min(movedAt(trip) + PARKED_AFTER, trip.drivenAt + LONGEST_GAP);
+  return queued || at < trip.drivenAt + STOPPING_AFTER ? null : become(resting(trip.startAt));
 }
 
 export function openingEvents({ trip, points }: Candidate): DetectorEvent[] {

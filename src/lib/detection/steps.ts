@@ -1,7 +1,8 @@
 import { SECOND } from '../../constants/time';
+import { FASTEST_CAR_MPS } from '../conditions/distance';
 import { metresBetween } from '../conditions/geo';
 import type { Sighting } from './inbox';
-import { FASTEST_CAR_MPS, GAP, LONGEST_BASELINE, SPEED_ERROR_MPS } from './thresholds';
+import { GAP, LONGEST_BASELINE, SPEED_ERROR_MPS } from './thresholds';
 
 function secondsBetween(from: Sighting, to: Sighting): number {
   return (to.t - from.t) / SECOND;

@@ -14,18 +14,21 @@ export const LATE_ARRIVAL = MINUTE;
 export const GAP = 45 * SECOND;
 /** How much of the recent track is remembered. */
 export const TRAIL = 5 * MINUTE;
+/** Past this many points, its older part is thinned to steps of this length. */
 export const TRAIL_POINTS = 24;
+export const TRAIL_STEP = 20 * SECOND;
 
 // Trusting fixes and motion reports
 
 export const ASSUMED_ACCURACY_M = 50;
 /** Anything worse comes from a phone mast. */
 export const WORST_ACCURACY_M = 500;
-export const FASTEST_CAR_MPS = 250 * KMH;
 /** A step this much faster than the speed on either side of it may be a jump. */
 export const SURPRISE_MPS = 5;
 /** Further than drift reaches: a phone this far on is in another place. */
 export const ELSEWHERE_M = 100;
+/** Drift stays within this many times the accuracy that a fix states. */
+export const DRIFT_RADII = 3;
 /** How long the fixes after a possible jump have to refute it. */
 export const PROBATION = 20 * SECOND;
 /** A fix was a jump if going by way of it makes the path this much longer. */
@@ -39,9 +42,12 @@ export const REPORT_LIFE = 5 * MINUTE;
 // Paces
 
 export const STROLLING_MPS = 0.5;
+export const WALKING_MPS = 1.2;
 export const MOVING_MPS = 2;
+export const BRISKEST_WALK_MPS = 2.5;
 export const BEYOND_WALKING_MPS = 4;
 export const DRIVING_MPS = 5;
+export const SPRINT_MPS = 7;
 /** Progress through a town, stops included. */
 export const TOWN_MPS = 25 * KMH;
 export const TUNNEL_MPS = 60 * KMH;
@@ -50,8 +56,8 @@ export const TUNNEL_MPS = 60 * KMH;
 
 /** A walking pace held for this long without a halt is a walk. */
 export const WALKED_AWAY = 45 * SECOND;
-/** A running pace held for this long is a run. */
-export const LONGEST_CRAWL = 20 * MINUTE;
+/** Any pace short of driving, held for this long, is taken to be on foot. */
+export const LONGEST_CRAWL = 150 * SECOND;
 /** Each second at another pace takes back this many seconds of it. */
 export const UNSTEADY_WEIGHT = 4;
 
@@ -92,11 +98,14 @@ export const LONGEST_UNSEEN = 3 * HOUR;
 export const SIGN_STEP = 8 * SECOND;
 /** A longer step counts for no more, since the changes of speed inside it went unseen. */
 export const LONGEST_SIGN_STEP = 2 * SIGN_STEP;
-export const AUTOMOTIVE_SHARE = 0.5;
+export const MOST_SHARE = 0.5;
 export const BEYOND_PEDALLING_MPS = 80 * KMH;
 export const BEYOND_PEDALLING = 30 * SECOND;
 export const FAST_MPS = 36 * KMH;
 export const FAST_SHARE = 0.6;
 /** A change of speed this large within one step is brisk. */
 export const BRISK_MPS = 3;
-export const BRISK_MPS_PER_MINUTE = 6.5;
+export const BRISK_MPS_PER_MINUTE = 7.2;
+/** Part of a trip was ridden if it moved for this long with no more than this share of an engine's signs. */
+export const SHORTEST_RIDE = 8 * MINUTE;
+export const RIDE_SHARE = 0.6;

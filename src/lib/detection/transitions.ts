@@ -3,6 +3,7 @@ import { followDetected, followDismissed, followInterrupted } from './following'
 import { become, resting, type Journey, type Moment, type Transition } from './journey';
 import { endManual, followManual } from './manual';
 import { feelMovement } from './movement';
+import { onFoot } from './running';
 import { expireCandidate, watchForMovement, weighCandidate } from './starting';
 import { LONGEST_GAP } from './thresholds';
 import { givenUpAt, movedAt, verdictOn } from './trip';
@@ -26,9 +27,10 @@ export function onPoint(journey: Journey, moment: Moment): Transition {
   }
 }
 
-export function onReport(journey: Journey, { kind, t }: Activity): Transition {
-  if (journey.mode !== 'detected' || kind !== 'automotive') return become(journey);
-  return become({ ...journey, trip: { ...journey.trip, movement: feelMovement(journey.trip.movement, t) } });
+export function onReport(journey: Journey, report: Activity): Transition {
+  if (journey.mode !== 'detected') return become(journey);
+  const movement = feelMovement(journey.trip.movement, report);
+  return become({ ...journey, trip: { ...journey.trip, movement } });
 }
 
 /** What the passing of time does to the journey. One long wait has the same effect as many short ones. */
@@ -52,7 +54,9 @@ function expire(journey: Journey, at: number): Transition | null {
     case 'manual':
       return at >= journey.startAt + LONGEST_DRIVE ? endManual(journey, at) : null;
     case 'interrupted':
-      return at > movedAt(journey.trip) + LONGEST_GAP ? become(resting(movedAt(journey.trip))) : null;
+      return onFoot(journey.trip.crawl) || at > movedAt(journey.trip) + LONGEST_GAP
+        ? become(resting(movedAt(journey.trip)))
+        : null;
     case 'dismissed':
       return at > movedAt(journey.trip) + LONGEST_GAP ? become(resting(journey.stoppedAt)) : null;
   }

@@ -1,8 +1,8 @@
-import { isMeasurable, stepMetres } from '../conditions/distance';
+import { measureTo, ZERO_ODOMETER, type Odometer } from '../conditions/distance';
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import { addSigns, looksPedalled, signsFrom, type Signs } from './bicycle';
 import { follow, movementFrom, restBetween, type Movement } from './movement';
-import { followCrawl, type Crawl } from './running';
+import { followCrawl, onFoot, type Crawl } from './running';
 import {
   DRIVING_MPS,
   MOVING_MPS,
@@ -19,8 +19,7 @@ export interface Trip {
   startAt: number;
   movement: Movement;
   /** The distance to show, over accurate points only. */
-  distanceM: number;
-  lastMeasured: TrackPoint | null;
+  odometer: Odometer;
   /** The distance that the car moved, over all points. */
   travelledM: number;
   /** The part of it covered at driving speed, and when that last grew. */
@@ -34,8 +33,7 @@ export function tripFrom(point: TrackPoint): Trip {
   return {
     startAt: point.t,
     movement: movementFrom(point),
-    distanceM: 0,
-    lastMeasured: isMeasurable(point) ? point : null,
+    odometer: measureTo(ZERO_ODOMETER, point),
     travelledM: 0,
     drivenM: 0,
     drivenAt: point.t,
@@ -52,22 +50,25 @@ export function extend(trip: Trip, point: TrackPoint, activity: ActivityKind | n
   const movement = follow(trip.movement, point, activity);
   const metres = metresBetween(trip.movement.moved, movement.moved);
   const driven = metres > 0 && isDriving(point, activity);
-  const measurable = isMeasurable(point);
   return {
     startAt: trip.startAt,
     movement,
-    distanceM: trip.distanceM + (measurable && trip.lastMeasured ? stepMetres(trip.lastMeasured, point) : 0),
-    lastMeasured: measurable ? point : trip.lastMeasured,
+    odometer: measureTo(trip.odometer, point),
     travelledM: trip.travelledM + metres,
     drivenM: trip.drivenM + (driven ? metres : 0),
     drivenAt: driven ? point.t : trip.drivenAt,
     crawl: followCrawl(trip, point, activity),
-    signs: addSigns(trip.signs, point, activity),
+    signs: addSigns(trip.signs, movement, activity),
   };
 }
 
 export function movedAt(trip: Trip): number {
   return trip.movement.moved.t;
+}
+
+/** When the car came to rest, if the trip goes no further. */
+export function restedAt(trip: Trip): number {
+  return onFoot(trip.crawl)?.restedAt ?? movedAt(trip);
 }
 
 export function hasParked(before: Trip, after: Trip): boolean {
@@ -78,17 +79,14 @@ export function hasParked(before: Trip, after: Trip): boolean {
 export function givenUpAt(trip: Trip): number {
   const { last, moved } = trip.movement;
   const inTunnel = moved.t >= last.t && last.speedMps >= TUNNEL_MPS;
-  return Math.max(moved.t + PARKED_AFTER, inTunnel ? last.t + TUNNEL_PATIENCE : 0);
+  return Math.max(restedAt(trip) + PARKED_AFTER, inTunnel ? last.t + TUNNEL_PATIENCE : 0);
 }
 
 /** What becomes of a detected drive that ends at `endAt`. */
-export function verdictOn(
-  trip: Trip,
-  endAt = movedAt(trip),
-  pedalled = looksPedalled(trip.signs),
-): DetectorEvent {
+export function verdictOn(trip: Trip, endAt = restedAt(trip)): DetectorEvent {
   const span = { startAt: trip.startAt, endAt };
   if (endAt - trip.startAt < SHORTEST_DRIVE) return { kind: 'dropped', reason: 'too-brief', ...span };
   if (trip.travelledM < SHORTEST_DRIVE_M) return { kind: 'dropped', reason: 'too-near', ...span };
+  const pedalled = onFoot(trip.crawl)?.pedalled ?? looksPedalled(trip.signs);
   return { kind: 'ended', doubt: pedalled ? 'bicycle' : null, ...span };
 }
