@@ -1,9 +1,11 @@
+import { isMeasurable } from '../conditions/distance';
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import type { Sighting } from './inbox';
 import { derivedMps, isGap, isReachable, sureMetres, sureMps } from './steps';
 import {
   DETOUR_RATIO,
   ELSEWHERE_M,
+  FASTEST_DASH_MPS,
   GAP,
   MOVING_MPS,
   PROBATION,
@@ -49,7 +51,10 @@ function wasJump(last: TrackPoint | undefined, suspect: Sighting, next: Sighting
 /** From rest to rest in one step: the phone changed its mind about where it is. */
 function wasHop(last: TrackPoint, suspect: Sighting, next: Sighting): boolean {
   const landed = suspect.speedMps === null && derivedMps([suspect], next) < MOVING_MPS;
-  return landed && last.speedMps < MOVING_MPS && !isGap(last, suspect) && !isGap(suspect, next);
+  const watched = !isGap(last, suspect) && !isGap(suspect, next);
+  // Sparse fixes can catch a car at one red light and then at the next.
+  const drivable = isMeasurable(last) && isMeasurable(suspect) && sureMps(last, suspect) < FASTEST_DASH_MPS;
+  return last.speedMps < MOVING_MPS && landed && watched && !drivable;
 }
 
 /** Drops the oldest point that its neighbours can stand in for, or else the oldest of all. */

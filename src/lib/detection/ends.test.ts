@@ -61,6 +61,16 @@ describe('the ends of a drive', () => {
     expect(play(way.fixes).drives).toEqual([{ from: 3, to: 36 }]);
   });
 
+  it('leave out a silent wait that follows a creep into the parking place', () => {
+    const way = setOff().go(10, 14);
+    for (let i = 0; i < 3; i++) way.stand(0.5).go(0.5, 1.5);
+    way.loseSignal().stand(15).findSignal().stand(1).go(10, 14).stand(10);
+    expect(play(way.fixes).drives).toEqual([
+      { from: 3, to: expect.any(Number) },
+      { from: 32, to: 42 },
+    ]);
+  });
+
   it('leave out an unseen walk to the car', () => {
     const way = setOff().loseSignal().walk(5).findSignal().stand(1).go(10, 14).stand(10);
     expect(play(way.fixes).drives).toEqual([{ from: 9, to: 19 }]);

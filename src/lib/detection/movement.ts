@@ -48,12 +48,20 @@ export function hasWalkedAway(movement: Movement): boolean {
   return movement.walkedMs >= WALKED_AWAY;
 }
 
-const isOnFoot = (kind: ActivityKind | null): boolean => kind === 'walking' || kind === 'running';
+function feelsSteps(activity: ActivityKind | null): boolean {
+  return activity === 'walking' || activity === 'running';
+}
 
 /** The slowest pace that can be taken for the car's. */
 function slowestCarMps(movement: Movement, activity: ActivityKind | null): number {
-  if (isOnFoot(activity)) return DRIVING_MPS;
+  if (feelsSteps(activity)) return DRIVING_MPS;
   return hasWalkedAway(movement) && activity !== 'automotive' ? BEYOND_WALKING_MPS : MOVING_MPS;
+}
+
+/** Whether the burst that ended at `to` took the car past the reach of drift. Far past it, the fix hopped. */
+function hasCrept({ moved, walkedMs }: Movement, to: TrackPoint): boolean {
+  const metres = sureMetres(moved, to);
+  return walkedMs > 2 * SLOT && isMeasurable(to) && metres >= ELSEWHERE_M && metres < 2 * ELSEWHERE_M;
 }
 
 /** Below the pace of a car, a walker keeps going and a jam moves in short bursts. */
@@ -62,11 +70,7 @@ function followSlowly(movement: Movement, previous: TrackPoint): Movement {
   if (hasWalkedAway(movement)) return movement;
   const strolling = isGap(previous, last) ? sureMetres(previous, last) > 0 : last.speedMps >= STROLLING_MPS;
   if (strolling) return { ...movement, walkedMs: movement.walkedMs + last.t - previous.t };
-  // A burst passes the mark by a little. Far beyond it, the fix has hopped.
-  const metres = sureMetres(moved, last);
-  const crept =
-    movement.walkedMs > 2 * SLOT && isMeasurable(last) && metres >= ELSEWHERE_M && metres < 2 * ELSEWHERE_M;
-  return { ...movement, walkedMs: 0, moved: crept ? last : moved };
+  return { ...movement, walkedMs: 0, moved: hasCrept(movement, previous) ? previous : moved };
 }
 
 /** With the signal lost at speed, the car goes on while the phone feels one, and is parked once it feels steps. */
@@ -74,7 +78,7 @@ export function feelMovement(movement: Movement, { kind, t }: Activity): Movemen
   const { last, moved } = movement;
   const unseen = last.speedMps > DRIVING_MPS && t - last.t > GAP && t - last.t <= LONGEST_GAP;
   if (!unseen || t <= moved.t) return movement;
-  if (isOnFoot(kind)) return { ...movement, last: { ...last, speedMps: 0 } };
+  if (feelsSteps(kind)) return { ...movement, last: { ...last, speedMps: 0 } };
   return kind === 'automotive' ? { ...movement, moved: { ...moved, t } } : movement;
 }
 

@@ -5,6 +5,7 @@ import { isGap } from './steps';
 import {
   DRIVING_MPS,
   LONGEST_CRAWL,
+  LONGEST_SIGN_STEP,
   SPRINT_MPS,
   STROLLING_MPS,
   UNSTEADY_WEIGHT,
@@ -40,7 +41,8 @@ export function followCrawl(trip: Trip, point: TrackPoint, activity: ActivityKin
   const crawl = point.speedMps > SPRINT_MPS ? null : crawlBefore(trip);
   if (!crawl) return null;
   const { last } = trip.movement;
-  const telling = activity !== 'automotive' && !isGap(last, point);
+  // A long step may hide a halt.
+  const telling = activity !== 'automotive' && point.t - last.t <= LONGEST_SIGN_STEP;
   const weight = point.speedMps > DRIVING_MPS ? -UNSTEADY_WEIGHT : Number(telling);
   return { ...crawl, steadyMs: crawl.steadyMs + weight * (point.t - last.t), movedAt: point.t };
 }

@@ -17,6 +17,7 @@ import type { DetectorEvent } from './types';
 export function watchForMovement(journey: Resting, moment: Moment): Transition {
   const { point, trail, activity, activitySince } = moment;
   if (!isDriving(point, activity) || point.t < journey.notBefore) return become(journey);
+  // A runner's spurt is not worth dense fixes.
   const spurt = activity !== 'automotive' && point.speedMps <= SPRINT_MPS && cameOnFoot(trail, point.t);
   if (spurt) return become(journey);
   const points = sinceMovingOff(trail).filter(({ t }) => t >= journey.notBefore);

@@ -50,6 +50,8 @@ export const DRIVING_MPS = 5;
 export const SPRINT_MPS = 7;
 /** Progress through a town, stops included. */
 export const TOWN_MPS = 25 * KMH;
+/** The most that a car averages from one halt to the next, within a step. */
+export const FASTEST_DASH_MPS = 45 * KMH;
 export const TUNNEL_MPS = 60 * KMH;
 
 // Telling the car from the person
@@ -98,6 +100,7 @@ export const LONGEST_UNSEEN = 3 * HOUR;
 export const SIGN_STEP = 8 * SECOND;
 /** A longer step counts for no more, since the changes of speed inside it went unseen. */
 export const LONGEST_SIGN_STEP = 2 * SIGN_STEP;
+/** Motion reports of one kind must cover more than this share of the moving time. */
 export const MOST_SHARE = 0.5;
 export const BEYOND_PEDALLING_MPS = 80 * KMH;
 export const BEYOND_PEDALLING = 30 * SECOND;
@@ -105,7 +108,7 @@ export const FAST_MPS = 36 * KMH;
 export const FAST_SHARE = 0.6;
 /** A change of speed this large within one step is brisk. */
 export const BRISK_MPS = 3;
-export const BRISK_MPS_PER_MINUTE = 7.2;
+export const BRISK_MPS_PER_MINUTE = 7;
 /** Part of a trip was ridden if it moved for this long with no more than this share of an engine's signs. */
 export const SHORTEST_RIDE = 8 * MINUTE;
 export const RIDE_SHARE = 0.6;

@@ -54,6 +54,7 @@ function expire(journey: Journey, at: number): Transition | null {
     case 'manual':
       return at >= journey.startAt + LONGEST_DRIVE ? endManual(journey, at) : null;
     case 'interrupted':
+      // After a run, the next movement is the runner's.
       return onFoot(journey.trip.crawl) || at > movedAt(journey.trip) + LONGEST_GAP
         ? become(resting(movedAt(journey.trip)))
         : null;
