@@ -17,7 +17,7 @@ export interface Odometer {
 
 export const ZERO_ODOMETER: Odometer = { metres: 0, upTo: null };
 
-export function isMeasurable(point: TrackPoint): boolean {
+export function isMeasurable(point: Pick<TrackPoint, 'accuracyM'>): boolean {
   return point.accuracyM <= WORST_MEASURABLE_ACCURACY_M;
 }
 
