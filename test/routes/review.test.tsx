@@ -31,7 +31,7 @@ test('a typed name finds the supervisor who already has it', async () => {
   await drive(phone);
   await mountApp(phone);
   await press(/^Review your drive/);
-  expect(screen.queryByText('This drive was')).toBeNull();
+  expect(screen.queryByRole('checkbox')).toBeNull();
   await press('Someone else');
   await type('Supervisor’s name', 'mum ');
   await type('Notes', 'x'.repeat(1001));

@@ -39,15 +39,13 @@ export function DetailsFields(): ReactNode {
     <>
       <Section title="Supervisor">
         <SupervisorChoice name={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-      </Section>
-      {(lessonCredit !== null || badWeatherHours > 0) && (
-        <Section title="This drive was">
+        {(lessonCredit !== null || badWeatherHours > 0) && (
           <ChipRow label="This drive was">
             {lessonCredit && <Mark name="lesson" label="A lesson with an instructor" icon="school-outline" />}
             {badWeatherHours > 0 && <Mark name="badWeather" label="In bad weather" icon="rainy-outline" />}
           </ChipRow>
-        </Section>
-      )}
+        )}
+      </Section>
       <Section title="Notes">
         <FormField name="notes" label="Notes" labelHidden multiline placeholder="What did you practise?" />
       </Section>
@@ -55,15 +53,13 @@ export function DetailsFields(): ReactNode {
   );
 }
 
-function Mark({
-  name,
-  label,
-  icon,
-}: {
+interface MarkProps {
   name: 'lesson' | 'badWeather';
   label: string;
   icon: IconName;
-}): ReactNode {
+}
+
+function Mark({ name, label, icon }: MarkProps): ReactNode {
   const { value, onChange } = useController<Details, typeof name>({ name }).field;
   return (
     <Chip
