@@ -103,3 +103,18 @@ test('going back in onboarding keeps what was typed', async () => {
   await press('Continue');
   expect(screen.getByDisplayValue('A learner')).toBeOnTheScreen();
 });
+
+test('a screen that crashes says so, and the drive in progress goes on', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  // No date can be written in this locale, so the first screen to show one fails.
+  const phone = await onboardedPhone({ locale: { languageTag: '?', country: null, uses24HourClock: true } });
+  await mountApp(phone);
+  await press('Start Drive');
+  await press('Progress');
+  expect(screen.getByText('This screen ran into a problem')).toBeOnTheScreen();
+
+  await meanwhile(() => phone.feed(script(phone.now).move(10, 15).fixes()));
+  await press('Try again');
+  expect(screen.getByText('10:00')).toBeOnTheScreen();
+  logError.mockRestore();
+});
