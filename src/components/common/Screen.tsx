@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../constants/theme';
 import { ScrollArea } from './ScrollArea';
@@ -23,7 +23,16 @@ export function Screen({ header, footer, inTabs, list, children }: Props): React
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         {header}
         {list ? children : <ScrollArea>{children}</ScrollArea>}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footer}
+            contentContainerStyle={styles.actions}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -31,12 +40,7 @@ export function Screen({ header, footer, inTabs, list, children }: Props): React
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: {
-    gap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.md,
-    // Content fades out as it scrolls under the action.
-    boxShadow: `0 -4px 10px 4px ${colors.background}`,
-  },
+  // It scrolls only when large text and the keyboard leave it no room. Content fades out beneath it.
+  footer: { flexGrow: 0, boxShadow: `0 -4px 10px 4px ${colors.background}` },
+  actions: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 });

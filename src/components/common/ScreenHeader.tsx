@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, TOUCH_TARGET } from '../../constants/theme';
-import { useLargeText } from '../../hooks/useApp';
+import { space, TOUCH_TARGET, type } from '../../constants/theme';
+import { TextScaleContext, useLargeText, useTextScale } from '../../hooks/useApp';
 import { goBack } from '../../hooks/useLeave';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -41,6 +41,8 @@ interface PageProps {
 /** The bar of a page that was opened from another. */
 export function PageHeader({ title, closes, action }: PageProps): ReactNode {
   const side = !useLargeText() && styles.balanced;
+  // No larger than the title beside it.
+  const actionScale = Math.min(useTextScale(), type.action.maxScale);
   return (
     <View style={styles.page}>
       <View style={[styles.start, side]}>
@@ -53,7 +55,9 @@ export function PageHeader({ title, closes, action }: PageProps): ReactNode {
       <Text variant="action" role="heading" centered={Boolean(side)} style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.end, side]}>{action}</View>
+      <TextScaleContext value={actionScale}>
+        <View style={[styles.end, side]}>{action}</View>
+      </TextScaleContext>
     </View>
   );
 }

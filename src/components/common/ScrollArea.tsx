@@ -40,6 +40,7 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
       <ScrollView
         ref={scroller}
         tabIndex={0}
+        style={styles.area}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.filling}
         scrollEventThrottle={100}
@@ -58,6 +59,8 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Always room for the field being typed in.
+  area: { flex: 1, minHeight: 132 },
   filling: { flexGrow: 1 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
 });
