@@ -31,6 +31,10 @@ it('asks nothing about a steady 40 km/h', () => {
   expect(doubts(road().go(10, 40 / 3.6).fixes)).toEqual(['none']);
 });
 
+it('asks nothing about a motorway that slows to a long crawl', () => {
+  expect(doubts(road().go(4, 27).go(20, 5.5).fixes)).toEqual(['none']);
+});
+
 it.each([20, 24, 28])('asks about a ride at %s km/h with traffic lights', (kmh) => {
   for (const seed of SEEDS) expect(doubts(commute(road({ seed }).stand(1), kmh))).toEqual(['bicycle']);
 });

@@ -25,6 +25,10 @@ describe('phases', () => {
     expect(later.events).toEqual([]);
   });
 
+  it("stay idle through a runner's spurt", () => {
+    expect(phaseAfter(road().go(5, 4).go(0.5, 6))).toBe('idle');
+  });
+
   it('keep a candidate through a queue at the end of its first street', () => {
     const way = setOff().go(0.4, 8).stand(3).go(0.3, 3).stand(2).go(0.3, 3).go(8, 14).stand(10);
     expect(play(way.fixes).drives).toEqual([{ from: 3, to: 17 }]);

@@ -71,6 +71,12 @@ describe('the ends of a drive', () => {
     ]);
   });
 
+  it('leave out a stale first fix from across town', () => {
+    const { fixes } = road().stand(1).go(10, 14).stand(10);
+    const stale = { ...fixes[0], t: at(-5), lon: fixes[0].lon + 0.03 };
+    expect(play([stale, ...fixes]).drives).toEqual([{ from: 1, to: 11 }]);
+  });
+
   it('leave out an unseen walk to the car', () => {
     const way = setOff().loseSignal().walk(5).findSignal().stand(1).go(10, 14).stand(10);
     expect(play(way.fixes).drives).toEqual([{ from: 9, to: 19 }]);

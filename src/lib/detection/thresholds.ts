@@ -98,7 +98,7 @@ export const LONGEST_UNSEEN = 3 * HOUR;
 
 /** Signs are read over steps at least this long, so that they come out alike at any sampling rate. */
 export const SIGN_STEP = 8 * SECOND;
-/** A longer step counts for no more, since the changes of speed inside it went unseen. */
+/** In a longer step, changes of speed go unseen. */
 export const LONGEST_SIGN_STEP = 2 * SIGN_STEP;
 /** Motion reports of one kind must cover more than this share of the moving time. */
 export const MOST_SHARE = 0.5;

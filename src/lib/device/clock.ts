@@ -2,7 +2,7 @@ export interface Clock {
   now(): number;
   /** Minutes east of UTC in the phone's zone at that instant. */
   utcOffsetMin(at: number): number;
-  /** Milliseconds that the phone has been running. It falls only at a reboot. */
+  /** Milliseconds that the phone has been awake. It falls only at a reboot. */
   uptime(): number;
 }
 
