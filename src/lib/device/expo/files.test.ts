@@ -8,7 +8,7 @@ test('a PDF is shared under its own name, and leaves no other copy', async () =>
   await phone.app.device.files.make(PDF);
   await phone.app.device.files.share(PDF);
   expect(phone.files.shared).toEqual([{ name: 'log.pdf', mimeType: 'application/pdf', text: PDF.html }]);
-  expect(phone.files.paths()).toEqual(['cache/Exports/log.pdf']);
+  expect(phone.files.paths()).toEqual(['cache/Exports/pdf/log.pdf']);
 });
 
 test.each([
