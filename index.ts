@@ -38,7 +38,7 @@ const modules: ExpoModules = {
 // This defines the location tasks. It comes first, since a background wake may render nothing.
 const app = createApp({
   ...expoDevice(modules, Platform.OS === 'ios' ? 'ios' : 'android'),
-  clock: systemClock,
+  clock: systemClock(requireOptionalNativeModule('UptimeModule')),
   openDatabase: () => openExpoDatabase(SQLite),
 });
 

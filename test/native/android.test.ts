@@ -101,9 +101,9 @@ describe('the generated Android project', () => {
       'inline-modules-list-directory': source('list'),
     });
     expect(existsSync(source('kotlin/VoiceActivity.kt'))).toBe(true);
-    expect(readFileSync(source('list/ExpoInlineModulesList.java'), 'utf8')).toContain(
-      'VoiceModule.class, "VoiceModule"',
-    );
+    const registered = readFileSync(source('list/ExpoInlineModulesList.java'), 'utf8');
+    expect(registered).toContain('VoiceModule.class, "VoiceModule"');
+    expect(registered).toContain('UptimeModule.class, "UptimeModule"');
   });
 
   it('gives a link no way to reach the voice activity', () => {

@@ -77,6 +77,7 @@ describe('the generated iOS project', () => {
       'podfile-properties-file-path': 'ios/Podfile.properties.json',
     });
     expect(read('Provider.swift')).toContain('VoiceModule.self');
+    expect(read('Provider.swift')).toContain('UptimeModule.self');
     expect(read('Provider.swift')).toContain('LogbookFolder.self');
   });
 

@@ -33,7 +33,8 @@ export function createPhone({
     onScreen: false,
     changed: () => listeners.forEach((listener) => listener()),
   };
-  let uptime = 60 * MINUTE;
+  // On for years, so that doubles which share a database agree on it.
+  let uptime = startAt;
   let denseFor = 0;
 
   const clock = {

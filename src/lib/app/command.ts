@@ -4,8 +4,9 @@ import type { Draft } from '../storage/draft';
 export interface Context {
   draft: Draft;
   device: Device;
-  /** Read once, so that a command sees one instant. */
+  /** Both are read once, so that a command sees one instant. */
   now: number;
+  uptime: number;
 }
 
 /** One step on the app's queue. It reads and changes the draft, which is committed when it returns. */

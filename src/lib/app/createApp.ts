@@ -46,7 +46,7 @@ export function createApp(device: Device): App {
     store ??= await open();
     if (waitingFixes.length > 0) await run(receiveFixes(waitingFixes.splice(0)));
     const draft = beginDraft(store);
-    const context = { draft, device, now: device.clock.now() };
+    const context = { draft, device, now: device.clock.now(), uptime: device.clock.uptime() };
     const before = { tracker: draft.read('tracker'), storage: draft.level() };
     const result = await command(context);
     await draft.commit();

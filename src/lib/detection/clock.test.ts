@@ -19,7 +19,11 @@ describe.each([-1440, -60, -3, 3, 60, 1440])('a clock jump of %s minutes', (jump
   });
 
   it('leaves a drive that the user started its length', () => {
-    const inputs = [press('start', 0), ...withJump(road().go(20, 14), 10, jump), press('stop', 20 + jump)];
+    const inputs = [
+      press('start', 0),
+      ...withJump(road().go(20, 14), 10, jump),
+      { ...press('stop', 20 + jump), uptime: at(20) },
+    ];
     expect(feed(inputs).drives).toEqual([{ from: 0, to: 20 }]);
   });
 

@@ -66,8 +66,8 @@ function read(state: DetectorState, input: DetectorInput): Reading {
 
 /** After a jump of the phone's clock, a journey under way keeps its own time. Otherwise all starts afresh. */
 function withClockFor(input: DetectorInput, uptime: number, state: DetectorState): DetectorState {
-  const { clock, inbox, journey } = state;
-  const offset = offsetFor(clock, input, uptime, inbox.sightings.at(-1) ?? state.cleaner.trail.at(-1));
+  const { clock, journey } = state;
+  const offset = offsetFor(clock, input.now, uptime);
   const open = journey.mode === 'detected' || journey.mode === 'manual';
   const followed = (journey.mode === 'candidate' || journey.mode === 'dismissed') && input.kind !== 'start';
   if (offset !== 0 && !open && !followed) return IDLE_DETECTOR;

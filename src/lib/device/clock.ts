@@ -2,13 +2,15 @@ export interface Clock {
   now(): number;
   /** Minutes east of UTC in the phone's zone at that instant. */
   utcOffsetMin(at: number): number;
-  /** Milliseconds that the phone has been awake. It falls only at a reboot. */
+  /** Milliseconds since the phone started, sleep included. Setting the clock leaves it alone. */
   uptime(): number;
 }
 
-export const systemClock: Clock = {
-  now: () => Date.now(),
-  utcOffsetMin: (at) => 0 - new Date(at).getTimezoneOffset(),
-  // React Native counts this from the phone's boot, not from the app's start.
-  uptime: () => performance.now(),
-};
+/** A build without our native modules still logs drives, but notices neither reboots nor clock jumps. */
+export function systemClock(UptimeModule: { read(): number } | null): Clock {
+  return {
+    now: () => Date.now(),
+    utcOffsetMin: (at) => 0 - new Date(at).getTimezoneOffset(),
+    uptime: () => UptimeModule?.read() ?? Date.now(),
+  };
+}

@@ -81,7 +81,7 @@ export async function advance(
   source: Source = 'auto',
 ): Promise<void> {
   const before = context.draft.read('tracker').detector;
-  const { state, events } = detect(before, input, context.device.clock.uptime());
+  const { state, events } = detect(before, input, context.uptime);
   if (state !== before) updateTracker(context, { detector: state });
   for (const event of events) await apply(context, event, input, source);
 }

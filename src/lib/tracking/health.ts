@@ -22,7 +22,7 @@ function suggestsLostService(last: Heartbeat, next: Heartbeat): boolean {
 export async function recordHeartbeat(context: Context, position: Position): Promise<void> {
   const { draft, device, now } = context;
   const tracker = draft.read('tracker');
-  const heartbeat = { at: now, uptime: device.clock.uptime(), place: coarse(position) };
+  const heartbeat = { at: now, uptime: context.uptime, place: coarse(position) };
   const suspected =
     tracker.serviceLost || (tracker.heartbeat !== null && suggestsLostService(tracker.heartbeat, heartbeat));
   const serviceLost =

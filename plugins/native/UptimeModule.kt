@@ -1,0 +1,16 @@
+package com.roadtally.uptime
+
+import android.os.SystemClock
+import expo.modules.kotlin.modules.Module
+import expo.modules.kotlin.modules.ModuleDefinition
+
+class UptimeModule : Module() {
+  override fun definition() = ModuleDefinition {
+    Name("UptimeModule")
+
+    // This clock goes on while the phone sleeps, unlike the one behind performance.now().
+    Function("read") {
+      SystemClock.elapsedRealtime().toDouble()
+    }
+  }
+}
