@@ -49,12 +49,12 @@ function planStarts(count: number, random: Random): Command<number[]> {
 }
 
 function recordDrive(at: number, reviewed: boolean, random: Random): Command {
-  return async ({ draft, device }) => {
+  return async ({ draft, device, uptime }) => {
     const route = random.chance(0.2) ? highwayRoute(random) : townRoute(random);
     const from = homeIn(device.clock.utcOffsetMin);
     const track = travel(route, { from, at, heading: random.between(0, 360) }, random);
     const span = { startAt: at, endAt: track[track.length - 1].t };
-    const then = { draft, device, now: span.endAt };
+    const then = { draft, device, uptime, now: span.endAt };
     const session = newSession(then, 'auto', at);
     if (await findClash(draft, { ...session, ...span })) return;
 
