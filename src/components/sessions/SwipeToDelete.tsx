@@ -52,6 +52,7 @@ export const SwipeToDelete = memo(function SwipeToDelete({ session, highlight }:
       key={swipes}
       ref={swipeable}
       animationOptions={SLIDE}
+      childrenContainerStyle={styles.underlay}
       rightThreshold={DELETES_PAST}
       renderRightActions={renderBackdrop}
       onSwipeableOpenStartDrag={() => (dragged.current = true)}
@@ -70,6 +71,8 @@ export const SwipeToDelete = memo(function SwipeToDelete({ session, highlight }:
 });
 
 const styles = StyleSheet.create({
+  // A pressed row is see-through, and would show the red behind it.
+  underlay: { backgroundColor: colors.card },
   backdrop: {
     flex: 1,
     flexDirection: 'row',
