@@ -18,7 +18,8 @@ export function useNotificationTaps(): void {
         if (!snapshot?.settings.onboarded) return;
         const ended = sessionId !== null && sessionId !== snapshot.tracking.live?.sessionId;
         if (ended) router.navigate(`/review/${sessionId}`);
-        else router.dismissTo('/');
+        else if (router.canDismiss()) router.dismissTo('/');
+        else router.navigate('/');
       }),
     [device, published, run],
   );

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { DAY, MINUTE } from '../../src/constants/time';
 import { startDrive, stopDrive, tick } from '../../src/lib/tracking/commands';
 import { drive, typeIn } from '../logbook';
@@ -118,3 +119,17 @@ test('a screen that crashes says so, and the drive in progress goes on', async (
   expect(screen.getByText('10:00')).toBeOnTheScreen();
   logError.mockRestore();
 });
+
+test.each([[['Sessions']], [['Sessions', 'Add a drive']]])(
+  'a reminder tapped from %j leads to Home',
+  async (taps) => {
+    const phone = await onboardedPhone();
+    await phone.send(startDrive('manual'));
+    const routes = await mountApp(phone);
+    for (const name of taps) await press(name);
+    await meanwhile(() => drive(phone, (road) => road.still(20)));
+    await meanwhile(() => phone.tap(phone.tray[0].id));
+    expect(routes.getPathname()).toBe('/');
+    expect(router.canDismiss()).toBe(false);
+  },
+);
