@@ -1,6 +1,6 @@
-import { nightMinutes } from '../logbook/measure';
+import { recountNight } from '../logbook/measure';
 import { awaitsReview } from '../logbook/session';
-import type { Logbook, Session, Supervisor } from '../logbook/types';
+import type { Session, Supervisor } from '../logbook/types';
 import { daysUntilPurge } from '../logbook/upkeep';
 import { byId, logbookOf } from './holdings';
 import { kinshipOf, mergeSetup, sameNight, type Kinship } from './mergeSetup';
@@ -42,15 +42,6 @@ function drivesToTake(phone: Holdings, backup: Holdings, now: number): Session[]
     if (ours) return replaces(theirs, ours);
     return !theirs.removal || daysUntilPurge(theirs.removal, now) > 0;
   });
-}
-
-function recountNight(sessions: Session[], logbook: Logbook): Session[] {
-  const located = { ...logbook, saved: logbook.saved.filter(({ startPlace }) => startPlace) };
-  return sessions.map((session) =>
-    session.overridden
-      ? session
-      : { ...session, nightMin: nightMinutes(session, session.startPlace, located) },
-  );
 }
 
 export function planRestore(phone: Holdings, backup: Holdings, now: number): Plan {

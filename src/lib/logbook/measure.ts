@@ -43,8 +43,18 @@ export function nightTestFor(span: LocalSpan, startPlace: Position | null, logbo
   return nightBySun(place, nightWindowIn(logbook.settings));
 }
 
-export function nightMinutes(span: LocalSpan, startPlace: Position | null, logbook: Logbook): number {
+function nightMinutes(span: LocalSpan, startPlace: Position | null, logbook: Logbook): number {
   return minutesIn(nightTime(span, nightTestFor(span, startPlace, logbook)));
+}
+
+/** Leaves alone what was typed. A session whose minutes stay the same is the same object. */
+export function recountNight(sessions: readonly Session[], logbook: Logbook): Session[] {
+  const located = { ...logbook, saved: logbook.saved.filter(({ startPlace }) => startPlace) };
+  return sessions.map((session) => {
+    if (session.overridden) return session;
+    const nightMin = nightMinutes(session, session.startPlace, located);
+    return nightMin === session.nightMin ? session : { ...session, nightMin };
+  });
 }
 
 /** Measures the part of a track that lies within a span. */

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { dayFromIso, dayOf } from '../../utils/localTime';
 import { Refusal, type Command } from '../app/command';
 import { SUNSET_TO_SUNRISE } from '../conditions/night';
-import { nightMinutes } from './measure';
+import { recountNight } from './measure';
 import { COUNTRIES, isCountry, presetById } from './presets';
 import { nightWindowIn, nightWindowOf, setupOf } from './requirement';
 import { allSessions } from './session';
@@ -47,11 +47,9 @@ export function defineNight(definition: NightDefinition): Command {
       throw new Refusal('Night must start and end at different times.', 'nightEnd');
 
     const sessions = await allSessions(draft);
-    const located = sessions.filter((session) => session.status === 'saved' && session.startPlace);
-    const logbook = { ...setupOf(draft), saved: located };
-    for (const session of sessions.filter(({ overridden }) => !overridden)) {
-      const nightMin = nightMinutes(session, session.startPlace, logbook);
-      if (nightMin !== session.nightMin) draft.putSession({ ...session, nightMin, updatedAt: now });
+    const saved = sessions.filter(({ status }) => status === 'saved');
+    for (const [index, session] of recountNight(sessions, { ...setupOf(draft), saved }).entries()) {
+      if (session !== sessions[index]) draft.putSession({ ...session, updatedAt: now });
     }
   };
 }
