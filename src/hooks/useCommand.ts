@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
-import { Refusal, type Command } from '../lib/app/command';
-import { STORAGE_FULL_MESSAGE, StorageError } from '../lib/storage/errors';
+import { messageOf, Refusal, type Command } from '../lib/app/command';
+import { STORAGE_FULL_MESSAGE } from '../lib/storage/errors';
 import { useApp } from './useApp';
 import { useOverlays, type ToastMessage } from './useOverlays';
 
@@ -48,7 +48,7 @@ export function useCommand(): Run {
         if (error instanceof Refusal && error.field && feedback.onFieldError) {
           device.haptics.refused();
           feedback.onFieldError(error.field, error.message);
-        } else fail(error instanceof Refusal || error instanceof StorageError ? error.message : UNEXPECTED);
+        } else fail(messageOf(error, UNEXPECTED));
         return null;
       }
     },

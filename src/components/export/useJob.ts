@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { useApp } from '../../hooks/useApp';
-import { Refusal } from '../../lib/app/command';
-import { StorageError } from '../../lib/storage/errors';
+import { messageOf } from '../../lib/app/command';
 import type { OnProgress } from '../../utils/inBatches';
 
 /** Work that can take a while, and whose failure stays on the screen. */
@@ -32,7 +31,7 @@ export function useJob(): Job {
         await work((fraction) => percent.setState(Math.floor(fraction * 20) * 5));
       } catch (error) {
         haptics.refused();
-        setProblem(error instanceof Refusal || error instanceof StorageError ? error.message : otherwise);
+        setProblem(messageOf(error, otherwise));
       }
       setBusy(false);
       percent.setState(null);

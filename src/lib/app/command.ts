@@ -1,5 +1,6 @@
 import type { Device } from '../device/device';
 import type { Draft } from '../storage/draft';
+import { StorageError } from '../storage/errors';
 
 export interface Context {
   draft: Draft;
@@ -23,4 +24,9 @@ export class Refusal extends Error {
     super(message);
     this.field = field;
   }
+}
+
+/** What to tell the user of a failure. `otherwise` serves for one that has no words meant for them. */
+export function messageOf(error: unknown, otherwise: string): string {
+  return error instanceof Refusal || error instanceof StorageError ? error.message : otherwise;
 }
