@@ -1,4 +1,5 @@
 import { formatHours } from '../../utils/format';
+import { exactHours } from '../../utils/requirementSentences';
 import type { Context } from '../app/command';
 import { requirementOf, setupOf } from '../logbook/requirement';
 import { readTotals, tally, type Totals } from '../logbook/totals';
@@ -7,7 +8,7 @@ import type { Draft } from '../storage/draft';
 
 export function progressReply({ counted }: Totals, setup: Setup): string {
   const { totalHours } = requirementOf(setup);
-  return `You have ${formatHours(counted.total)} of ${totalHours} hours, ${formatHours(counted.night)} at night.`;
+  return `You have ${formatHours(counted.total)} of ${exactHours(totalHours)} hours, ${formatHours(counted.night)} at night.`;
 }
 
 /** Siri answers "Check progress" before any JavaScript runs, so its reply is kept ready. */
