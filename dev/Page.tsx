@@ -38,8 +38,8 @@ function contentOf(boot: Boot): ReactNode {
   }
 }
 
-export function Page({ booting }: { booting: StoreApi<Boot> }): ReactNode {
-  const boot = useStore(booting);
+export function Page({ bootStore }: { bootStore: StoreApi<Boot> }): ReactNode {
+  const boot = useStore(bootStore);
   return <View style={styles.page}>{useAppFonts() && contentOf(boot)}</View>;
 }
 
