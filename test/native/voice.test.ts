@@ -56,13 +56,19 @@ describe.each(['ios', 'android'] as const)('on %s', (manner) => {
       expect(phone.snapshot().tracking.live).toMatchObject({ source: 'voice' });
     });
 
-    it('leaves a drive in progress as it is', async () => {
+    it('takes over a detected drive', async () => {
       const phone = await onboardedPhone({ manner });
       await phone.feed(script(phone.now).move(8, 15).fixes());
       const { sessionId, startAt } = phone.snapshot().tracking.live;
 
+      expect(await say(phone, 'log-driving')).toEqual(['Drive started.']);
+      expect(phone.snapshot().tracking.live).toMatchObject({ sessionId, startAt, source: 'voice' });
+    });
+
+    it('reports a drive that the user has already started', async () => {
+      const phone = await onboardedPhone({ manner });
+      await say(phone, 'log-driving');
       expect(await say(phone, 'log-driving')).toEqual(['This drive is already being logged.']);
-      expect(phone.snapshot().tracking.live).toMatchObject({ sessionId, startAt, source: 'auto' });
     });
 
     it('starts nothing before onboarding', async () => {

@@ -2,7 +2,7 @@ import { MINUTE } from '../../constants/time';
 import type { Command } from '../app/command';
 import type { Activity, Fix } from '../detection/types';
 import { autoSaveDue, purgeExpired } from '../logbook/upkeep';
-import { advance } from './coordinator';
+import { advance, setRecordingSource } from './coordinator';
 import { excuseSilence, recordHeartbeat, recordVisit } from './health';
 import { wantsLocation } from './sampling';
 
@@ -40,13 +40,16 @@ export function tick(): Command {
   };
 }
 
+/** Takes over a detected drive. `alreadyRunning` means that the user had started the open drive. */
 export function startDrive(source: 'manual' | 'voice'): Command<{ alreadyRunning: boolean }> {
   return async (context) => {
     // A drive that fell silent hours ago is still open until something ends it.
     await tick()(context);
-    const alreadyRunning = context.draft.read('tracker').recording !== null;
-    if (!alreadyRunning) await advance(context, { kind: 'start', now: context.now }, source);
-    return { alreadyRunning };
+    const { recording } = context.draft.read('tracker');
+    if (recording && recording.source !== 'auto') return { alreadyRunning: true };
+    await advance(context, { kind: 'start', now: context.now });
+    await setRecordingSource(context, source);
+    return { alreadyRunning: false };
   };
 }
 

@@ -15,19 +15,29 @@ export function updateTracker({ draft }: Context, change: Partial<TrackerState>)
   draft.write('tracker', { ...draft.read('tracker'), ...change });
 }
 
-async function begin(context: Context, source: Source, startAt: number): Promise<void> {
-  const sessionId = await beginRecording(context, source, startAt);
-  updateTracker(context, { recording: { sessionId, source, startAt } });
+async function openRecording(context: Context, startAt: number): Promise<void> {
+  const sessionId = await beginRecording(context, 'auto', startAt);
+  updateTracker(context, { recording: { sessionId, source: 'auto', startAt } });
+}
+
+/** Every recording opens with source `auto`. This attributes the open one to the user's command. */
+export async function setRecordingSource(context: Context, source: Source): Promise<void> {
+  const { draft, now } = context;
+  const { recording } = draft.read('tracker');
+  const session = recording && (await draft.session(recording.sessionId));
+  if (!session) throw new Error(`Cannot set source "${source}": no session is recording`);
+  draft.putSession({ ...session, source, updatedAt: now });
+  updateTracker(context, { recording: { ...recording, source } });
 }
 
 /** A drive that the user has already dealt with stays as it is, and a new one starts where it ended. */
-async function resume(context: Context, endedAt: number): Promise<void> {
+async function resumeRecording(context: Context, endedAt: number): Promise<void> {
   const [last, ...earlier] = context.draft.read('tracker').decisions;
   if (last && (await reopenRecording(context, last.sessionId))) {
     const { sessionId, startAt } = last;
     updateTracker(context, { recording: { sessionId, source: 'auto', startAt }, decisions: earlier });
   } else {
-    await begin(context, 'auto', endedAt);
+    await openRecording(context, endedAt);
   }
 }
 
@@ -43,9 +53,9 @@ function conclude(context: Context, sessionId: string, span: Span, outcome: Deci
   updateTracker(context, { recording: null, decisions });
 }
 
-async function apply(context: Context, event: DetectorEvent, input: DetectorInput, source: Source) {
-  if (event.kind === 'started') return begin(context, source, event.startAt);
-  if (event.kind === 'resumed') return resume(context, event.endedAt);
+async function applyEvent(context: Context, event: DetectorEvent, input: DetectorInput): Promise<void> {
+  if (event.kind === 'started') return openRecording(context, event.startAt);
+  if (event.kind === 'resumed') return resumeRecording(context, event.endedAt);
 
   const { draft } = context;
   const { recording } = draft.read('tracker');
@@ -75,13 +85,9 @@ async function apply(context: Context, event: DetectorEvent, input: DetectorInpu
 }
 
 /** Gives the detector one input, and carries what it decides into the logbook. */
-export async function advance(
-  context: Context,
-  input: DetectorInput,
-  source: Source = 'auto',
-): Promise<void> {
+export async function advance(context: Context, input: DetectorInput): Promise<void> {
   const before = context.draft.read('tracker').detector;
   const { state, events } = detect(before, input, context.uptime);
   if (state !== before) updateTracker(context, { detector: state });
-  for (const event of events) await apply(context, event, input, source);
+  for (const event of events) await applyEvent(context, event, input);
 }
