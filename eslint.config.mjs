@@ -12,6 +12,16 @@ const frameworks = { regex: '^(react|expo|@expo)', message: 'This folder is pure
 const sql = { regex: '/storage/(?!errors)', message: 'Screens send commands and read the snapshot.' };
 const alert = { name: 'react-native', importNames: ['Alert'], message: 'Use the confirmation sheet.' };
 
+// Node and Chromium implement these, so a call would pass every test and throw only on a phone.
+const missingFromHermes = [
+  { property: 'toSorted', message: 'Hermes has no toSorted. Use [...items].sort().' },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+    message: 'Hermes does not implement it.',
+  },
+];
+
 const forbidImports = (files, ...patterns) => ({
   files,
   ignores: TESTS,
@@ -38,6 +48,7 @@ export default defineConfig([
     rules: {
       // A log line is the easiest way for a coordinate to leave the app.
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...missingFromHermes],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
