@@ -12,7 +12,8 @@ export function TextField({ label, labelHidden, hint, error, ...input }: Props):
   const [focused, setFocused] = useState(false);
   const field = useRef<View>(null);
   const revealer = useContext(RevealContext);
-  const textStyle = useTextStyle('body', 'text');
+  // With a lineHeight, a single-line input on iOS draws its value too low and truncates it at a hyphen.
+  const textStyle = useTextStyle('body', 'text', { autoLineHeight: !input.multiline });
   const box = fieldBox(error ? 'wrong' : focused ? 'focused' : 'resting') as TextStyle[];
 
   function noteFocus(hasFocus: boolean): void {

@@ -12,6 +12,7 @@ import { differenceSentence, goalSentence, targetOf } from '../../utils/progress
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { TextWithSuffix } from '../common/TextWithSuffix';
 import { Touchable } from '../common/Touchable';
 import { Ring } from './Ring';
 
@@ -43,14 +44,9 @@ export function Rings({ goals, totals }: { goals: Goals; totals: Totals }): Reac
       <View style={[styles.rings, !stacked && styles.across]}>
         <Touchable aria-label={spoken(total)} onPress={openProgress} style={styles.total}>
           <Ring progress={total.progress} size={sizes.total} thickness={sizes.total / 12} color="accent">
-            <Text variant={sizes.figure}>
+            <TextWithSuffix variant={sizes.figure} suffix={fitsAcross ? `/${target}` : ''}>
               {done}
-              {fitsAcross && (
-                <Text variant="caption" color="secondary">
-                  /{target}
-                </Text>
-              )}
-            </Text>
+            </TextWithSuffix>
             <Text variant="caption" color="secondary">
               {fitsAcross ? 'hours' : `of ${target} h`}
             </Text>
@@ -85,12 +81,9 @@ function PartRing({ goal, totalMin, size }: { goal: Goal; totalMin: number; size
         <Icon name={icon} size={18} color={tone} />
       </Ring>
       <View style={styles.rest}>
-        <Text variant="action">
+        <TextWithSuffix variant="action" suffix={required ? `/${targetOf(goal)}` : ' h'}>
           {formatHours(goal.doneMin)}
-          <Text variant="caption" color="secondary">
-            {required ? `/${targetOf(goal)}` : ' h'}
-          </Text>
-        </Text>
+        </TextWithSuffix>
         <Text variant="caption" color="secondary">
           {label}
         </Text>

@@ -14,6 +14,7 @@ import { Entrance } from '../common/Entrance';
 import { Icon } from '../common/Icon';
 import { SectionHeading } from '../common/Section';
 import { Text } from '../common/Text';
+import { TextWithSuffix } from '../common/TextWithSuffix';
 
 export function StillToDrive({ goals }: { goals: Goals }): ReactNode {
   const { formats } = useApp();
@@ -26,10 +27,9 @@ export function StillToDrive({ goals }: { goals: Goals }): ReactNode {
   return (
     <Card style={styles.tight}>
       <SectionHeading title="Still to drive" />
-      <Text variant="hero">
+      <TextWithSuffix variant="hero" suffix={left === '1' ? ' hour' : ' hours'} suffixVariant="body">
         {left}
-        <Text color="secondary"> {left === '1' ? 'hour' : 'hours'}</Text>
-      </Text>
+      </TextWithSuffix>
       <Text color="secondary">
         {goals.total.leftMin > 0
           ? paceSentence(pace, today, formats)
