@@ -71,19 +71,39 @@ describe("a drive's notification", () => {
     await usualDrive(phone);
     expect(phone.shown).toMatchObject([{ silent: false }]);
   });
+});
 
-  test('is not sent for a trip that was rejected twice before', async () => {
+describe('a trip that was rejected twice before', () => {
+  async function createPhoneWithRegularTrip() {
     const phone = await onboardedPhone();
-    const firstDay = phone.now;
+    const firstStartAt = phone.now;
     for (const day of [1, 2]) {
       await usualDrive(phone);
       await phone.send(removeSessions([phone.snapshot().pending[0].id], 'passenger'));
-      await phone.wait(firstDay + day * DAY - phone.now);
+      await phone.wait(firstStartAt + day * DAY - phone.now);
     }
-    await usualDrive(phone);
+    const shownCount = phone.shown.length;
+    return { phone, getNewTitles: () => titles(phone.shown.slice(shownCount)) };
+  }
+
+  test.each([
+    ['fixes show it parked', 10],
+    ['fixes stop at its destination', 0],
+  ])('sends no notification when %s', async (_, parkedMinutes) => {
+    const { phone, getNewTitles } = await createPhoneWithRegularTrip();
+    await phone.feed(script(phone.now).move(20, 15).still(parkedMinutes).fixes());
     await phone.wait(HOUR);
-    expect(phone.snapshot().pending).toMatchObject([{ doubt: 'regular-trip' }]);
-    expect(phone.shown).toHaveLength(2);
+
+    expect((await relaunched(phone)).pending).toMatchObject([{ doubt: 'regular-trip' }]);
+    expect(getNewTitles()).toEqual([]);
+  });
+
+  test('sends the scheduled notification when fixes stop beyond its destination', async () => {
+    const { phone, getNewTitles } = await createPhoneWithRegularTrip();
+    await phone.feed(script(phone.now).move(25, 15).fixes());
+    await phone.wait(10 * MINUTE);
+
+    expect(getNewTitles()).toEqual(['Drive finished']);
   });
 });
 

@@ -1,4 +1,5 @@
 import { LONGEST_DRIVE } from '../../constants/time';
+import { coarse } from '../conditions/geo';
 import type { DriveClock } from './clock';
 import { remindAt } from './manual';
 import { awaitedSighting, readUntil, type Pipeline } from './pipeline';
@@ -34,6 +35,7 @@ function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
       distanceM: trip?.odometer.metres ?? 0,
       startedByUser: true,
       lastMovedAt: trip && trip.travelledM > 0 ? movedAt(trip) : null,
+      endPlace: trip && coarse(trip.movement.moved),
       endsBySilenceAt: startAt + LONGEST_DRIVE - offset,
       remindAt: remindAt(journey) - offset,
     };
@@ -46,6 +48,7 @@ function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
     distanceM: trip.odometer.metres,
     startedByUser: false,
     lastMovedAt: movedAt(trip),
+    endPlace: coarse(trip.movement.moved),
     endsBySilenceAt: verdictOn(trip).kind === 'ended' ? endsAt - offset : null,
     remindAt: null,
   };

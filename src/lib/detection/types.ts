@@ -53,6 +53,8 @@ export interface OpenDrive {
   startedByUser: boolean;
   /** When the car last moved, or null while it has not been seen to. */
   lastMovedAt: number | null;
+  /** Where the car last moved, to about a kilometre. Null without fixes. */
+  endPlace: Position | null;
   /** When the drive will count as ended if no more fixes come. Null while it would be dropped as short. */
   endsBySilenceAt: number | null;
   /** When a drive that the user started deserves a reminder that it is still running. */

@@ -46,10 +46,10 @@ export async function finishRecording(
   return session;
 }
 
-/** Returns false if the drive has been dealt with, and so must stay closed. */
-export async function reopenRecording({ draft, now }: Context, id: string): Promise<boolean> {
+/** Resolves to the session as it was, or to null if it is no longer pending and must stay closed. */
+export async function reopenRecording({ draft, now }: Context, id: string): Promise<Session | null> {
   const session = await draft.session(id);
-  if (session?.status !== 'pending') return false;
+  if (session?.status !== 'pending') return null;
   draft.putSession({ ...session, status: 'recording', endAt: null, doubt: null, updatedAt: now });
-  return true;
+  return session;
 }

@@ -9,10 +9,13 @@ const SAME_TIME_MIN = 60;
 const REJECTIONS_TO_DOUBT = 2;
 const MOST_REMEMBERED = 60;
 
+/** The fields of a session that identify its trip. An open drive has them too. */
+type TripFields = Pick<Session, 'id' | 'source' | 'startAt' | 'startOffsetMin' | 'startPlace' | 'endPlace'>;
+
 const samePlace = (a: Position, b: Position): boolean => metresBetween(a, b) <= SAME_PLACE_M;
 
 /** Null for a round trip, which is what practice drives usually are. */
-function tripOf({ id, startPlace, endPlace, startAt, startOffsetMin }: Session): RejectedTrip | null {
+function tripOf({ id, startPlace, endPlace, startAt, startOffsetMin }: TripFields): RejectedTrip | null {
   if (!startPlace || !endPlace || samePlace(startPlace, endPlace)) return null;
   return { sessionId: id, from: startPlace, to: endPlace, minuteOfDay: minuteOfDay(startAt, startOffsetMin) };
 }
@@ -24,7 +27,7 @@ function alike(a: RejectedTrip | null, b: RejectedTrip | null): boolean {
   return sameTime && samePlace(a.from, b.from) && samePlace(a.to, b.to);
 }
 
-export function matchesRejections(rejections: readonly RejectedTrip[], session: Session): boolean {
+export function matchesRejections(rejections: readonly RejectedTrip[], session: TripFields): boolean {
   const trip = session.source === 'auto' ? tripOf(session) : null;
   return rejections.filter((rejected) => alike(rejected, trip)).length >= REJECTIONS_TO_DOUBT;
 }

@@ -27,9 +27,11 @@ const UNKNOWN_ACCESS: Access = {
   locationServices: true,
 };
 
-function liveDrive({ draft, outlook: { drive, phase } }: Situation): LiveDrive | null {
+function getLiveDrive({ draft, outlook: { drive, phase } }: Situation): LiveDrive | null {
   const { recording } = draft.read('tracker');
-  return drive && recording && { ...recording, distanceM: drive.distanceM, phase };
+  if (!drive || !recording) return null;
+  const { sessionId, source, startAt } = recording;
+  return { sessionId, source, startAt, distanceM: drive.distanceM, phase };
 }
 
 /** It remembers what it last told the phone, so that a usual wake makes no native call. */
@@ -81,7 +83,7 @@ export function createAligner(device: Device): Aligner {
       });
       return {
         access,
-        live: liveDrive(situation),
+        live: getLiveDrive(situation),
         health: healthOf(situation, running),
         lastFixAt: tracker.heartbeat?.at ?? null,
         decisions: tracker.decisions,

@@ -1,13 +1,13 @@
 import { MINUTE } from '../../constants/time';
 import type { Context } from '../app/command';
-import type { Span } from '../conditions/geo';
+import { coarse, type Span, type TrackPoint } from '../conditions/geo';
 import { detect } from '../detection/detector';
 import type { DetectorEvent, DetectorInput } from '../detection/types';
 import { beginRecording, finishRecording, reopenRecording } from '../logbook/recording';
 import type { Source } from '../logbook/types';
 import { purgeExpired } from '../logbook/upkeep';
 import type { Decision } from './status';
-import type { TrackerState } from './trackerState';
+import type { Recording, TrackerState } from './trackerState';
 
 const DECISIONS_KEPT = 6;
 
@@ -17,7 +17,7 @@ export function updateTracker({ draft }: Context, change: Partial<TrackerState>)
 
 async function openRecording(context: Context, startAt: number): Promise<void> {
   const sessionId = await beginRecording(context, 'auto', startAt);
-  updateTracker(context, { recording: { sessionId, source: 'auto', startAt } });
+  updateTracker(context, { recording: { sessionId, source: 'auto', startAt, startPlace: null } });
 }
 
 /** Every recording opens with source `auto`. This attributes the open one to the user's command. */
@@ -33,12 +33,19 @@ export async function setRecordingSource(context: Context, source: Source): Prom
 /** A drive that the user has already dealt with stays as it is, and a new one starts where it ended. */
 async function resumeRecording(context: Context, endedAt: number): Promise<void> {
   const [last, ...earlier] = context.draft.read('tracker').decisions;
-  if (last && (await reopenRecording(context, last.sessionId))) {
-    const { sessionId, startAt } = last;
-    updateTracker(context, { recording: { sessionId, source: 'auto', startAt }, decisions: earlier });
-  } else {
-    await openRecording(context, endedAt);
-  }
+  const session = last && (await reopenRecording(context, last.sessionId));
+  if (!session) return openRecording(context, endedAt);
+  const { id: sessionId, startAt, startPlace } = session;
+  updateTracker(context, {
+    recording: { sessionId, source: 'auto', startAt, startPlace },
+    decisions: earlier,
+  });
+}
+
+function appendPoints(context: Context, recording: Recording, points: TrackPoint[]): void {
+  context.draft.addPoints(recording.sessionId, points);
+  if (!recording.startPlace)
+    updateTracker(context, { recording: { ...recording, startPlace: coarse(points[0]) } });
 }
 
 function conclude(context: Context, sessionId: string, span: Span, outcome: Decision['outcome']): void {
@@ -63,7 +70,7 @@ async function applyEvent(context: Context, event: DetectorEvent, input: Detecto
   const { sessionId, startAt } = recording;
   switch (event.kind) {
     case 'points':
-      return draft.addPoints(sessionId, event.points);
+      return appendPoints(context, recording, event.points);
     case 'dropped':
       draft.purgeSession(sessionId);
       return conclude(context, sessionId, event, event.reason);

@@ -1,11 +1,12 @@
 import { HOUR, MINUTE } from '../../constants/time';
 import { outlook } from '../detection/detector';
-import type { Outlook } from '../detection/types';
+import type { OpenDrive } from '../detection/types';
 import type { HeldNotice, Notice } from '../device/notifier';
+import { matchesRejections } from '../logbook/regularTrips';
 import { fallbackNotice, LEFT_RUNNING_NOTICE, REOPEN_NOTICE, reviewNotice, storageNotice } from './notices';
 import { LONG_SILENCE } from './health';
 import type { Situation } from './situation';
-import type { Recording } from './trackerState';
+import type { Recording, TrackerState } from './trackerState';
 
 export interface PlannedNotice {
   notice: Notice;
@@ -20,12 +21,23 @@ function roundUp(at: number, step: number): number {
   return Math.ceil(at / step) * step;
 }
 
+/** Whether the open drive would be a regular trip if it ended at its current position. */
+function wouldBeRegularTrip({ draft, device }: Situation, recording: Recording, drive: OpenDrive): boolean {
+  return matchesRejections(draft.read('rejectedTrips'), {
+    ...recording,
+    id: recording.sessionId,
+    startOffsetMin: device.clock.utcOffsetMin(recording.startAt),
+    endPlace: drive.endPlace,
+  });
+}
+
 /** What must show even if no more fixes come, and so no code runs. */
-function openDriveNotices(recording: Recording | null, { drive, phase }: Outlook): PlannedNotice[] {
+function planOpenDriveNotices(situation: Situation, { recording, detector }: TrackerState): PlannedNotice[] {
+  const { drive, phase } = outlook(detector);
   if (!drive || !recording) return [];
   const { endsBySilenceAt: endsAt, remindAt } = drive;
   const planned: PlannedNotice[] = [];
-  if (endsAt !== null) {
+  if (endsAt !== null && !wouldBeRegularTrip(situation, recording, drive)) {
     // While fixes come from a parked car, the next one ends the drive. The fallback leaves it time to.
     const at = phase === 'stopping' ? endsAt + MINUTE : roundUp(endsAt, MINUTE);
     planned.push({ notice: fallbackNotice(recording.sessionId), at });
@@ -34,9 +46,9 @@ function openDriveNotices(recording: Recording | null, { drive, phase }: Outlook
   return planned;
 }
 
-function fallbackWasDue({ before, now }: Situation, sessionId: string): boolean {
-  const scheduled = openDriveNotices(before.tracker.recording, outlook(before.tracker.detector));
-  return scheduled.some(({ notice, at }) => notice.sessionId === sessionId && at <= now);
+function wasFallbackDue(situation: Situation, sessionId: string): boolean {
+  const scheduled = planOpenDriveNotices(situation, situation.before.tracker);
+  return scheduled.some(({ notice, at }) => notice.sessionId === sessionId && at <= situation.now);
 }
 
 async function reviewNotices(situation: Situation, held: HeldNotice[]): Promise<PlannedNotice[]> {
@@ -49,7 +61,7 @@ async function reviewNotices(situation: Situation, held: HeldNotice[]): Promise<
     if (id === null || id === recording?.sessionId) continue;
     const session = await draft.session(id);
     if (session?.status !== 'pending' || session.doubt === 'regular-trip') continue;
-    const fresh = justEnded.some(({ sessionId }) => sessionId === id) && !fallbackWasDue(situation, id);
+    const fresh = justEnded.some(({ sessionId }) => sessionId === id) && !wasFallbackDue(situation, id);
     // Only a drive seen to end means a parked car. Late news may come as the next drive sets off.
     const parked = fresh && situation.outlook.phase === 'idle';
     planned.push({ notice: reviewNotice(session, !parked || device.lifecycle.isOnScreen()), at: now, fresh });
@@ -82,7 +94,7 @@ function reopenNotices(situation: Situation, held: HeldNotice[]): PlannedNotice[
 export async function planNotices(situation: Situation, held: HeldNotice[]): Promise<PlannedNotice[]> {
   return [
     ...(await reviewNotices(situation, held)),
-    ...openDriveNotices(situation.draft.read('tracker').recording, situation.outlook),
+    ...planOpenDriveNotices(situation, situation.draft.read('tracker')),
     ...storageNotices(situation),
     ...reopenNotices(situation, held),
   ];

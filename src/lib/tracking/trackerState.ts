@@ -17,6 +17,8 @@ export interface Recording {
   source: Source;
   /** Later than the drive's own start when the first part of it has already been dealt with. */
   startAt: number;
+  /** The session's first point, to about a kilometre. Null until it has one. */
+  startPlace: Position | null;
 }
 
 export interface TrackerState {
