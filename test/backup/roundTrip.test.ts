@@ -9,7 +9,13 @@ import { addSession, saveParts, saveSession } from '../../src/lib/logbook/saving
 import { bringForward, defineNight, setPreferences } from '../../src/lib/logbook/settings';
 import { deleteSupervisor, editSupervisor } from '../../src/lib/logbook/supervisors';
 import { hourJustGone, typedTimesOf } from '../../src/lib/logbook/typedTimes';
-import { deleteAllData, startDrive, stopDrive, tick } from '../../src/lib/tracking/commands';
+import {
+  comeToForeground,
+  deleteAllData,
+  startDrive,
+  stopDrive,
+  tick,
+} from '../../src/lib/tracking/commands';
 import { PAPER_HOURS } from '../export/madeUp';
 import { drive, phoneIn, typeIn } from '../logbook';
 import { script } from '../phone/script';
@@ -41,6 +47,7 @@ const ACTIONS = {
   typeIn: (phone, _, edit) =>
     phone.send(addSession({ ...edit, times: typedTimesOf(hourJustGone(phone.app.device.clock)) })),
   waitADay: (phone) => phone.wait(DAY).then(() => phone.send(tick())),
+  expireRemovals: (phone) => phone.wait(31 * DAY).then(() => phone.send(comeToForeground())),
   review: onOneOf('pending', saveSession),
   split: onOneOf('pending', (id, edit, { startAt, endAt }) =>
     saveParts(

@@ -18,8 +18,8 @@ import { dayFromIso, type DayRange } from '../../src/utils/localTime';
 const FIRST_START = Date.parse('2023-01-01T07:30+10:00');
 
 const SUPERVISORS: Supervisor[] = [
-  { id: 'mum', name: 'Mum', licence: '12345678', lastUsedAt: FIRST_START + HOUR },
-  { id: 'dad', name: 'Dad', licence: '', lastUsedAt: FIRST_START },
+  { id: 'mum', name: 'Mum', licence: '12345678', lastUsedAt: FIRST_START + HOUR, editedAt: 0 },
+  { id: 'dad', name: 'Dad', licence: '', lastUsedAt: FIRST_START, editedAt: 0 },
 ];
 
 export const PAPER_HOURS: BroughtForward = {
@@ -72,6 +72,8 @@ function driveAt(index: number, changes: Partial<Session> = {}): Session {
     removal: null,
     createdAt: startAt,
     updatedAt: endAt,
+    reviewedAt: endAt,
+    userActionAt: endAt,
     ...changes,
   };
 }
@@ -95,6 +97,7 @@ export function madeUpLogbook({ drives, preset = '', settings, each }: Recipe): 
     sessions: Array.from({ length: drives }, (_, index) => driveAt(index, each?.(index))),
     supervisors: SUPERVISORS,
     rejectedTrips: [],
+    tombstones: [],
   };
 }
 

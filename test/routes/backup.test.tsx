@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { DAY } from '../../src/constants/time';
 import { LARGEST_BACKUP_BYTES } from '../../src/lib/backup/format';
-import { bringForward } from '../../src/lib/logbook/settings';
+import { removeSessions } from '../../src/lib/logbook/removal';
+import { bringForward, defineNight } from '../../src/lib/logbook/settings';
 import { backUp, everythingOn } from '../backup/backups';
 import { PAPER_HOURS } from '../export/madeUp';
 import { phoneIn, typeIn } from '../logbook';
@@ -75,6 +77,32 @@ test('the preview warns when hours typed in on the phone may be the backup’s o
   await chooseInSettings(phone, file);
   expect(screen.getByText('Leave out its 22 h brought forward')).toBeVisible();
   expect(screen.getByText(/or they will count twice/)).toBeVisible();
+});
+
+test('the preview does not announce a new night when only unused fixed hours differ', async () => {
+  const source = await phoneIn('AU-NSW');
+  await source.send(defineNight({ nightMode: 'fixed', nightStart: '17:00' }));
+  await source.send(defineNight({ nightMode: 'solar' }));
+  await typeIn(source, '2027-02-27 10:00-11:00');
+  const file = await backUp(source);
+  const phone = await phoneIn('AU-NSW');
+  await mountApp(phone);
+  await chooseInSettings(phone, file);
+  expect(screen.getByText('Keep this phone’s settings')).toBeVisible();
+  expect(screen.queryByText(/the hours of night/)).toBeNull();
+});
+
+test('the preview says that a purged drive returns to Recently removed', async () => {
+  const phone = await onboardedPhone();
+  const id = await typeIn(phone, '2027-02-27 10:00-11:00');
+  const file = await backUp(phone);
+  await phone.send(removeSessions([id], 'deleted'));
+  await phone.wait(31 * DAY);
+  await phone.open();
+  await mountApp(phone);
+  await chooseInSettings(phone, file);
+  expect(screen.getByText('Put 1 drive in Recently removed')).toBeVisible();
+  expect(screen.queryByText(/^Take your total/)).toBeNull();
 });
 
 test('one drive that was stored wrongly does not cost the rest of the backup', async () => {

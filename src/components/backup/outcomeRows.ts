@@ -1,7 +1,7 @@
-import { sameNight } from '../../lib/backup/mergeSetup';
 import type { Outcome } from '../../lib/backup/outcome';
 import type { Backup } from '../../lib/backup/types';
 import { requirementOf } from '../../lib/logbook/requirement';
+import { isSameNight } from '../../lib/logbook/settings';
 import { tally } from '../../lib/logbook/totals';
 import type { Setup } from '../../lib/logbook/types';
 import { counted, formatDuration } from '../../utils/format';
@@ -11,7 +11,9 @@ import type { RowProps } from '../common/Row';
 
 const earlierMin = ({ settings }: Setup): number => settings.broughtForward?.totalMin ?? 0;
 
-function driveRows({ added, updated, removed, overlapping }: Outcome): (RowProps | false)[] {
+function createChangeRows(outcome: Outcome): (RowProps | false)[] {
+  const { added, updated, removed, addedAsRemoved, overlapping, addedTombstones, updatedSupervisors } =
+    outcome;
   return [
     added > 0 && { icon: 'add-circle-outline', title: `Add ${counted(added, 'drive')}` },
     updated > 0 && {
@@ -24,10 +26,25 @@ function driveRows({ added, updated, removed, overlapping }: Outcome): (RowProps
       title: `Move ${counted(removed, 'drive')} to Recently removed`,
       detail: 'As in the backup.',
     },
+    addedAsRemoved > 0 && {
+      icon: 'trash-outline',
+      title: `Put ${counted(addedAsRemoved, 'drive')} in Recently removed`,
+      detail: 'A drive you removed counts again only if you restore it from there.',
+    },
     overlapping > 0 && {
       icon: 'help-circle-outline',
       title: `Hold ${counted(overlapping, 'overlapping drive')} for review`,
       detail: 'No minute counts twice.',
+    },
+    addedTombstones > 0 && {
+      icon: 'remove-circle-outline',
+      title: `Remember ${counted(addedTombstones, 'drive')} removed for good`,
+      detail: 'An older backup won’t add that time back.',
+    },
+    updatedSupervisors > 0 && {
+      icon: 'person-outline',
+      title: `Update ${counted(updatedSupervisors, 'supervisor')}`,
+      detail: 'With the name or licence number in the backup.',
     },
   ];
 }
@@ -77,7 +94,7 @@ function settingsRow({ kinship, before, after }: Outcome): RowProps {
   const requirement = requirementOf(after);
   const filled = [
     before.settings.learnerName !== after.settings.learnerName && 'the learner’s name',
-    !sameNight(before, after) && 'the hours of night',
+    !isSameNight(before.settings, after.settings) && 'the hours of night',
     before.settings.rulesOff.length !== after.settings.rulesOff.length && 'which rules are off',
   ].filter(Boolean);
   const target = `${requirement.label}: ${targetSentence(requirement)}.`;
@@ -99,7 +116,7 @@ export function outcomeRows(outcome: Outcome, backup: Backup): RowProps[] {
   };
   const rows = outcome.changesAnything
     ? [
-        ...driveRows(outcome),
+        ...createChangeRows(outcome),
         earlierHoursRow(outcome, backup),
         doubleCountRow(outcome, backup),
         settingsRow(outcome),

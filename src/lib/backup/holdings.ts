@@ -10,6 +10,7 @@ export async function holdingsOf(draft: Draft): Promise<Holdings> {
     sessions: await allSessions(draft),
     supervisors: await draft.supervisors(),
     rejectedTrips: draft.read('rejectedTrips'),
+    tombstones: await draft.readTombstones(),
   };
 }
 
@@ -20,4 +21,18 @@ export function logbookOf({ settings, requirementSet, sessions }: Holdings): Log
 
 export function byId<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** The rows of `after` that are new or were replaced. Rows are compared by identity. */
+export function findChangedRows<Row>(before: readonly Row[], after: readonly Row[]): Row[] {
+  const unchanged = new Set(before);
+  return after.filter((row) => !unchanged.has(row));
+}
+
+export function findDeletedIds(
+  before: readonly { id: string }[],
+  after: readonly { id: string }[],
+): string[] {
+  const remaining = byId(after);
+  return before.map(({ id }) => id).filter((id) => !remaining.has(id));
 }

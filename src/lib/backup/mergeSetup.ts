@@ -12,16 +12,12 @@ export type Kinship = 'blank' | 'separate' | 'same';
 
 export function kinshipOf(phone: Holdings, backup: Holdings): Kinship {
   if (!phone.settings.onboarded) return 'blank';
-  const held = byId(phone.sessions);
-  return backup.sessions.some(({ id }) => held.has(id)) ? 'same' : 'separate';
+  const onPhone = byId([...phone.sessions, ...phone.tombstones]);
+  return [...backup.sessions, ...backup.tombstones].some(({ id }) => onPhone.has(id)) ? 'same' : 'separate';
 }
 
 function nightOf({ nightMode, nightStart, nightEnd, nightWindow }: Settings): Partial<Settings> {
   return { nightMode, nightStart, nightEnd, nightWindow };
-}
-
-export function sameNight(a: Setup, b: Setup): boolean {
-  return JSON.stringify(nightOf(a.settings)) === JSON.stringify(nightOf(b.settings));
 }
 
 /** What was chosen on the phone stays. The backup fills in what was not. */

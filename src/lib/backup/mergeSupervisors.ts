@@ -1,39 +1,53 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { creditTo, nameKey } from '../logbook/supervisors';
 import type { Session, Supervisor } from '../logbook/types';
 import { byId } from './holdings';
 
 export interface MergedSupervisors {
   supervisors: Supervisor[];
-  /** Gives a drive of either side its supervisor's name and licence number as they now stand. */
-  credit(session: Session): Session;
+  /** Copies the merged name and licence number to `session`. Returns the same object if they match. */
+  updateCredit(session: Session): Session;
 }
 
-/** One with the same id or name is the same person, and keeps the name that they have on the phone. */
+/** The later edit wins. Returns `current` itself if nothing changes. */
+function mergeCopies(current: Supervisor, candidate: Supervisor): Supervisor {
+  const merged = {
+    ...(candidate.editedAt > current.editedAt ? candidate : current),
+    lastUsedAt: Math.max(current.lastUsedAt, candidate.lastUsedAt),
+  };
+  return shallow(merged, current) ? current : merged;
+}
+
+/** `first` keeps its id and spelling, and takes a missing licence number from `second`. */
+function mergeDuplicates(first: Supervisor, second: Supervisor): Supervisor {
+  const lastUsedAt = Math.max(first.lastUsedAt, second.lastUsedAt);
+  return { ...first, licence: first.licence || second.licence, lastUsedAt };
+}
+
+/** Supervisors with the same id or the same name become one. */
 export function mergeSupervisors(
-  held: readonly Supervisor[],
-  offered: readonly Supervisor[],
+  onPhone: readonly Supervisor[],
+  inBackup: readonly Supervisor[],
 ): MergedSupervisors {
-  const merged = byId(held);
-  const idByName = new Map(held.map(({ id, name }) => [nameKey(name), id]));
-  const idOnPhone = new Map<string, string>();
-
-  for (const theirs of offered) {
-    const ours = merged.get(theirs.id) ?? merged.get(idByName.get(nameKey(theirs.name)) ?? '') ?? theirs;
-    const lastUsedAt = Math.max(ours.lastUsedAt, theirs.lastUsedAt);
-    merged.set(ours.id, { ...ours, licence: ours.licence || theirs.licence, lastUsedAt });
-    idByName.set(nameKey(ours.name), ours.id);
-    idOnPhone.set(theirs.id, ours.id);
+  const mergedById = byId(onPhone);
+  for (const candidate of inBackup) {
+    const current = mergedById.get(candidate.id);
+    mergedById.set(candidate.id, current ? mergeCopies(current, candidate) : candidate);
   }
 
-  function credit(session: Session): Session {
-    const { supervisorId: id, supervisorName, supervisorLicence } = session;
-    if (id === null) return session;
-    const supervisor = merged.get(idOnPhone.get(id) ?? id);
-    if (!supervisor) return { ...session, supervisorId: null };
-    const upToDate =
-      supervisor.id === id && supervisor.name === supervisorName && supervisor.licence === supervisorLicence;
-    return upToDate ? session : { ...session, ...creditTo(supervisor) };
+  const mergedByName = new Map<string, Supervisor>();
+  for (const supervisor of mergedById.values()) {
+    const first = mergedByName.get(nameKey(supervisor.name));
+    mergedByName.set(nameKey(supervisor.name), first ? mergeDuplicates(first, supervisor) : supervisor);
   }
 
-  return { supervisors: [...merged.values()], credit };
+  function updateCredit(session: Session): Session {
+    if (session.supervisorId === null) return session;
+    const credited = mergedById.get(session.supervisorId);
+    const supervisor = credited && mergedByName.get(nameKey(credited.name));
+    const updated = { ...session, ...(supervisor ? creditTo(supervisor) : { supervisorId: null }) };
+    return shallow(updated, session) ? session : updated;
+  }
+
+  return { supervisors: [...mergedByName.values()], updateCredit };
 }

@@ -1,5 +1,5 @@
-import type { Logbook } from '../logbook/types';
-import { byId, logbookOf } from './holdings';
+import type { Logbook, Session } from '../logbook/types';
+import { byId, findChangedRows, logbookOf } from './holdings';
 import type { Plan } from './plan';
 import type { Holdings } from './types';
 
@@ -10,30 +10,63 @@ export interface Outcome extends Pick<Plan, 'kinship'> {
   updated: number;
   /** On the phone, but removed in the backup. */
   removed: number;
+  /** Not on the phone, and restored to Recently removed. */
+  addedAsRemoved: number;
   /** Of those added or updated, the ones that will wait for review because their minutes are taken. */
   overlapping: number;
+  addedTombstones: number;
+  /** Supervisors on the phone whose name or licence number changes. */
+  updatedSupervisors: number;
   before: Logbook;
   after: Logbook;
+}
+
+type SessionChange = 'added' | 'updated' | 'removed' | 'addedAsRemoved';
+
+function classifyChange(
+  previous: Session | undefined,
+  next: Session,
+  isTaken: boolean,
+): SessionChange | null {
+  if (!previous) return next.removal ? 'addedAsRemoved' : 'added';
+  if (previous.removal && !next.removal) return 'added';
+  if (!previous.removal && next.removal) return 'removed';
+  return isTaken ? 'updated' : null;
+}
+
+function countUpdatedSupervisors(before: Holdings, after: Holdings): number {
+  const previousById = byId(before.supervisors);
+  return after.supervisors.filter(({ id, name, licence }) => {
+    const previous = previousById.get(id);
+    return previous && (previous.name !== name || previous.licence !== licence);
+  }).length;
 }
 
 function allButDrives({ settings, requirementSet, supervisors, rejectedTrips }: Holdings): string {
   return JSON.stringify([settings, requirementSet, supervisors, rejectedTrips]);
 }
 
-export function outcomeOf({ kinship, before, after, taken }: Plan): Outcome {
-  const [was, willBe] = [before, after].map(({ sessions }) =>
-    sessions.filter(({ status }) => status !== 'discarded'),
+export function summarizePlan({ kinship, before, after, taken }: Plan): Outcome {
+  const previousById = byId(before.sessions);
+  const changes = after.sessions
+    .map((session) => classifyChange(previousById.get(session.id), session, taken.has(session.id)))
+    .filter((change) => change !== null);
+  const countChanges = (kind: SessionChange): number => changes.filter((change) => change === kind).length;
+  const overlapping = after.sessions.filter(
+    ({ id, status, doubt }) => taken.has(id) && status === 'pending' && doubt === 'overlap',
   );
-  const held = byId(was);
-  const arriving = willBe.filter(({ id }) => taken.has(id));
-  const updated = arriving.filter(({ id }) => held.has(id)).length;
+  const addedTombstones = findChangedRows(before.tombstones, after.tombstones).length;
   return {
     kinship,
-    changesAnything: taken.size > 0 || allButDrives(before) !== allButDrives(after),
-    added: arriving.length - updated,
-    updated,
-    removed: was.filter(({ id }) => taken.has(id)).length - updated,
-    overlapping: arriving.filter(({ doubt }) => doubt === 'overlap').length,
+    changesAnything:
+      changes.length > 0 || addedTombstones > 0 || allButDrives(before) !== allButDrives(after),
+    added: countChanges('added'),
+    updated: countChanges('updated'),
+    removed: countChanges('removed'),
+    addedAsRemoved: countChanges('addedAsRemoved'),
+    overlapping: overlapping.length,
+    addedTombstones,
+    updatedSupervisors: countUpdatedSupervisors(before, after),
     before: logbookOf(before),
     after: logbookOf(after),
   };

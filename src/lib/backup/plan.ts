@@ -1,9 +1,10 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { recountNight } from '../logbook/measure';
-import { awaitsReview } from '../logbook/session';
-import type { Session, Supervisor } from '../logbook/types';
-import { daysUntilPurge } from '../logbook/upkeep';
+import { isSameNight } from '../logbook/settings';
+import type { RejectedTrip, Session, Supervisor } from '../logbook/types';
 import { byId, logbookOf } from './holdings';
-import { kinshipOf, mergeSetup, sameNight, type Kinship } from './mergeSetup';
+import { mergeSessions } from './mergeSessions';
+import { kinshipOf, mergeSetup, type Kinship } from './mergeSetup';
 import { mergeSupervisors } from './mergeSupervisors';
 import { settleOverlaps } from './settleOverlaps';
 import type { Holdings } from './types';
@@ -17,59 +18,53 @@ export interface Plan {
   taken: Set<string>;
 }
 
-const isConfirmed = (session: Session): boolean => session.status === 'saved' && !session.unchecked;
-
-/** A drive that the user has worked on can be pending again, after an overlap. */
-function isUntouched(session: Session): boolean {
-  const { supervisorName, notes, edited, overridden, typedIn } = session;
-  return awaitsReview(session) && !(supervisorName || notes || edited || overridden || typedIn);
+interface MergeInput {
+  phone: Holdings;
+  backup: Holdings;
+  kinship: Kinship;
+  /** The sessions that the restore takes from `backup`. */
+  fromBackup: Session[];
 }
 
-/**
- * The later copy wins, except that auto-save, however late, never outranks a drive that the user confirmed.
- * A removal in the backup must be the later one, since the user may have undone it on the phone.
- */
-function replaces(theirs: Session, ours: Session): boolean {
-  if (isUntouched(theirs) && !isUntouched(ours)) return false;
-  if (isConfirmed(theirs) && isUntouched(ours) && ours.doubt !== 'overlap') return true;
-  return theirs.updatedAt > ours.updatedAt;
+/** In the same logbook, a missing supervisor may have been deleted, and is restored only with a session. */
+function selectBackupSupervisors({ phone, backup, kinship, fromBackup }: MergeInput): Supervisor[] {
+  if (kinship !== 'same') return backup.supervisors;
+  const onPhone = byId(phone.supervisors);
+  const creditedIds = new Set(fromBackup.map(({ supervisorId }) => supervisorId));
+  return backup.supervisors.filter(({ id }) => onPhone.has(id) || creditedIds.has(id));
 }
 
-function drivesToTake(phone: Holdings, backup: Holdings, now: number): Session[] {
-  const held = byId(phone.sessions);
-  return backup.sessions.filter((theirs) => {
-    const ours = held.get(theirs.id);
-    if (ours) return replaces(theirs, ours);
-    return !theirs.removal || daysUntilPurge(theirs.removal, now) > 0;
-  });
+/** A rejection follows its session: it is restored with the removal, and dropped with the undo. */
+function mergeRejectedTrips({ phone, backup, kinship, fromBackup }: MergeInput): RejectedTrip[] {
+  const restored = byId(fromBackup);
+  const rejectedIds = new Set(phone.rejectedTrips.map(({ sessionId }) => sessionId));
+  const added = backup.rejectedTrips.filter(
+    ({ sessionId }) => !rejectedIds.has(sessionId) && (kinship !== 'same' || restored.has(sessionId)),
+  );
+  const active = byId(fromBackup.filter(({ removal }) => !removal));
+  const merged = [...added, ...phone.rejectedTrips.filter(({ sessionId }) => !active.has(sessionId))];
+  return shallow(merged, phone.rejectedTrips) ? phone.rejectedTrips : merged;
 }
 
 export function planRestore(phone: Holdings, backup: Holdings, now: number): Plan {
   const kinship = kinshipOf(phone, backup);
   const setup = mergeSetup(phone, backup, kinship);
-  const offered = drivesToTake(phone, backup, now);
-  const taken = new Set(offered.map(({ id }) => id));
+  const { fromPhone, fromBackup, tombstones } = mergeSessions(phone, backup, now);
+  const input = { phone, backup, kinship, fromBackup };
+  const { supervisors, updateCredit } = mergeSupervisors(phone.supervisors, selectBackupSupervisors(input));
 
-  // Into the same logbook, a supervisor or a rejected trip comes only with a drive: the user may have deleted it.
-  const named = new Set(offered.map(({ supervisorId }) => supervisorId));
-  const wanted = ({ id }: Supervisor): boolean => kinship !== 'same' || named.has(id);
-  const { supervisors, credit } = mergeSupervisors(phone.supervisors, backup.supervisors.filter(wanted));
-  const rejected = new Set(phone.rejectedTrips.map(({ sessionId }) => sessionId));
-  const trips = backup.rejectedTrips.filter(
-    ({ sessionId }) => !rejected.has(sessionId) && (kinship !== 'same' || taken.has(sessionId)),
-  );
-
-  const staying = phone.sessions.filter(({ id }) => !taken.has(id)).map(credit);
-  const arriving = offered.map(credit);
-  const logbook = logbookOf({ ...phone, ...setup, sessions: [...staying, ...arriving] });
+  const kept = fromPhone.map(updateCredit);
+  const restored = fromBackup.map(updateCredit);
+  const logbook = logbookOf({ ...phone, ...setup, sessions: [...kept, ...restored] });
   const after = {
     ...setup,
     sessions: settleOverlaps(
-      sameNight(phone, setup) ? staying : recountNight(staying, logbook),
-      sameNight(backup, setup) ? arriving : recountNight(arriving, logbook),
+      isSameNight(phone.settings, setup.settings) ? kept : recountNight(kept, logbook),
+      isSameNight(backup.settings, setup.settings) ? restored : recountNight(restored, logbook),
     ),
     supervisors,
-    rejectedTrips: trips.length > 0 ? [...trips, ...phone.rejectedTrips] : phone.rejectedTrips,
+    rejectedTrips: mergeRejectedTrips(input),
+    tombstones,
   };
-  return { kinship, before: phone, after, taken };
+  return { kinship, before: phone, after, taken: new Set(fromBackup.map(({ id }) => id)) };
 }

@@ -1,7 +1,8 @@
 import type { OnProgress } from '../../utils/inBatches';
 import type { Command, Context } from '../app/command';
-import { holdingsOf } from './holdings';
-import { outcomeOf, type Outcome } from './outcome';
+import { dropsRoute } from '../logbook/removal';
+import { findChangedRows, findDeletedIds, holdingsOf } from './holdings';
+import { summarizePlan, type Outcome } from './outcome';
 import { planRestore, type Plan } from './plan';
 import { trackOf } from './steps';
 import type { Backup } from './types';
@@ -9,36 +10,37 @@ import type { Backup } from './types';
 /** Of the progress bar. Writing takes the rest. */
 const UNPACKING_SHARE = 0.3;
 
-async function planFor({ draft, now }: Context, backup: Backup): Promise<Plan> {
-  // A drive that was pending in the backup may have been reopened since.
-  const inProgress = draft.read('tracker').recording?.sessionId;
-  const sessions = backup.sessions.filter(({ id }) => id !== inProgress);
-  return planRestore(await holdingsOf(draft), { ...backup, sessions }, now);
-}
-
-function changed<Row>(before: readonly Row[], after: readonly Row[]): Row[] {
-  const untouched = new Set(before);
-  return after.filter((row) => !untouched.has(row));
+async function createPlan({ draft, now }: Context, backup: Backup): Promise<Plan> {
+  // A session that was pending in the backup may have been reopened since.
+  const recordingId = draft.read('tracker').recording?.sessionId;
+  const sessions = backup.sessions.filter(({ id }) => id !== recordingId);
+  const tombstones = backup.tombstones.filter(({ id }) => id !== recordingId);
+  return planRestore(await holdingsOf(draft), { ...backup, sessions, tombstones }, now);
 }
 
 /** Says what `restoreBackup` would do, and changes nothing. */
 export function previewRestore(backup: Backup): Command<Outcome> {
-  return async (context) => outcomeOf(await planFor(context, backup));
+  return async (context) => summarizePlan(await createPlan(context, backup));
 }
 
 /** Merges a backup into the logbook in one transaction. If that fails, it throws and nothing has changed. */
 export function restoreBackup(backup: Backup, onProgress?: OnProgress): Command {
   return async (context) => {
     const { draft } = context;
-    const { before, after, taken } = await planFor(context, backup);
+    const { before, after, taken } = await createPlan(context, backup);
     for (const record of ['settings', 'requirementSet', 'rejectedTrips'] as const) {
       if (after[record] !== before[record]) draft.write(record, after[record]);
     }
-    changed(before.supervisors, after.supervisors).forEach(draft.putSupervisor);
+    findChangedRows(before.supervisors, after.supervisors).forEach(draft.putSupervisor);
+    findDeletedIds(before.supervisors, after.supervisors).forEach(draft.deleteSupervisor);
+    findChangedRows(before.tombstones, after.tombstones).forEach(draft.putTombstone);
+    findDeletedIds(before.tombstones, after.tombstones).forEach(draft.deleteTombstone);
 
-    const sessions = changed(before.sessions, after.sessions);
+    const sessions = findChangedRows(before.sessions, after.sessions);
     for (const [index, session] of sessions.entries()) {
-      if (taken.has(session.id)) {
+      if (session.removal && dropsRoute(session.removal.reason)) {
+        draft.dropPoints(session.id);
+      } else if (taken.has(session.id)) {
         // This read also lets the screen draw. A timer would not do: Android halts them in the background.
         if (await draft.session(session.id)) draft.dropPoints(session.id);
         draft.addPoints(session.id, trackOf(backup.tracks.get(session.id) ?? []));

@@ -2,7 +2,14 @@ import * as v from 'valibot';
 import { HOUR, LONGEST_DRIVE, MINUTE } from '../../constants/time';
 import { dayFromIso, isoOfDay, MINUTES_PER_DAY } from '../../utils/localTime';
 import { LONGEST_LICENCE, LONGEST_NAME, LONGEST_NOTES, MOST_HOURS } from '../logbook/inputs';
-import type { RejectedTrip, RequirementSet, Session, Settings, Supervisor } from '../logbook/types';
+import type {
+  RejectedTrip,
+  RequirementSet,
+  Session,
+  Settings,
+  Supervisor,
+  Tombstone,
+} from '../logbook/types';
 import { APP } from './format';
 import { areSteps } from './steps';
 import type { Steps } from './types';
@@ -21,6 +28,7 @@ const offsetMin = v.pipe(between(-MINUTES_PER_DAY, MINUTES_PER_DAY), v.integer()
 const hours = between(0, MOST_HOURS);
 const minutes = between(0, MOST_HOURS * 60);
 const clockTime = v.pipe(v.string(), v.isoTime());
+const removalReason = v.picklist(['deleted', 'discarded', 'passenger']);
 const position = v.object({ lat: between(-90, 90), lon: between(-180, 180) });
 
 /** The pattern of a date lets 31 February through. */
@@ -70,6 +78,7 @@ const supervisor: v.GenericSchema<Supervisor> = v.object({
   name: v.pipe(text(LONGEST_NAME), v.nonEmpty()),
   licence: text(LONGEST_LICENCE),
   lastUsedAt: instant,
+  editedAt: instant,
 });
 
 const rejectedTrip: v.GenericSchema<RejectedTrip> = v.object({
@@ -78,6 +87,8 @@ const rejectedTrip: v.GenericSchema<RejectedTrip> = v.object({
   to: position,
   minuteOfDay: v.pipe(between(0, MINUTES_PER_DAY), v.integer()),
 });
+
+const tombstone: v.GenericSchema<Tombstone> = v.object({ id, userActionAt: instant, reason: removalReason });
 
 const sessionFields = v.object({
   id,
@@ -110,12 +121,14 @@ const sessionFields = v.object({
   removal: v.nullable(
     v.object({
       at: instant,
-      reason: v.picklist(['deleted', 'discarded', 'passenger']),
+      reason: removalReason,
       from: v.picklist(['pending', 'saved']),
     }),
   ),
   createdAt: instant,
   updatedAt: instant,
+  reviewedAt: instant,
+  userActionAt: instant,
 });
 
 type Fields = v.InferOutput<typeof sessionFields>;
@@ -152,6 +165,7 @@ export const setupLine = v.object({
   requirementSet,
   supervisors: v.array(supervisor),
   rejectedTrips: v.array(rejectedTrip),
+  tombstones: v.array(tombstone),
 });
 
 export const driveLine = v.object({ session, route: v.custom<Steps>(areSteps) });

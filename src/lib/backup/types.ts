@@ -1,4 +1,4 @@
-import type { RejectedTrip, Session, Setup, Supervisor } from '../logbook/types';
+import type { RejectedTrip, Session, Setup, Supervisor, Tombstone } from '../logbook/types';
 
 /** All of a logbook but its routes, whether on the phone or in a backup. */
 export interface Holdings extends Setup {
@@ -6,6 +6,7 @@ export interface Holdings extends Setup {
   sessions: Session[];
   supervisors: Supervisor[];
   rejectedTrips: RejectedTrip[];
+  tombstones: Tombstone[];
 }
 
 /** Five whole numbers a point, each the step from the point before. */

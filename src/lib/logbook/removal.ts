@@ -2,7 +2,24 @@ import { Refusal, type Command } from '../app/command';
 import { doubtedForOverlap, findClash, reconsiderOverlaps } from './overlap';
 import { rememberRejection, takeBackRejection } from './regularTrips';
 import { awaitsReview, sessionInLog } from './session';
+import { getNextTimestamp } from './timestamps';
 import type { RemovalReason, Session } from './types';
+
+/** A passenger's trip was someone else's journey, so its route is deleted on removal. */
+export function dropsRoute(reason: RemovalReason): boolean {
+  return reason === 'passenger';
+}
+
+/** Returns `session` as Recently removed stores it. The caller deletes its points if `dropsRoute(reason)`. */
+export function markRemoved(session: Session, reason: RemovalReason, now: number): Session {
+  return {
+    ...session,
+    ...(dropsRoute(reason) && { outline: '', startPlace: null, endPlace: null }),
+    status: 'discarded',
+    removal: { at: now, reason, from: session.status === 'saved' ? 'saved' : 'pending' },
+    updatedAt: now,
+  };
+}
 
 /** Moves sessions to Recently removed. */
 export function removeSessions(ids: readonly string[], reason: RemovalReason): Command {
@@ -13,20 +30,9 @@ export function removeSessions(ids: readonly string[], reason: RemovalReason): C
       // A copy of a drive that is already saved was still driven.
       const rejected = awaitsReview(session) && !(await findClash(draft, session));
       if (rejected) await rememberRejection(draft, session);
-      const from = session.status === 'saved' ? 'saved' : 'pending';
-      const removed: Session = {
-        ...session,
-        status: 'discarded',
-        removal: { at: now, reason, from },
-        updatedAt: now,
-      };
-      if (reason === 'passenger') {
-        // It was someone else's journey, so its route goes at once.
-        draft.dropPoints(id);
-        draft.putSession({ ...removed, outline: '', startPlace: null, endPlace: null });
-      } else {
-        draft.putSession(removed);
-      }
+      const userActionAt = getNextTimestamp(session.userActionAt, now);
+      draft.putSession({ ...markRemoved(session, reason, now), userActionAt });
+      if (dropsRoute(reason)) draft.dropPoints(id);
       await reconsiderOverlaps(context, session);
     }
   };
@@ -41,7 +47,13 @@ export function restoreSessions(ids: readonly string[]): Command<Session[]> {
       const removed = await draft.session(id);
       if (!removed) throw new Refusal('That drive has gone for good.');
       if (removed.status !== 'discarded' || !removed.removal) continue;
-      let session: Session = { ...removed, status: removed.removal.from, removal: null, updatedAt: now };
+      let session: Session = {
+        ...removed,
+        status: removed.removal.from,
+        removal: null,
+        updatedAt: now,
+        userActionAt: getNextTimestamp(removed.userActionAt, now),
+      };
       if (await findClash(draft, session)) session = doubtedForOverlap(session);
       draft.putSession(session);
       takeBackRejection(draft, session);

@@ -10,6 +10,7 @@ import { timeParts } from './parts';
 import { trustTrip } from './regularTrips';
 import { newSession, sessionInLog } from './session';
 import { withSupervisor } from './supervisors';
+import { getNextTimestamp } from './timestamps';
 import { readTimes, type TypedTimes } from './typedTimes';
 import type { Session } from './types';
 
@@ -30,10 +31,15 @@ export interface Edit extends Partial<Details> {
   overrides?: Overrides;
 }
 
-/** Every save by the user ends here, so none can overlap another. */
-async function keep(context: Context, session: Session, details: Partial<Details>): Promise<void> {
+/** Every save by the user goes through this function, which throws a Refusal on an overlap. */
+async function putReviewedSession(
+  context: Context,
+  session: Session,
+  details: Partial<Details>,
+): Promise<void> {
   await refuseClash(context, session);
   const { notes = session.notes, lesson = session.lesson, badWeather = session.badWeather } = details;
+  const reviewedAt = getNextTimestamp(session.userActionAt, context.now);
   context.draft.putSession({
     ...(await withSupervisor(context, session, details.supervisor ?? session.supervisorName)),
     notes,
@@ -43,6 +49,8 @@ async function keep(context: Context, session: Session, details: Partial<Details
     unchecked: false,
     doubt: null,
     updatedAt: context.now,
+    reviewedAt,
+    userActionAt: reviewedAt,
   });
   trustTrip(context.draft, session);
   await reconsiderOverlaps(context, session);
@@ -100,7 +108,7 @@ export function saveSession(id: string, edit: Edit = {}): Command {
     const track = stale ? await draft.points(id) : null;
     const figures = track && keepingLostFigures(before, track, await measureIn(draft, span, track));
     const measured = { ...before, ...span, ...figures, edited: before.edited || (moved && !before.typedIn) };
-    await keep(context, withOverrides(measured, edit.overrides ?? overridesOf(before)), edit);
+    await putReviewedSession(context, withOverrides(measured, edit.overrides ?? overridesOf(before)), edit);
     if (moved) await reconsiderOverlaps(context, before);
   };
 }
@@ -118,7 +126,7 @@ export function saveParts(id: string, chosen: readonly Span[], edit: Omit<Edit, 
       const span = edit.times ? await afterPreviousDrive(context, id, part) : part;
       const figures = keepingTypedMinutes(whole, track, await measureIn(draft, span, track));
       const edited = whole.edited || !chosen.some((recorded) => sameSpan(recorded, span));
-      await keep(context, { ...whole, ...span, ...figures, id: partId, edited }, edit);
+      await putReviewedSession(context, { ...whole, ...span, ...figures, id: partId, edited }, edit);
       if (index > 0) draft.addPoints(partId, pointsIn(span, track));
     }
     await reconsiderOverlaps(context, whole);
@@ -132,7 +140,11 @@ export function addSession(entry: Edit & { times: TypedTimes }): Command<string>
     const span = await spanOf(context, entry.times, blank.id, null);
     const figures = await measureIn(context.draft, span, []);
     const measured: Session = { ...blank, ...span, ...figures, status: 'saved', typedIn: true };
-    await keep(context, withOverrides(measured, entry.overrides ?? overridesOf(measured)), entry);
+    await putReviewedSession(
+      context,
+      withOverrides(measured, entry.overrides ?? overridesOf(measured)),
+      entry,
+    );
     return blank.id;
   };
 }

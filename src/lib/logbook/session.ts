@@ -35,6 +35,8 @@ export function newSession({ device, now }: Context, source: Source, startAt: nu
     removal: null,
     createdAt: now,
     updatedAt: now,
+    reviewedAt: 0,
+    userActionAt: 0,
   };
 }
 

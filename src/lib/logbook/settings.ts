@@ -30,9 +30,14 @@ export function bringForward(broughtForward: BroughtForward | null): Command {
   };
 }
 
-function nightInForce(settings: Settings): object {
+function getEffectiveNight(settings: Settings): object {
   const { nightMode, nightStart, nightEnd } = settings;
   return nightMode === 'fixed' ? { nightStart, nightEnd } : nightWindowIn(settings);
+}
+
+/** Compares only the fields that each `nightMode` uses. */
+export function isSameNight(first: Settings, second: Settings): boolean {
+  return shallow(getEffectiveNight(first), getEffectiveNight(second));
 }
 
 /** Recomputes the night minutes of every session that is not overridden. */
@@ -42,7 +47,7 @@ export function defineNight(definition: NightDefinition): Command {
     const before = draft.read('settings');
     await patchSettings(definition)(context);
     const after = draft.read('settings');
-    if (shallow(nightInForce(before), nightInForce(after))) return;
+    if (isSameNight(before, after)) return;
     if (after.nightStart === after.nightEnd)
       throw new Refusal('Night must start and end at different times.', 'nightEnd');
 

@@ -1,5 +1,6 @@
 import { Refusal, type Command, type Context } from '../app/command';
 import { allSessions } from './session';
+import { getNextTimestamp } from './timestamps';
 import type { Session, Supervisor } from './types';
 
 type Credit = Pick<Session, 'supervisorId' | 'supervisorName' | 'supervisorLicence'>;
@@ -31,7 +32,10 @@ export async function withSupervisor(context: Context, session: Session, name: s
   if (sameName(name, session.supervisorName)) return session;
   if (name === '') return { ...session, supervisorId: null, supervisorName: '', supervisorLicence: '' };
   const known = (await draft.supervisors()).find((supervisor) => sameName(supervisor.name, name));
-  const supervisor = { ...(known ?? { id: device.newId(), name, licence: '' }), lastUsedAt: now };
+  const supervisor = {
+    ...(known ?? { id: device.newId(), name, licence: '', editedAt: 0 }),
+    lastUsedAt: now,
+  };
   draft.putSupervisor(supervisor);
   return { ...session, ...creditTo(supervisor) };
 }
@@ -48,9 +52,9 @@ export function editSupervisor(id: string, edit: Pick<Supervisor, 'name' | 'lice
     const supervisors = await context.draft.supervisors();
     const supervisor = supervisors.find((each) => each.id === id);
     if (!supervisor) throw new Refusal('That supervisor has been deleted.');
-    const namesake = supervisors.find((each) => each.id !== id && sameName(each.name, edit.name));
-    if (namesake) throw new Refusal(`There is already a supervisor called ${namesake.name}.`, 'name');
-    const edited = { ...supervisor, ...edit };
+    const duplicate = supervisors.find((each) => each.id !== id && sameName(each.name, edit.name));
+    if (duplicate) throw new Refusal(`There is already a supervisor called ${duplicate.name}.`, 'name');
+    const edited = { ...supervisor, ...edit, editedAt: getNextTimestamp(supervisor.editedAt, context.now) };
     context.draft.putSupervisor(edited);
     await recredit(context, id, creditTo(edited));
   };

@@ -54,6 +54,15 @@ export interface Session {
   removal: Removal | null;
   createdAt: number;
   updatedAt: number;
+  /** When the user last saved, confirmed or edited the session. 0 if never. */
+  reviewedAt: number;
+  /** When the user last reviewed it, removed it or undid a removal. 0 if never. */
+  userActionAt: number;
+}
+
+/** What remains of a purged session, so that restoring an older backup does not count it again. */
+export interface Tombstone extends Pick<Session, 'id' | 'userActionAt'> {
+  reason: RemovalReason;
 }
 
 export interface RecordingSession extends Omit<Session, 'status' | 'endAt'> {
@@ -69,6 +78,8 @@ export interface Supervisor {
   /** Empty when not given. */
   licence: string;
   lastUsedAt: number;
+  /** When the user last edited `name` or `licence`. 0 if never. */
+  editedAt: number;
 }
 
 export interface TargetHours {

@@ -1,7 +1,7 @@
 import { DAY } from '../../constants/time';
 import type { Context } from '../app/command';
 import { findClash, reconsiderOverlaps } from './overlap';
-import type { Removal } from './types';
+import type { Removal, Session, Tombstone } from './types';
 
 const AUTO_SAVE_AFTER = DAY;
 export const DAYS_KEPT_AFTER_REMOVAL = 30;
@@ -27,8 +27,16 @@ export function daysUntilPurge(removal: Removal, now: number): number {
   return Math.ceil(DAYS_KEPT_AFTER_REMOVAL - (now - removal.at) / DAY);
 }
 
+/** Returns a tombstone for each of `sessions` whose retention period has ended at `now`. */
+export function createExpiredTombstones(sessions: readonly Session[], now: number): Tombstone[] {
+  return sessions.flatMap(({ id, userActionAt, removal }) =>
+    removal && daysUntilPurge(removal, now) <= 0 ? [{ id, userActionAt, reason: removal.reason }] : [],
+  );
+}
+
 export async function purgeExpired({ draft, now }: Context): Promise<void> {
-  for (const { id, removal } of await draft.sessions({ status: 'discarded' })) {
-    if (removal && daysUntilPurge(removal, now) <= 0) draft.purgeSession(id);
+  for (const tombstone of createExpiredTombstones(await draft.sessions({ status: 'discarded' }), now)) {
+    draft.purgeSession(tombstone.id);
+    draft.putTombstone(tombstone);
   }
 }

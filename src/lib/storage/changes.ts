@@ -4,20 +4,27 @@ import type { Changes, TrackChange } from './repository';
 export const UNCHANGED_TRACK: TrackChange = { keepUntil: Infinity, points: [] };
 
 export function noChanges(): Changes {
-  return { records: {}, sessions: new Map(), supervisors: new Map(), tracks: new Map() };
+  return {
+    records: {},
+    sessions: new Map(),
+    supervisors: new Map(),
+    tombstones: new Map(),
+    tracks: new Map(),
+  };
 }
 
-export function copyChanges({ records, sessions, supervisors, tracks }: Changes): Changes {
+export function copyChanges({ records, sessions, supervisors, tombstones, tracks }: Changes): Changes {
   return {
     records: { ...records },
     sessions: new Map(sessions),
     supervisors: new Map(supervisors),
+    tombstones: new Map(tombstones),
     tracks: new Map(tracks),
   };
 }
 
-export function isEmpty({ records, sessions, supervisors, tracks }: Changes): boolean {
-  return Object.keys(records).length + sessions.size + supervisors.size + tracks.size === 0;
+export function isEmpty({ records, sessions, supervisors, tombstones, tracks }: Changes): boolean {
+  return Object.keys(records).length + sessions.size + supervisors.size + tombstones.size + tracks.size === 0;
 }
 
 /** Lays changed rows over stored ones. */

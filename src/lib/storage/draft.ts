@@ -1,6 +1,6 @@
 import type { OnProgress } from '../../utils/inBatches';
 import { overlaps, type TrackPoint } from '../conditions/geo';
-import type { Session, StoredSession, Supervisor } from '../logbook/types';
+import type { Session, StoredSession, Supervisor, Tombstone } from '../logbook/types';
 import {
   copyChanges,
   isEmpty,
@@ -39,6 +39,9 @@ export interface Draft {
   supervisors(): Promise<Supervisor[]>;
   putSupervisor(supervisor: Supervisor): void;
   deleteSupervisor(id: string): void;
+  readTombstones(): Promise<Tombstone[]>;
+  putTombstone(tombstone: Tombstone): void;
+  deleteTombstone(id: string): void;
   /** Every session and supervisor that this draft has changed, committed or not. */
   touched: Pick<Changes, 'sessions' | 'supervisors'> & { erased: boolean };
   /** Writes in one transaction. If that fails, the changes stay in memory and go with the next commit. */
@@ -129,6 +132,13 @@ export function beginDraft(store: Store): Draft {
     },
     putSupervisor: (supervisor) => setSupervisor(supervisor.id, supervisor),
     deleteSupervisor: (id) => setSupervisor(id, null),
+    readTombstones: async () => overlay(await repository.readTombstones(), changes.tombstones),
+    putTombstone(tombstone) {
+      changes.tombstones.set(tombstone.id, tombstone);
+    },
+    deleteTombstone(id) {
+      changes.tombstones.set(id, null);
+    },
     commit: () =>
       flush().catch(() => {
         store.unwritten = copyChanges(changes);

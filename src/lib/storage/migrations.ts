@@ -9,7 +9,8 @@ const MIGRATIONS = [
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
     licence TEXT NOT NULL,
-    lastUsedAt INTEGER NOT NULL
+    lastUsedAt INTEGER NOT NULL,
+    editedAt INTEGER NOT NULL
   ) STRICT;
 
   CREATE TABLE sessions (
@@ -43,7 +44,9 @@ const MIGRATIONS = [
     endPlace TEXT,
     removal TEXT,
     createdAt INTEGER NOT NULL,
-    updatedAt INTEGER NOT NULL
+    updatedAt INTEGER NOT NULL,
+    reviewedAt INTEGER NOT NULL,
+    userActionAt INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX sessionsByEnd ON sessions (status, endAt);
   CREATE INDEX sessionsByDoubt ON sessions (status, doubt);
@@ -56,6 +59,12 @@ const MIGRATIONS = [
     speedCmps INTEGER NOT NULL,
     accuracyM INTEGER NOT NULL,
     PRIMARY KEY (trackKey, t)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE tombstones (
+    id TEXT PRIMARY KEY,
+    userActionAt INTEGER NOT NULL,
+    reason TEXT NOT NULL
   ) STRICT, WITHOUT ROWID;
 
   CREATE TABLE reserve (padding BLOB NOT NULL) STRICT;`,

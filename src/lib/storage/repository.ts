@@ -8,6 +8,7 @@ import type {
   Settings,
   StoredSession,
   Supervisor,
+  Tombstone,
 } from '../logbook/types';
 import { IDLE_TRACKER, type TrackerState } from '../tracking/trackerState';
 
@@ -44,6 +45,7 @@ export interface Changes {
   records: Partial<Records>;
   sessions: Map<string, StoredSession | null>;
   supervisors: Map<string, Supervisor | null>;
+  tombstones: Map<string, Tombstone | null>;
   tracks: Map<string, TrackChange>;
 }
 
@@ -53,6 +55,7 @@ export interface Repository {
   sessions(query: SessionQuery): Promise<Session[]>;
   points(sessionId: string): Promise<TrackPoint[]>;
   supervisors(): Promise<Supervisor[]>;
+  readTombstones(): Promise<Tombstone[]>;
   /** Writes all or nothing, and throws a StorageError on failure. */
   write(changes: Changes, onProgress?: OnProgress): Promise<void>;
   /** Whether room for one long drive is being held back. */

@@ -7,7 +7,7 @@ import { KEEP_JOURNAL, overwriteJournal } from './journal';
 import { migrate, schemaVersion } from './migrations';
 import type { Changes, Repository } from './repository';
 import { openReserve } from './reserve';
-import { sessionTable, supervisorTable } from './tables';
+import { sessionTable, supervisorTable, tombstoneTable } from './tables';
 import { selectTrack, writeTrack } from './trackTable';
 
 /** Without `secure_delete` a deleted row stays readable, and without `temp_store` rows spill into other files. */
@@ -33,6 +33,7 @@ function writeChanges(db: SqlDriver, changes: Changes, onProgress?: OnProgress):
   return inTransaction(db, async () => {
     if (changes.supervisors.size > 0) await supervisorTable.write(db, changes.supervisors);
     if (changes.sessions.size > 0) await sessionTable.write(db, changes.sessions);
+    if (changes.tombstones.size > 0) await tombstoneTable.write(db, changes.tombstones);
     for (const [index, [sessionId, change]] of [...changes.tracks].entries()) {
       await writeTrack(db, sessionId, change);
       onProgress?.(index / changes.tracks.size);
@@ -64,6 +65,7 @@ async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository>
     },
     points: (sessionId) => selectTrack(db, sessionId),
     supervisors: () => supervisorTable.select(db, 'true', []),
+    readTombstones: () => tombstoneTable.select(db, 'true', []),
     async write(changes, onProgress) {
       try {
         await writeChanges(db, changes, onProgress).catch(async (error: unknown) => {

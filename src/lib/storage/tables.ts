@@ -1,4 +1,4 @@
-import type { StoredSession, Supervisor } from '../logbook/types';
+import type { StoredSession, Supervisor, Tombstone } from '../logbook/types';
 import { defineTable } from './table';
 
 export const sessionTable = defineTable<StoredSession>('sessions', {
@@ -32,6 +32,8 @@ export const sessionTable = defineTable<StoredSession>('sessions', {
   removal: 'json',
   createdAt: 'integer',
   updatedAt: 'integer',
+  reviewedAt: 'integer',
+  userActionAt: 'integer',
 });
 
 export const supervisorTable = defineTable<Supervisor>('supervisors', {
@@ -39,4 +41,11 @@ export const supervisorTable = defineTable<Supervisor>('supervisors', {
   name: 'plain',
   licence: 'plain',
   lastUsedAt: 'integer',
+  editedAt: 'integer',
+});
+
+export const tombstoneTable = defineTable<Tombstone>('tombstones', {
+  id: 'plain',
+  userActionAt: 'integer',
+  reason: 'plain',
 });

@@ -1,0 +1,68 @@
+import { markRemoved } from '../logbook/removal';
+import type { Session, Tombstone } from '../logbook/types';
+import { createExpiredTombstones } from '../logbook/upkeep';
+import { byId } from './holdings';
+import type { Holdings } from './types';
+
+/** No id is in more than one list. */
+export interface MergedSessions {
+  fromPhone: Session[];
+  fromBackup: Session[];
+  tombstones: Tombstone[];
+}
+
+/**
+ * Whether `candidate` wins over `current`, another copy of the same session. An undo changes no content, so
+ * it counts only against a removal. On a tie, the longer copy is the recording that was reopened.
+ */
+function shouldReplace(current: Session, candidate: Session): boolean {
+  const field = current.removal || candidate.removal ? 'userActionAt' : 'reviewedAt';
+  if (candidate[field] === current[field]) return candidate.durationMin > current.durationMin;
+  return candidate[field] > current[field];
+}
+
+/** The retention period runs from when a session on the phone is removed there, not from an earlier date. */
+function restartRetention(candidate: Session, current: Session, now: number): Session {
+  if (!candidate.removal) return candidate;
+  return { ...candidate, removal: { ...candidate.removal, at: current.removal?.at ?? now } };
+}
+
+/** Moves `session` to Recently removed, unless the user acted on it after the removal in `tombstone`. */
+function applyTombstone(session: Session, tombstone: Tombstone | undefined, now: number): Session {
+  if (!tombstone || session.removal || session.userActionAt > tombstone.userActionAt) return session;
+  return { ...markRemoved(session, tombstone.reason, now), userActionAt: tombstone.userActionAt };
+}
+
+function indexLatestTombstones(tombstones: readonly Tombstone[]): Map<string, Tombstone> {
+  const latest = new Map<string, Tombstone>();
+  for (const tombstone of tombstones) {
+    const previous = latest.get(tombstone.id);
+    if (!previous || tombstone.userActionAt > previous.userActionAt) latest.set(tombstone.id, tombstone);
+  }
+  return latest;
+}
+
+/** Chooses one copy of each session by the user's actions on it. Automatic changes have no effect. */
+export function mergeSessions(phone: Holdings, backup: Holdings, now: number): MergedSessions {
+  const expired = byId(createExpiredTombstones(backup.sessions, now));
+  const tombstones = indexLatestTombstones([...phone.tombstones, ...backup.tombstones, ...expired.values()]);
+
+  const onPhone = byId(phone.sessions);
+  const chosen = new Map<string, Session>();
+  for (const candidate of backup.sessions.filter(({ id }) => !expired.has(id))) {
+    const current = onPhone.get(candidate.id);
+    if (!current) {
+      chosen.set(candidate.id, candidate);
+    } else if (shouldReplace(current, candidate)) {
+      chosen.set(candidate.id, restartRetention(candidate, current, now));
+    }
+  }
+
+  const applyTombstones = (sessions: Session[]): Session[] =>
+    sessions.map((session) => applyTombstone(session, tombstones.get(session.id), now));
+  return {
+    fromPhone: applyTombstones(phone.sessions.filter(({ id }) => !chosen.has(id))),
+    fromBackup: applyTombstones([...chosen.values()]),
+    tombstones: [...tombstones.values()].filter(({ id }) => !onPhone.has(id) && !chosen.has(id)),
+  };
+}
