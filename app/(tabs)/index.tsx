@@ -70,7 +70,7 @@ export default function HomeScreen(): ReactNode {
       <PendingBanners />
       <UncheckedBanner minutes={totals.driven.unchecked} />
       {!driving && <BackupBanner goals={goals} totals={totals} />}
-      <RecentDrives />
+      <RecentDrives totals={totals} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { Goal } from '../lib/logbook/goals';
 import type { Pace } from '../lib/logbook/pace';
 import { requirementOf, type Requirement } from '../lib/logbook/requirement';
-import type { Totals } from '../lib/logbook/totals';
+import type { Adjustment, Totals } from '../lib/logbook/totals';
+import type { TotalsPreview } from '../lib/logbook/totalsPreview';
 import type { RegionRule, Setup } from '../lib/logbook/types';
 import { counted, DAYS_WITHOUT_YEAR, formatDuration, formatHours, type DateFormats } from './format';
 import { dayFromIso, startOfMonth, type Day } from './localTime';
@@ -35,17 +36,55 @@ export function paceSentence(pace: Pace | null, today: Day, formats: DateFormats
 }
 
 /** Never a bare "limit": in a driving log, being over that means something else. */
-const capWords = ({ dailyCapHours }: Requirement): string => (dailyCapHours ? 'daily cap' : 'weekly cap');
+export function getCapName({ dailyCapHours }: Requirement): string {
+  return dailyCapHours ? 'daily cap' : 'weekly cap';
+}
+
+/** The short form for a list row. Null when the driven and counted times round to the same minute. */
+export function summariseAdjustment(durationMin: number, adjustment: Adjustment): string | null {
+  const countedText = formatDuration(adjustment.counted.total);
+  if (countedText === formatDuration(durationMin)) return null;
+  return `${adjustment.overCap.total > 0 ? 'Capped' : 'Lesson'}, counts as ${countedText}`;
+}
+
+export interface CountedTimeText {
+  title: string;
+  detail: string;
+}
+
+/** One drive's driven and counted time, with the rule that separates them. Null when no rule does. */
+export function describeCountedTime(
+  { driven, counted: countedMinutes, displacedMin }: TotalsPreview,
+  { preset, dailyCapHours, weeklyCapHours, lessonCredit }: Requirement,
+): CountedTimeText | null {
+  const drivenText = formatDuration(driven.total);
+  const countedText = formatDuration(countedMinutes.total);
+  const [title, ...otherEffects] = [
+    drivenText !== countedText && `${drivenText} counts as ${countedText}`,
+    displacedMin >= 1 && `Later drives will count ${formatDuration(displacedMin)} less`,
+  ].filter((effect) => effect !== false);
+  if (!preset || !title) return null;
+
+  const sentences = [
+    dailyCapHours && ruleSentence('dailyCap', preset),
+    weeklyCapHours && ruleSentence('weeklyCap', preset),
+    lessonCredit && ruleSentence('lessonCredit', preset),
+    countedMinutes.night > countedMinutes.total &&
+      `It still adds ${formatDuration(countedMinutes.night)} to your night hours`,
+    ...otherEffects,
+  ];
+  return { title, detail: `${sentences.filter(Boolean).join('. ')}.` };
+}
 
 /** Why the counted hours are not the driven ones. Null when they are. */
 export function differenceSentence(
-  { driven, overCapMin, lessonCreditMin, broughtForward }: Totals,
+  { driven, overCap, lessonCreditMin, broughtForward }: Totals,
   requirement: Requirement,
 ): string | null {
   const earlier = broughtForward.total > 0 ? `${formatDuration(broughtForward.total)} brought forward` : null;
   if (driven.total === 0) return earlier;
   const reasons = [
-    overCapMin > 0 && `less ${formatDuration(overCapMin)} over the ${capWords(requirement)}`,
+    overCap.total > 0 && `less ${formatDuration(overCap.total)} over the ${getCapName(requirement)}`,
     lessonCreditMin > 0 && `plus ${formatDuration(lessonCreditMin)} of lesson credit`,
     earlier && `plus ${earlier}`,
   ].filter(Boolean);
@@ -72,9 +111,9 @@ export function reckoningOf(
     : undefined;
   const steps = [
     {
-      title: `Over the ${capWords(requirement)}`,
+      title: `Over the ${getCapName(requirement)}`,
       detail: because(preset?.dailyCapHours ? 'dailyCap' : 'weeklyCap'),
-      minutes: -totals.overCapMin,
+      minutes: -totals.overCap.total,
     },
     { title: 'Lesson credit', detail: because('lessonCredit'), minutes: totals.lessonCreditMin },
     { title: 'Brought forward', detail: asOf, minutes: totals.broughtForward.total },

@@ -7,6 +7,8 @@ import { nameInput, notesInput } from '../../lib/logbook/inputs';
 import type { Details } from '../../lib/logbook/saving';
 import { likelySupervisor } from '../../lib/logbook/supervisors';
 import type { Session } from '../../lib/logbook/types';
+import type { CountedTimeText } from '../../utils/progressSentences';
+import { Banner } from '../common/Banner';
 import { Chip, ChipRow } from '../common/Chip';
 import type { IconName } from '../common/Icon';
 import { Section } from '../common/Section';
@@ -32,11 +34,16 @@ export function useDetailsOf(session: Session | null, suggest: boolean): Details
 }
 
 /** The supervisor, the marks that the region counts, and notes. */
-export function DetailsFields(): ReactNode {
+export function DetailsFields({ countedTime }: { countedTime: CountedTimeText | null }): ReactNode {
   const { lessonCredit, badWeatherHours } = useRequirement();
   const { field, fieldState } = useController<Details, 'supervisor'>({ name: 'supervisor' });
+  // It goes below the control that changes it (the times, or the lesson mark), so that control never moves.
+  const countedTimeBanner = countedTime && (
+    <Banner tone="accent" icon="calculator-outline" {...countedTime} />
+  );
   return (
     <>
+      {!lessonCredit && countedTimeBanner}
       <Section title="Supervisor">
         <SupervisorChoice name={field.value} onChange={field.onChange} error={fieldState.error?.message} />
         {(lessonCredit !== null || badWeatherHours > 0) && (
@@ -45,6 +52,7 @@ export function DetailsFields(): ReactNode {
             {badWeatherHours > 0 && <Mark name="badWeather" label="In bad weather" icon="rainy-outline" />}
           </ChipRow>
         )}
+        {lessonCredit && countedTimeBanner}
       </Section>
       <Section title="Notes">
         <FormField name="notes" label="Notes" labelHidden multiline placeholder="What did you practise?" />

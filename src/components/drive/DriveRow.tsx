@@ -6,10 +6,12 @@ import { colors, space } from '../../constants/theme';
 import { useApp, useLargeText } from '../../hooks/useApp';
 import { useSettings } from '../../hooks/useLogbook';
 import { useToday } from '../../hooks/useSnapshot';
+import type { Adjustment } from '../../lib/logbook/totals';
 import type { Session } from '../../lib/logbook/types';
 import { DOUBT_WORDS } from '../../utils/driveSentences';
 import { formatDistance, formatDuration, unbroken } from '../../utils/format';
 import { dayOfDrive } from '../../utils/localTime';
+import { summariseAdjustment } from '../../utils/progressSentences';
 import { Badge, type BadgeProps } from '../common/Badge';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -37,6 +39,8 @@ export interface DriveRowProps extends Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   session: Session;
+  /** Set when a region rule changes what the drive counts for. */
+  adjustment?: Adjustment;
   /** The minutes to show when a drive has both kinds. */
   highlight?: 'night' | 'highway';
   onPress?(session: Session): void;
@@ -44,6 +48,7 @@ export interface DriveRowProps extends Pick<
 
 export function DriveRow({
   session,
+  adjustment,
   highlight = 'night',
   onPress = openDrive,
   ...actions
@@ -56,11 +61,13 @@ export function DriveRow({
   const details = [formats.time(session.startAt, session.startOffsetMin), session.supervisorName || distance];
   const duration = formatDuration(session.durationMin);
   const badge = badgeOf(session, highlight);
+  const countedTime = adjustment && summariseAdjustment(session.durationMin, adjustment);
+  const spokenParts = [date, ...details, duration, countedTime, badge?.spoken ?? badge?.label];
 
   return (
     <Touchable
       {...actions}
-      aria-label={[date, ...details, duration, badge?.spoken ?? badge?.label].filter(Boolean).join(', ')}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => onPress(session)}
       style={[styles.row, stacked && styles.stacked]}
     >
@@ -70,6 +77,11 @@ export function DriveRow({
         <Text variant="caption" color="secondary">
           {details.filter(Boolean).join(' · ')}
         </Text>
+        {countedTime && (
+          <Text variant="caption" color="accent">
+            {unbroken(countedTime)}
+          </Text>
+        )}
       </View>
       <View style={[styles.figures, stacked && styles.stacked]}>
         <Text variant="strong">{duration}</Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSnapshot } from '../../hooks/useSnapshot';
+import type { Totals } from '../../lib/logbook/totals';
 import { Card, RowGroup } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { Note } from '../common/Note';
@@ -9,7 +10,7 @@ import { DriveRow } from '../drive/DriveRow';
 const SHOWN = 5;
 const CAR_PARK_HINT = 'Car-park practice is too slow to detect, so press Start Drive for that.';
 
-export function RecentDrives(): ReactNode {
+export function RecentDrives({ totals }: { totals: Totals }): ReactNode {
   const recent = useSnapshot(({ saved }) => saved.slice(0, SHOWN));
   const firstIsUnderWay = useSnapshot(
     ({ pending, tracking }) => pending.length > 0 || tracking.live !== null,
@@ -31,7 +32,7 @@ export function RecentDrives(): ReactNode {
     <Section title="Recent drives">
       <RowGroup>
         {recent.map((session) => (
-          <DriveRow key={session.id} session={session} />
+          <DriveRow key={session.id} session={session} adjustment={totals.adjustments.get(session.id)} />
         ))}
       </RowGroup>
     </Section>

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, type ReactNode } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useLeave } from '../../hooks/useLeave';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -18,6 +18,7 @@ import { Screen } from '../common/Screen';
 import { PageHeader } from '../common/ScreenHeader';
 import { DetailsFields, detailsSchema, useDetailsOf } from '../drive/DetailsFields';
 import { DriveSummary } from '../drive/DriveSummary';
+import { useCountedTime } from '../drive/useCountedTime';
 import { ReviewActions } from './ReviewActions';
 import { TrimPanel } from './TrimPanel';
 import { useSelection } from './useSelection';
@@ -44,6 +45,8 @@ export function ReviewDrive({ session, track }: { session: Session; track: Track
   const trim = field.value ?? (refusal ? UNTRIMMED : null);
   const selection = useSelection(session, track, trim);
   const question = selection.question && DOUBT_WORDS[selection.question];
+  const lesson = useWatch({ control: form.control, name: 'lesson' });
+  const countedTime = useCountedTime({ id, parts: selection.parts, lesson });
   const leave = useLeave(form.formState.isDirty);
   // A drive that went on and ended again keeps its notes, but has new legs.
   const { setValue } = form;
@@ -54,7 +57,8 @@ export function ReviewDrive({ session, track }: { session: Session; track: Track
       selection.whole
         ? saveSession(id, details)
         : saveParts(id, selection.chosen, { ...details, times: times?.times }),
-    toast: 'Drive saved',
+    // On a small phone, Save can be pressed before `countedTime` is scrolled into view.
+    toast: countedTime ? `Drive saved. ${countedTime.title}.` : 'Drive saved',
     onDone: leave,
   });
 
@@ -111,7 +115,7 @@ export function ReviewDrive({ session, track }: { session: Session; track: Track
             error={selection.problem ?? refusal}
           />
         )}
-        <DetailsFields />
+        <DetailsFields countedTime={countedTime} />
       </Screen>
     </FormProvider>
   );

@@ -19,6 +19,7 @@ import { Screen } from '../common/Screen';
 import { PageHeader } from '../common/ScreenHeader';
 import { DetailsFields, detailsSchema, useDetailsOf } from '../drive/DetailsFields';
 import { DriveSummary } from '../drive/DriveSummary';
+import { useCountedTime } from '../drive/useCountedTime';
 import { OverrideFields, overridesOf } from './OverrideFields';
 import { SessionMarks } from './SessionMarks';
 import { WhenFields } from './WhenFields';
@@ -69,11 +70,15 @@ export function SessionForm({ session, initial, track }: Props): ReactNode {
   }, [times.value, session, initial, track, logbook, clock]);
   const reading = v.safeParse(schema.entries.overrides, useWatch({ control, name: 'overrides' }));
   const typed = reading.success ? reading.output : null;
-  const figures = {
-    ...computed,
-    nightMin: typed?.nightMin ?? computed.nightMin,
-    highwayMin: typed?.highwayMin ?? computed.highwayMin,
-  };
+  const nightMin = typed?.nightMin ?? computed.nightMin;
+  const figures = { ...computed, nightMin, highwayMin: typed?.highwayMin ?? computed.highwayMin };
+  const isValid = !problem && nightMin <= computed.durationMin;
+  const parts = useMemo(
+    () => (isValid ? [{ ...span, ...computed, nightMin }] : []),
+    [isValid, span, computed, nightMin],
+  );
+  const lesson = useWatch({ control, name: 'lesson' });
+  const countedTime = useCountedTime({ id: session?.id, parts, lesson });
 
   const deleteButton = session && (
     <Button
@@ -105,7 +110,7 @@ export function SessionForm({ session, initial, track }: Props): ReactNode {
           onChange={times.onChange}
           error={fieldState.error?.message ?? problem}
         />
-        <DetailsFields />
+        <DetailsFields countedTime={countedTime} />
         <OverrideFields computed={computed} />
       </Screen>
     </FormProvider>

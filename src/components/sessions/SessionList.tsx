@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 import { useApp } from '../../hooks/useApp';
+import { useProgress } from '../../hooks/useLogbook';
 import { byMonth, type Month } from '../../lib/logbook/breakdowns';
 import type { Session } from '../../lib/logbook/types';
 import { formatDuration } from '../../utils/format';
@@ -23,6 +24,7 @@ interface Props {
 
 export function SessionList({ sessions, highlight }: Props): ReactNode {
   const { formats } = useApp();
+  const { adjustments } = useProgress().totals;
   const items = useMemo(
     () =>
       byMonth(sessions).flatMap<Item>((month) => [
@@ -47,7 +49,7 @@ export function SessionList({ sessions, highlight }: Props): ReactNode {
     return (
       <View style={[styles.slice, first && styles.first, session === month.sessions.at(-1) && styles.last]}>
         {!first && <Divider />}
-        <SwipeToDelete session={session} highlight={highlight} />
+        <SwipeToDelete session={session} adjustment={adjustments.get(session.id)} highlight={highlight} />
       </View>
     );
   }

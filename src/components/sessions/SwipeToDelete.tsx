@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, space } from '../../constants/theme';
 import { useRemoval } from '../../hooks/useRemoval';
-import type { Session } from '../../lib/logbook/types';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { DriveRow, openDrive } from '../drive/DriveRow';
+import { DriveRow, openDrive, type DriveRowProps } from '../drive/DriveRow';
 
 const DELETES_PAST = 96;
 /** The drive goes when the slide ends. By default its spring runs on long after the row looks still. */
@@ -24,13 +23,10 @@ function renderBackdrop(): ReactNode {
   );
 }
 
-interface Props {
-  session: Session;
-  highlight?: 'highway';
-}
+type Props = Pick<DriveRowProps, 'session' | 'adjustment' | 'highlight'>;
 
 /** A drive's row, deleted by a swipe to the left or by a screen reader's action. */
-export const SwipeToDelete = memo(function SwipeToDelete({ session, highlight }: Props): ReactNode {
+export const SwipeToDelete = memo(function SwipeToDelete({ session, ...rowProps }: Props): ReactNode {
   const { remove } = useRemoval();
   const swipeable = useRef<SwipeableMethods>(null);
   // A pointer that drags the row also presses it.
@@ -60,8 +56,8 @@ export const SwipeToDelete = memo(function SwipeToDelete({ session, highlight }:
       onSwipeableOpen={deleteSession}
     >
       <DriveRow
+        {...rowProps}
         session={session}
-        highlight={highlight}
         onPress={() => !dragged.current && openDrive(session)}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={deleteSession}

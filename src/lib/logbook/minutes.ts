@@ -35,7 +35,12 @@ export function byCategory(valueOf: (category: keyof Minutes) => number): Minute
 
 export const NO_MINUTES = byCategory(() => 0);
 
-export function minutesDriven(sessions: readonly Session[]): Minutes {
+export type DriveMinutes = Pick<
+  Session,
+  'durationMin' | 'nightMin' | 'highwayMin' | 'badWeather' | 'lesson' | 'unchecked'
+>;
+
+export function minutesDriven(sessions: readonly DriveMinutes[]): Minutes {
   const sum = { ...NO_MINUTES };
   for (const { durationMin, nightMin, highwayMin, badWeather, lesson, unchecked } of sessions) {
     sum.total += durationMin;

@@ -17,6 +17,6 @@ export function paceOf(logbook: Logbook, leftMin: number, today: Day): Pace | nu
   const days = Math.min(7 * PACE_WEEKS, Math.max(7, today - dayOfDrive(first) + 1));
   const recent = tally(logbook, { from: today - days + 1, to: today });
   // Lesson credit and hours brought forward will not come again.
-  const dailyMin = (recent.driven.total - recent.overCapMin) / days;
+  const dailyMin = (recent.driven.total - recent.overCap.total) / days;
   return dailyMin > 0 ? { weeklyMin: dailyMin * 7, finishOn: today + Math.ceil(leftMin / dailyMin) } : null;
 }

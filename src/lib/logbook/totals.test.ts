@@ -1,6 +1,9 @@
+import fc from 'fast-check';
+import { madeUpLogbook } from '../../../test/export/madeUp';
 import { phoneIn, typeIn } from '../../../test/logbook';
 import { formatHours, formatHoursLeft } from '../../utils/format';
 import { dayFromIso } from '../../utils/localTime';
+import { logbookOf } from '../backup/holdings';
 import { goalsOf } from './goals';
 import { requirementOf } from './requirement';
 import { bringForward } from './settings';
@@ -31,7 +34,10 @@ test('in Texas, a day of 3 hours counts as 2, and keeps its night hour', async (
   const phone = await phoneIn('US-TX', { timeZone: 'America/Chicago' });
   await typeIn(phone, '2027-02-01 09:00-11:00');
   await typeIn(phone, '2027-02-01 21:00-22:00');
-  expect(tally(phone.snapshot())).toMatchObject({ counted: { total: 120, night: 60 }, overCapMin: 60 });
+  expect(tally(phone.snapshot())).toMatchObject({
+    counted: { total: 120, night: 60 },
+    overCap: { total: 60 },
+  });
 });
 
 test('in North Carolina, a week from Sunday counts 10 hours at most', async () => {
@@ -64,3 +70,27 @@ test('progress never rounds up, and tenths add up exactly', async () => {
   expect([formatHours(total(2999)), formatHoursLeft(7200 - total(2999))]).toEqual(['119.9', '0.1']);
   expect(formatHours(total(3000))).toBe('120');
 });
+
+test.each(['US-TX', 'US-NC', 'AU-NSW'])(
+  'in %s, a drive counts for what it added to the drives before it',
+  (preset) => {
+    const drive = fc.record({
+      durationMin: fc.integer({ min: 1, max: 3000 }).map((tenths) => tenths / 10),
+      lesson: fc.boolean(),
+    });
+    fc.assert(
+      fc.property(fc.array(drive, { maxLength: 30, size: 'max' }), (drives) => {
+        const logbook = logbookOf(
+          madeUpLogbook({ drives: drives.length, preset, each: (index) => drives[index] }),
+        );
+        const { adjustments } = tally(logbook);
+        const countFrom = (index) => tally({ ...logbook, saved: logbook.saved.slice(index) }).counted.total;
+        for (const [index, { id, durationMin }] of logbook.saved.entries()) {
+          const countedMin = adjustments.get(id)?.counted.total ?? durationMin;
+          expect(countedMin).toBeCloseTo(countFrom(index) - countFrom(index + 1));
+        }
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  },
+);

@@ -1,37 +1,58 @@
-import { groupBy } from '../../utils/groupBy';
 import { dayFromIso, dayOfDrive, startOfWeek, type Day, type DayRange } from '../../utils/localTime';
 import type { Draft } from '../storage/draft';
-import { byCategory, minutesDriven, NO_MINUTES, toTenth, type Minutes } from './minutes';
+import { byCategory, minutesDriven, NO_MINUTES, toTenth, type DriveMinutes, type Minutes } from './minutes';
 import { requirementOf, setupOf, type Requirement } from './requirement';
-import type { BroughtForward, Logbook, Session } from './types';
+import type { BroughtForward, Session, Setup } from './types';
 
-/** counted = driven − overCapMin + lessonCreditMin + broughtForward */
-export interface Totals {
-  drives: number;
-  driven: Minutes;
-  overCapMin: number;
+/** The fields of a session that `tally` reads. */
+export type TallyDrive = DriveMinutes & Pick<Session, 'id' | 'startAt' | 'startOffsetMin'>;
+
+interface TallyInput extends Setup {
+  /** Newest first. */
+  saved: readonly TallyDrive[];
+}
+
+/** The effect of the region's rules on one drive, or on several. */
+export interface Adjustment {
+  overCap: Minutes;
   lessonCreditMin: number;
-  broughtForward: Minutes;
   counted: Minutes;
 }
 
+/** counted = driven − overCap + lessonCreditMin + broughtForward */
+export interface Totals extends Adjustment {
+  drives: number;
+  driven: Minutes;
+  broughtForward: Minutes;
+  /** By session id. A drive that counts exactly as driven has no entry. */
+  adjustments: ReadonlyMap<string, Adjustment>;
+}
+
+const ALL_DAYS: DayRange = { from: -Infinity, to: Infinity };
+
 /**
- * The one source of totals for screens, speech and exports. A range gets what it added to the days before
- * it, so that a cap or a lesson allowance that was already used is not granted again.
+ * The one source of totals for screens, speech and exports. Caps and the lesson allowance are consumed in
+ * chronological order over the whole logbook, so `range` is never granted what earlier drives have used.
  */
-export function tally(logbook: Logbook, range?: DayRange): Totals {
-  if (!range) return tallyThrough(logbook, Infinity);
-  const after = tallyThrough(logbook, range.to);
-  const before = tallyThrough(logbook, range.from - 1);
-  const added = (part: 'driven' | 'broughtForward' | 'counted'): Minutes =>
-    byCategory((category) => after[part][category] - before[part][category]);
+export function tally(logbook: TallyInput, range: DayRange = ALL_DAYS): Totals {
+  const isInRange = (day: Day): boolean => range.from <= day && day <= range.to;
+  const drives = logbook.saved.filter((drive) => isInRange(dayOfDrive(drive)));
+  const adjusted = adjustDrives(logbook).filter(({ day }) => isInRange(day));
+  const earlier = logbook.settings.broughtForward;
+
+  const driven = minutesDriven(drives);
+  const overCap = byCategory((category) => adjusted.reduce((sum, each) => sum + each.overCap[category], 0));
+  const lessonCreditMin = toTenth(adjusted.reduce((sum, each) => sum + each.lessonCreditMin, 0));
+  const broughtForward = earlier && isInRange(dayFromIso(earlier.asOf)) ? minutesOf(earlier) : NO_MINUTES;
+  const fromDrives = getCountedMinutes(driven, overCap, lessonCreditMin);
   return {
-    drives: after.drives - before.drives,
-    driven: added('driven'),
-    overCapMin: toTenth(after.overCapMin - before.overCapMin),
-    lessonCreditMin: toTenth(after.lessonCreditMin - before.lessonCreditMin),
-    broughtForward: added('broughtForward'),
-    counted: added('counted'),
+    drives: drives.length,
+    driven,
+    overCap,
+    lessonCreditMin,
+    broughtForward,
+    counted: byCategory((category) => fromDrives[category] + broughtForward[category]),
+    adjustments: new Map(adjusted.map((each) => [each.id, each])),
   };
 }
 
@@ -39,21 +60,10 @@ export async function readTotals(draft: Draft): Promise<Totals> {
   return tally({ ...setupOf(draft), saved: await draft.sessions({ status: 'saved' }) });
 }
 
-function tallyThrough(logbook: Logbook, lastDay: Day): Totals {
-  const requirement = requirementOf(logbook);
-  const sessions = logbook.saved.filter((session) => dayOfDrive(session) <= lastDay);
-  const earlier = logbook.settings.broughtForward;
-  const broughtForward = earlier && dayFromIso(earlier.asOf) <= lastDay ? minutesOf(earlier) : NO_MINUTES;
-
-  const driven = minutesDriven(sessions);
-  const capped = requirement.dailyCapHours ?? requirement.weeklyCapHours;
-  const allowed = capped ? withinCaps(sessions, requirement) : driven;
-  const lessonCreditMin = lessonCredit(allowed.lesson, broughtForward.lesson, requirement);
-  const counted = byCategory(
-    (category) => allowed[category] + broughtForward[category] + (category === 'total' ? lessonCreditMin : 0),
+function getCountedMinutes(driven: Minutes, overCap: Minutes, lessonCreditMin: number): Minutes {
+  return byCategory(
+    (category) => driven[category] - overCap[category] + (category === 'total' ? lessonCreditMin : 0),
   );
-  const overCapMin = toTenth(driven.total - allowed.total);
-  return { drives: sessions.length, driven, overCapMin, lessonCreditMin, broughtForward, counted };
 }
 
 function minutesOf({ totalMin, nightMin, highwayMin, badWeatherMin, lessonMin }: BroughtForward): Minutes {
@@ -69,36 +79,62 @@ function minutesOf({ totalMin, nightMin, highwayMin, badWeatherMin, lessonMin }:
   };
 }
 
-/** Each category is capped by itself, so the minutes that a cap removes are ordinary daytime ones first. */
-function sumUpTo(parts: Minutes[], capHours: number | null): Minutes {
-  const cap = capHours === null ? Infinity : capHours * 60;
-  return byCategory((category) =>
-    Math.min(
-      cap,
-      parts.reduce((sum, part) => sum + part[category], 0),
-    ),
-  );
+interface AdjustedDrive extends Adjustment {
+  id: string;
+  day: Day;
 }
 
-function withinCaps(
-  sessions: Session[],
-  { dailyCapHours, weeklyCapHours, firstWeekday }: Requirement,
-): Minutes {
-  const weeks = groupBy(sessions, (session) => startOfWeek(dayOfDrive(session), firstWeekday));
-  const allowedByWeek = [...weeks.values()].map((week) => {
-    const days = [...groupBy(week, dayOfDrive).values()];
-    return sumUpTo(
-      days.map((day) => sumUpTo([minutesDriven(day)], dailyCapHours)),
-      weeklyCapHours,
-    );
-  });
-  return sumUpTo(allowedByWeek, null);
+/** Applies the region's rules to each drive, oldest first, and returns the drives that they change. */
+function adjustDrives(logbook: TallyInput): AdjustedDrive[] {
+  const requirement = requirementOf(logbook);
+  const { dailyCapHours, weeklyCapHours, firstWeekday } = requirement;
+  const applyDailyCap = createCap(dailyCapHours);
+  const applyWeeklyCap = createCap(weeklyCapHours);
+  const grantLessonCredit = createLessonAllowance(requirement, logbook.settings.broughtForward);
+  const hasCap = dailyCapHours !== null || weeklyCapHours !== null;
+
+  const adjusted: AdjustedDrive[] = [];
+  for (const drive of logbook.saved.filter(({ lesson }) => hasCap || lesson).reverse()) {
+    const day = dayOfDrive(drive);
+    const driven = minutesDriven([drive]);
+    const allowed = applyWeeklyCap(startOfWeek(day, firstWeekday), applyDailyCap(day, driven));
+    const lessonCreditMin = grantLessonCredit(allowed.lesson);
+    if (allowed.total === driven.total && lessonCreditMin === 0) continue;
+    const overCap = byCategory((category) => driven[category] - allowed[category]);
+    const counted = getCountedMinutes(driven, overCap, lessonCreditMin);
+    adjusted.push({ id: drive.id, day, overCap, lessonCreditMin, counted });
+  }
+  return adjusted;
 }
 
-/** Lessons brought forward came with their credit, so they only use up the allowance. */
-function lessonCredit(lessonMin: number, alreadyCreditedMin: number, requirement: Requirement): number {
-  if (!requirement.lessonCredit) return 0;
-  const { multiplier, maxLessonHours } = requirement.lessonCredit;
-  const allowanceMin = Math.max(0, maxLessonHours * 60 - alreadyCreditedMin);
-  return toTenth(Math.min(lessonMin, allowanceMin) * (multiplier - 1));
+/**
+ * Returns a function that charges `minutes` to the period starting on `firstDay`, and returns the part that
+ * fits. Each category is capped separately, so ordinary daytime minutes are the first to be excluded.
+ */
+function createCap(capHours: number | null): (firstDay: Day, minutes: Minutes) => Minutes {
+  const usedByPeriod = new Map<Day, Minutes>();
+  return (firstDay, minutes) => {
+    if (capHours === null) return minutes;
+    const used = usedByPeriod.get(firstDay) ?? NO_MINUTES;
+    const nowUsed = byCategory((category) => Math.min(capHours * 60, used[category] + minutes[category]));
+    usedByPeriod.set(firstDay, nowUsed);
+    return byCategory((category) => nowUsed[category] - used[category]);
+  };
+}
+
+/**
+ * Returns a function that charges `lessonMin` to the allowance, and returns the extra minutes that it earns.
+ * Lessons in `broughtForward` already include their credit, so they only reduce the allowance.
+ */
+function createLessonAllowance(
+  { lessonCredit }: Requirement,
+  broughtForward: BroughtForward | null,
+): (lessonMin: number) => number {
+  if (!lessonCredit) return () => 0;
+  let remainingMin = Math.max(0, lessonCredit.maxLessonHours * 60 - (broughtForward?.lessonMin ?? 0));
+  return (lessonMin) => {
+    const creditedMin = Math.min(lessonMin, remainingMin);
+    remainingMin -= creditedMin;
+    return toTenth(creditedMin * (lessonCredit.multiplier - 1));
+  };
 }

@@ -43,12 +43,13 @@ export function bySupervisor({ drives }: Expected) {
   });
 }
 
-export function marksOf({ unchecked, edited, loggedBy, lesson, clocksChange }: Drive) {
+export function marksOf({ unchecked, edited, loggedBy, lesson, clocksChange, exceedsCap }: Drive) {
   return [
     unchecked && 'U',
     edited && 'E',
     loggedBy === 'typing' && 'T',
     lesson && 'L',
     clocksChange && 'C',
+    exceedsCap && 'X',
   ].filter(Boolean);
 }

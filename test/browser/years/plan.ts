@@ -64,6 +64,7 @@ export interface Details {
   notes?: string;
   lesson?: boolean;
   clocksChange?: boolean;
+  exceedsCap?: boolean;
   /** It is never confirmed. */
   unchecked?: boolean;
   /** Its times are corrected by hand. */

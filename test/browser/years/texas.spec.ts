@@ -27,7 +27,7 @@ const firstDrive = detected('2027-10-02T10:00', roundTrip(streets(30), halt(1), 
 const TO_AUSTIN = oneWay(200, streets(10), motorway(70), streets(10));
 const dayInAustin = [
   detected('2027-10-09T09:00', TO_AUSTIN, DAD),
-  detected('2027-10-09T15:00', wayBack(TO_AUSTIN), { ...DAD, notes: 'Merging on I-35' }),
+  detected('2027-10-09T15:00', wayBack(TO_AUSTIN), { ...DAD, notes: 'Merging on I-35', exceedsCap: true }),
 ];
 
 // The sun sets at 18:55:31, by Astronomy Engine, and night in Texas begins half an hour later.
@@ -140,6 +140,7 @@ test('30 hours in Texas, with 22 brought forward and a change of phone', async (
     await parent.checkCsv(expected);
     const printed = await parent.checkPdf(expected);
     expect(printed).toContain('Brought forward, Oct 1, 2027 960.0 360.0 1320.0');
+    expect(printed).toContain('Counts as 30.0 min: 60.0 min is over the daily cap.');
     expect(printed).toContain('Supervisor Licence number Signature');
     for (const [name, licence] of Object.entries(LICENCES)) {
       expect(printed).not.toMatch(new RegExp(`${name} (?!${licence})`));

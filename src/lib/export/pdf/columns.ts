@@ -41,8 +41,8 @@ function regionColumns({ requirement }: Log): Column[] {
 export function columnsOf(log: Log): Column[] {
   const extra = regionColumns(log);
   const tight = extra.length > 0;
-  const { drives, driven, broughtForward } = log.totals;
-  const minutesWidth = roomFor(Math.max(100, driven.total + broughtForward.total).toFixed(1));
+  const { drives, driven, broughtForward, counted } = log.totals;
+  const minutesWidth = roomFor(Math.max(100, driven.total + broughtForward.total, counted.total).toFixed(1));
   const figures: Column[] = [
     { field: 'number', head: 'No.', width: roomFor(String(drives)) },
     { field: 'date', head: 'Date', width: 60 },

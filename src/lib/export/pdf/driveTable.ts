@@ -1,10 +1,13 @@
 import { counted, METRES_PER_UNIT } from '../../../utils/format';
 import { dayFromIso, dayOfDrive } from '../../../utils/localTime';
-import { byCategory, minutesDriven, type Minutes } from '../../logbook/minutes';
+import { getCapName } from '../../../utils/progressSentences';
+import { minutesDriven, NO_MINUTES, type Minutes } from '../../logbook/minutes';
+import type { Requirement } from '../../logbook/requirement';
+import type { Adjustment } from '../../logbook/totals';
 import type { Session } from '../../logbook/types';
-import { gap, row, stack, sum, table, text, within, type Cell, type Edge } from './blocks';
+import { gap, row, stack, sum, table, text, within, type Cell, type Content, type Edge } from './blocks';
 import { columnsOf, type Entry } from './columns';
-import { isPartlyMeasured, marksOf } from './marks';
+import { formatMarks, isPartlyMeasured } from './marks';
 import type { TypeStyle } from './styles';
 import type { Block, Log } from './types';
 
@@ -41,6 +44,16 @@ function compact(notes: string): string {
   return lines.join(lines.length > MOST_NOTE_LINES ? ' / ' : '\n');
 }
 
+/** "Counts as 30.0 min: 60.0 min is over the daily cap." */
+function describeAdjustment(adjustment: Adjustment, requirement: Requirement): string {
+  const { overCap, lessonCreditMin } = adjustment;
+  const reasons = [
+    overCap.total > 0 && `${figure(overCap.total)} min is over the ${getCapName(requirement)}`,
+    lessonCreditMin > 0 && `${figure(lessonCreditMin)} min is lesson credit`,
+  ];
+  return `Counts as ${adjustment.counted.total.toFixed(1)} min: ${reasons.filter(Boolean).join(', and ')}.`;
+}
+
 export function driveTable(log: Log): DriveTable {
   const { formats, settings, requirement, totals } = log;
   const columns = columnsOf(log);
@@ -66,28 +79,34 @@ export function driveTable(log: Log): DriveTable {
     );
   }
 
-  /** It stops short of the boxes, which are to be written in. */
-  function noteRow(notes: string): Block {
+  /** A line of text under a drive. It leaves the boxed columns empty for handwriting. */
+  function buildTextRow(content: Content): Block {
     const boxes = columns
       .filter(({ look }) => look === 'boxed')
       .map(({ look }) => ({ content: gap(0), look }));
-    const note = { content: text('small', compact(notes)), span: columns.length - 1 - boxes.length };
-    return row(widths, 'joined', [{ content: gap(0) }, note, ...boxes]);
+    const textCell = { content, span: columns.length - 1 - boxes.length };
+    return row(widths, 'joined', [{ content: gap(0) }, textCell, ...boxes]);
   }
 
-  const { driven, broughtForward } = totals;
+  const { driven, overCap, lessonCreditMin, broughtForward } = totals;
   const first: Block[] = [];
   const drives = {
     ...entryOf(driven),
     distance: distance(sum(log.sessions.map(({ distanceM }) => distanceM))),
   };
   const last = [sums('heavy', `Total of ${counted(totals.drives, 'drive')}`, drives)];
+  if (overCap.total > 0) {
+    last.push(sums('light', `Minus time over the ${getCapName(requirement)}`, entryOf(overCap)));
+  }
+  if (lessonCreditMin > 0) {
+    last.push(sums('light', 'Plus lesson credit', entryOf({ ...NO_MINUTES, total: lessonCreditMin })));
+  }
   if (settings.broughtForward && broughtForward.total > 0) {
     const asOf = formats.date(dayFromIso(settings.broughtForward.asOf));
-    const together = byCategory((category) => driven[category] + broughtForward[category]);
     first.push(sums('light', `Brought forward, ${asOf}`, entryOf(broughtForward)));
-    last.push(sums('light', 'With hours brought forward', entryOf(together)));
+    last.push(sums('light', 'Plus hours brought forward', entryOf(broughtForward)));
   }
+  if (last.length > 1) last.push(sums('heavy', 'Total counted', entryOf(totals.counted)));
 
   return {
     first: stack(first),
@@ -100,12 +119,14 @@ export function driveTable(log: Log): DriveTable {
         date: formats.date(dayOfDrive(session)),
         times: formats.times(session),
         distance: (isPartlyMeasured(session) ? '>' : '') + distance(session.distanceM),
-        marks: marksOf(session, requirement),
+        marks: formatMarks(session, log),
         supervisor: session.supervisorName,
         licence: session.supervisorLicence,
       };
       const rows = [row(widths, 'light', cellsOf(entry, 'cell'))];
-      if (session.notes) rows.push(noteRow(session.notes));
+      const adjustment = totals.adjustments.get(session.id);
+      if (adjustment) rows.push(buildTextRow(text('total', describeAdjustment(adjustment, requirement))));
+      if (session.notes) rows.push(buildTextRow(text('small', compact(session.notes))));
       return within('tbody', stack(rows));
     },
   };

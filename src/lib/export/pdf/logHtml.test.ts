@@ -116,3 +116,56 @@ test('night hours that a cap took away are accounted for', async () => {
   expect((await capped(150)).words).toContain('Of the time over the cap, 30 min comes off the night hours.');
   expect((await capped(120)).words).not.toContain('comes off');
 });
+
+describe('in a region with counting rules', () => {
+  const texasDay = { drives: 2, preset: 'US-TX', each: () => ({ durationMin: 90 }) };
+  const lessons = {
+    drives: 3,
+    preset: 'AU-NSW',
+    each: () => ({ durationMin: 360, nightMin: 0, highwayMin: 0, lesson: true }),
+  };
+
+  test('only the drive that exceeds the cap is marked X', async () => {
+    const { words } = await pdf(texasDay);
+    expect(words.match(/ X \w+/g)).toEqual([' X Dad']);
+    expect(words).toContain('X: exceeds the daily cap');
+  });
+
+  test('a capped drive shows its counted minutes', async () => {
+    const { words } = await pdf(texasDay);
+    expect(words).toContain('Counts as 30.0 min: 60.0 min is over the daily cap.');
+  });
+
+  test('each lesson shows its credit until the allowance is used up', async () => {
+    const { words } = await pdf(lessons);
+    expect(words.match(/Counts as .*? credit/g)).toEqual([
+      'Counts as 1080.0 min: 720.0 min is lesson credit',
+      'Counts as 840.0 min: 480.0 min is lesson credit',
+    ]);
+  });
+
+  test('the sum rows lead from capped drives and hours brought forward to the counted total', async () => {
+    const { words } = await pdf({ ...texasDay, settings: { broughtForward: PAPER_HOURS } });
+    const expectedRows = [
+      'Total of 2 drives 90.0 90.0 180.0 – 126.0',
+      'Minus time over the daily cap 60.0 – 60.0 –',
+      'Plus hours brought forward 1080.0 240.0 1320.0 60.0',
+      'Total counted 1110.0 330.0 1440.0 60.0',
+    ];
+    expect(words).toContain(expectedRows.join(' '));
+  });
+
+  test('the sum rows add lesson credit to the counted total', async () => {
+    const { words } = await pdf(lessons);
+    expect(words).toContain('Plus lesson credit 1200.0 – 1200.0 – Total counted 2280.0 – 2280.0 –');
+  });
+});
+
+test('in a region without counting rules, no cap or credit is mentioned', async () => {
+  const { words } = await pdf({
+    drives: 2,
+    preset: 'US-CA',
+    each: () => ({ durationMin: 360, lesson: true }),
+  });
+  expect(words).not.toMatch(/counts as|counted|\bcap\b|credit/i);
+});

@@ -2,14 +2,14 @@ import { inBatches, type OnProgress } from '../../../utils/inBatches';
 import { flow, gap, grid, text, type Cell, type Content } from './blocks';
 import { closing } from './closing';
 import { driveTable } from './driveTable';
-import { keyToMarks } from './marks';
+import { formatLegend } from './marks';
 import { opening, runningHead, TITLE } from './opening';
 import { paginate } from './pages';
 import { contentSize, styleSheet } from './styles';
 import type { Log } from './types';
 
 function footerOf(log: Log): (page: number, pages: number) => Content {
-  const key = text('small', keyToMarks(log));
+  const key = text('small', formatLegend(log));
   const origin: Cell = { content: text('small', `Made with Roadtally on ${log.formats.date(log.today)}`) };
   return (page, pages) => {
     const number: Cell = { content: text('small', `Page ${page} of ${pages}`), look: 'right' };

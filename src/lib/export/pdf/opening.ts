@@ -3,8 +3,6 @@ import { counted, formatDuration } from '../../../utils/format';
 import { differenceSentence, goalSentence } from '../../../utils/progressSentences';
 import { nightWords, ownFormSentence, targetSentence } from '../../../utils/requirementSentences';
 import { goalsOf } from '../../logbook/goals';
-import { toTenth } from '../../logbook/minutes';
-import type { Totals } from '../../logbook/totals';
 import { rangeWords } from '../ranges';
 import { flow, gap, grid, text, type Cell, type Content } from './blocks';
 import type { Log } from './types';
@@ -39,18 +37,13 @@ function figures({ totals, requirement }: Log): Content {
   );
 }
 
-/** Why the night figure is less than the table's night column adds up to. */
-function nightOverCap({ driven, broughtForward, counted }: Totals): string | false {
-  const overMin = toTenth(driven.night + broughtForward.night - counted.night);
-  return overMin > 0 && `Of the time over the cap, ${formatDuration(overMin)} comes off the night hours.`;
-}
-
 function remarks({ totals, settings, requirement, formats }: Log): Content {
   const difference = differenceSentence(totals, requirement);
   const { unchecked } = totals.driven;
   const sentences = [
     difference && `The total is ${difference}.`,
-    nightOverCap(totals),
+    totals.overCap.night > 0 &&
+      `Of the time over the cap, ${formatDuration(totals.overCap.night)} comes off the night hours.`,
     unchecked > 0 && `${formatDuration(unchecked)} of the driving is unchecked, and marked U.`,
     `Night is from ${nightWords(settings, formats)}.`,
   ];
