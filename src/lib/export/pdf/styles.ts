@@ -9,6 +9,9 @@ export const RULE = 0.75;
 /** Left unused at the foot of each page, since WebViews round lengths differently. */
 const SLACK = 8;
 
+/** Scales a wider fallback font to Helvetica's digit width, so that no figure or column head wraps. */
+const TABLE_BOLD = 'font-weight: bold; font-size-adjust: ch-width 0.556';
+
 /** Line heights are whole pixels, which no WebView rounds. Android enlarges type below 6 points. */
 export const TYPE = {
   title: { size: 20, line: 24, css: 'font-weight: bold; letter-spacing: -0.3pt' },
@@ -16,9 +19,9 @@ export const TYPE = {
   heading: { size: 10.5, line: 15, css: 'font-weight: bold' },
   body: { size: 9, line: 12.75, css: '' },
   cell: { size: 8, line: 10.5, css: '' },
-  total: { size: 8, line: 10.5, css: 'font-weight: bold' },
+  total: { size: 8, line: 10.5, css: TABLE_BOLD },
   small: { size: 7.5, line: 9.75, css: 'color: #444' },
-  label: { size: 7, line: 9, css: 'font-weight: bold; color: #444' },
+  label: { size: 7, line: 9, css: `${TABLE_BOLD}; color: #444` },
 };
 
 export type TypeStyle = keyof typeof TYPE;
