@@ -27,7 +27,7 @@ export function useCommand(): Run {
 
   return useCallback(
     async (command, feedback = {}) => {
-      function fail(text: string, undo?: () => void): void {
+      function fail(text: string, undo?: ToastMessage['undo']): void {
         // It would cover the toast.
         Keyboard.dismiss();
         device.haptics.refused();

@@ -1,10 +1,12 @@
 import { createContext } from 'react';
+import type { RemovalReason } from '../lib/logbook/types';
 import { useProvided, type PickerRequest } from './useApp';
 
 export interface ToastMessage {
   text: string;
   failed?: boolean;
-  undo?(): void;
+  /** The removed sessions that the Undo button passes to `restore`, latest removal first. */
+  undo?: { ids: string[]; reason: RemovalReason; restore(ids: string[]): unknown };
 }
 
 export interface Question {

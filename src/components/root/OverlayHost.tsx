@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useApp } from '../../hooks/useApp';
 import { OverlayContext, type Overlays, type ToastMessage } from '../../hooks/useOverlays';
 import { ConfirmSheet } from './ConfirmSheet';
+import { mergeToasts } from './mergeToasts';
 import { Toast } from './Toast';
 
 /** Hosts the app's one sheet and one toast above whichever screen is showing. */
@@ -35,7 +36,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       });
     }
     return {
-      toast: setMessage,
+      toast: (incoming) => setMessage((visible) => mergeToasts(visible, incoming)),
       confirm: (question) =>
         ask<boolean>(false, (onAnswer) => <ConfirmSheet {...question} onAnswer={onAnswer} />),
       pick: (request) => ask<number | null>(null, (onDone) => <Picker {...request} onDone={onDone} />),

@@ -28,9 +28,9 @@ export function Toast({ message, onGone }: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [message, onGone]);
 
-  function takeBack(): void {
+  function handleUndo(): void {
     onGone();
-    undo?.();
+    undo?.restore(undo.ids);
   }
 
   return (
@@ -43,7 +43,7 @@ export function Toast({ message, onGone }: Props): ReactNode {
       <Text variant="label" style={styles.text}>
         {text}
       </Text>
-      {undo && <Button kind="link" label="Undo" onPress={takeBack} />}
+      {undo && <Button kind="link" label="Undo" onPress={handleUndo} />}
     </Entrance>
   );
 }
