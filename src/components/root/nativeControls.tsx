@@ -4,33 +4,44 @@ import { BackHandler, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../../constants/theme';
 import { DAY, MINUTE } from '../../constants/time';
 import { useApp, type Controls, type PickerProps } from '../../hooks/useApp';
-import { dayOf, minuteOfDay } from '../../utils/localTime';
+import { dayOf, minuteOfDay, type Day } from '../../utils/localTime';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 
-/** Noon, so that no rounding in a picker can reach another day. */
-const dateOfDay = (day: number): Date => new Date((day + 0.5) * DAY);
-
-/** The pickers run in UTC: what they show is a reading on a wall clock, which no change of zone may shift. */
+/** Converts `value` to and from a Date in UTC, so that a change of time zone cannot shift it. */
 function Picker({ label, mode, value, latest, onDone }: PickerProps): ReactNode {
   const { device } = useApp();
-  const [shown, setShown] = useState(() =>
-    mode === 'date' ? dateOfDay(value) : new Date(DAY + value * MINUTE),
+  // Android's calendar is the exception. It applies maximumDate in the device's zone, whatever timeZoneName is.
+  const usesDeviceZone = device.system === 'android' && mode === 'date';
+  const getOffsetMin = (at: number): number => (usesDeviceZone ? device.clock.utcOffsetMin(at) : 0);
+
+  /** Noon stays on the same `day` even if the UTC offset is out of date. */
+  function getNoon(day: Day): Date {
+    const utcNoon = (day + 0.5) * DAY;
+    return new Date(utcNoon - getOffsetMin(utcNoon) * MINUTE);
+  }
+
+  function submitDate(date: Date): void {
+    const at = date.getTime();
+    onDone(mode === 'date' ? dayOf(at, getOffsetMin(at)) : minuteOfDay(at, 0));
+  }
+
+  const [selectedDate, setSelectedDate] = useState(() =>
+    mode === 'date' ? getNoon(value) : new Date(DAY + value * MINUTE),
   );
-  const finish = (date: Date): void => onDone((mode === 'date' ? dayOf : minuteOfDay)(date.getTime(), 0));
-  const shared = {
+  const commonProps = {
     mode,
-    value: shown,
-    timeZoneName: 'UTC',
-    maximumDate: latest === undefined ? undefined : dateOfDay(latest),
+    value: selectedDate,
+    timeZoneName: usesDeviceZone ? undefined : 'UTC',
+    maximumDate: latest === undefined ? undefined : getNoon(latest),
   };
 
   if (device.system === 'android') {
     return (
       <DateTimePicker
-        {...shared}
+        {...commonProps}
         is24Hour={device.locale().uses24HourClock}
-        onValueChange={(_event, date) => finish(date)}
+        onValueChange={(_event, date) => submitDate(date)}
         onDismiss={() => onDone(null)}
       />
     );
@@ -38,14 +49,14 @@ function Picker({ label, mode, value, latest, onDone }: PickerProps): ReactNode 
   return (
     <Sheet title={label} onDismiss={() => onDone(null)}>
       <DateTimePicker
-        {...shared}
+        {...commonProps}
         display={mode === 'date' ? 'inline' : 'spinner'}
         themeVariant="dark"
         accentColor={colors.accent}
-        onValueChange={(_event, date) => setShown(date)}
+        onValueChange={(_event, date) => setSelectedDate(date)}
         style={styles.picker}
       />
-      <Button label="Done" onPress={() => finish(shown)} />
+      <Button label="Done" onPress={() => submitDate(selectedDate)} />
     </Sheet>
   );
 }
