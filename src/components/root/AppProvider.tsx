@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { AppContext, TextScaleContext, type Controls } from '../../hooks/useApp';
+import { useDateFormats } from '../../hooks/useDateFormats';
 import type { App } from '../../lib/app/createApp';
-import { dateFormats } from '../../utils/format';
 
 interface Props {
   app: App;
@@ -11,12 +11,10 @@ interface Props {
 
 export function AppProvider({ app, controls, children }: Props): ReactNode {
   const { useTextScale } = controls;
-  const surroundings = useMemo(
-    () => ({ ...app, controls, formats: dateFormats(app.device.locale()) }),
-    [app, controls],
-  );
+  const formats = useDateFormats(app.device);
+  const contextValue = useMemo(() => ({ ...app, controls, formats }), [app, controls, formats]);
   return (
-    <AppContext value={surroundings}>
+    <AppContext value={contextValue}>
       <TextScaleContext value={useTextScale()}>{children}</TextScaleContext>
     </AppContext>
   );
