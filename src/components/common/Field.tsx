@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-nativ
 import { colors, radius, space } from '../../constants/theme';
 import { useLargeText } from '../../hooks/useApp';
 import { Note } from './Note';
-import { RevealContext } from './ScrollArea';
+import { ScrollControllerContext } from './ScrollArea';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -17,11 +17,11 @@ export interface FieldProps {
 /** An error that scrolls itself into sight and is read out. */
 export function FieldError({ message }: { message: string }): ReactNode {
   const view = useRef<View>(null);
-  const revealer = useContext(RevealContext);
+  const scrollController = useContext(ScrollControllerContext);
   useEffect(() => {
-    revealer?.reveal(view.current);
+    scrollController?.scrollIntoView(view.current);
     AccessibilityInfo.announceForAccessibility(message);
-  }, [revealer, message]);
+  }, [scrollController, message]);
   return (
     <View ref={view} role="alert">
       <Note icon="alert-circle-outline" color="danger">

@@ -1,60 +1,69 @@
-import { createContext, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 
-interface Revealer {
-  reveal(view: View | null): void;
-  /** Also keeps the view in sight when the keyboard takes room. */
-  follow(view: View | null): void;
+interface ScrollController {
+  scrollIntoView(view: View | null): void;
+  /** Scrolls `view` into view, and again whenever the keyboard resizes the viewport. */
+  setFocusedView(view: View | null): void;
 }
 
-export const RevealContext = createContext<Revealer | null>(null);
+export const ScrollControllerContext = createContext<ScrollController | null>(null);
 
-/** A screen's scrolling content. Fields use it to bring the cursor or an error into sight. */
+/** A screen's scrolling content. Fields use it to scroll the cursor or an error into view. */
 export function ScrollArea({ children }: { children: ReactNode }): ReactNode {
-  const scroller = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const visible = useRef({ top: 0, height: 0 });
-  const followed = useRef<View | null>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+  const focusedView = useRef<View | null>(null);
 
-  const revealer = useMemo<Revealer>(
+  const controller = useMemo<ScrollController>(
     () => ({
-      follow(view) {
-        followed.current = view;
-        this.reveal(view);
+      setFocusedView(view) {
+        focusedView.current = view;
+        this.scrollIntoView(view);
       },
-      reveal(view) {
+      scrollIntoView(view) {
         if (!content.current) return;
         view?.measureLayout(content.current, (_left, top, _width, height) => {
-          const least = top + height + space.lg - visible.current.height;
-          const y = Math.min(Math.max(visible.current.top, least), top - space.lg);
-          scroller.current?.scrollTo({ y: Math.max(0, y) });
+          const minOffset = top + height + space.lg - viewport.current.height;
+          const y = Math.min(Math.max(viewport.current.top, minOffset), top - space.lg);
+          scrollView.current?.scrollTo({ y: Math.max(0, y) });
         });
       },
     }),
     [],
   );
 
+  useEffect(() => {
+    // On iOS onLayout fires before the resize is animated, while scrollTo is still clamped to the old size.
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      controller.scrollIntoView(focusedView.current),
+    );
+    return () => subscription.remove();
+  }, [controller]);
+
   return (
-    <RevealContext value={revealer}>
+    <ScrollControllerContext value={controller}>
       <ScrollView
-        ref={scroller}
+        ref={scrollView}
         tabIndex={0}
         style={styles.area}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.filling}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => (visible.current.top = nativeEvent.contentOffset.y)}
+        // Above 16 ms Android can drop the last scroll event, which leaves viewport.top stale.
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
         onLayout={({ nativeEvent }) => {
-          visible.current.height = nativeEvent.layout.height;
-          revealer.reveal(followed.current);
+          viewport.current.height = nativeEvent.layout.height;
+          controller.scrollIntoView(focusedView.current);
         }}
       >
         <View ref={content} style={[styles.filling, styles.content]}>
           {children}
         </View>
       </ScrollView>
-    </RevealContext>
+    </ScrollControllerContext>
   );
 }
 
