@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { HOUR } from '../../src/constants/time';
 import { closedPhone, newPhone, onboardedPhone } from '../phone/nodePhone';
 import { openNodeDatabase } from '../phone/nodeSqlite';
 import { script } from '../phone/script';
@@ -76,9 +77,10 @@ describe('a database that will not open for a while', () => {
     await phone.open();
     phone.kill();
     const road = script(phone.now);
+    await feedWhileLocked(phone, road.move(3, 15).still(20).fixes());
+    phone.dismiss(phone.tray[0].id);
     await feedWhileLocked(phone, road.move(3, 15).fixes());
-    phone.tray.forEach(({ id }) => phone.dismiss(id));
-    await feedWhileLocked(phone, road.move(3, 15).fixes());
+    await phone.wait(HOUR);
     expect(phone.shown).toMatchObject([{ title: 'Open Roadtally to keep logging', silent: true }]);
   });
 });

@@ -6,7 +6,7 @@ import { openRepository } from '../storage/sqlRepository';
 import { storeOver, type Store } from '../storage/store';
 import { createAligner } from '../tracking/aligner';
 import { receiveActivity, receiveFixes } from '../tracking/commands';
-import { askToBeOpened } from '../tracking/noticeAligner';
+import { scheduleOpenFailureWarning } from '../tracking/openFailureWarning';
 import { createProgressKeeper } from '../voice/progress';
 import type { Command, Send } from './command';
 import { createPublisher, type Publisher } from './publisher';
@@ -37,7 +37,9 @@ export function createApp(device: Device): App {
       return storeOver(await openRepository(device.openDatabase));
     } catch (error) {
       publisher.fail(error instanceof OpenError ? error.failure : 'unreadable');
-      if (!device.lifecycle.isOnScreen()) await askToBeOpened(device.notifier).catch(() => {});
+      if (!device.lifecycle.isOnScreen()) {
+        await scheduleOpenFailureWarning(device, waitingFixes).catch(() => {});
+      }
       throw error;
     }
   }

@@ -26,13 +26,14 @@ export const IDLE_DETECTOR: DetectorState = {
   phase: 'idle',
   since: 0,
   wantsDenseFixes: false,
+  parkedAt: null,
   drive: null,
   clock: { offset: 0, shownAt: 0, uptime: 0 },
   ...EMPTY_PIPELINE,
 };
 
-export function outlook({ phase, wantsDenseFixes, drive }: DetectorState): Outlook {
-  return { phase, wantsDenseFixes, drive };
+export function outlook({ phase, wantsDenseFixes, parkedAt, drive }: DetectorState): Outlook {
+  return { phase, wantsDenseFixes, parkedAt, drive };
 }
 
 function receive(inbox: Inbox, input: DetectorInput): Inbox {

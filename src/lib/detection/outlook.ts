@@ -54,19 +54,27 @@ function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
   };
 }
 
+/** By the phone's clock. A drive that the user started and that has no fixes may be moving until its reminder. */
+function getParkedAt({ journey }: Pipeline, offset: number): number | null {
+  if (journey.mode === 'resting' || journey.mode === 'interrupted') return null;
+  if (journey.mode === 'manual') return (journey.trip ? givenUpAt(journey.trip) : remindAt(journey)) - offset;
+  return givenUpAt(journey.trip) - offset;
+}
+
 /**
  * Sampling and deadlines cannot wait for late fixes, so this reads ahead through the inbox.
  * Whether a drive is open still follows the events given so far.
  */
 export function lookAhead(pipeline: Pipeline, { offset, shownAt: now }: DriveClock): Outlook {
   const ahead = readUntil(pipeline, Infinity);
+  const parkedAt = getParkedAt(ahead, offset);
   const settled = openDrive(pipeline, offset);
   if (!settled) {
     const stirring = phaseOf(ahead, now) !== 'idle';
-    return { phase: stirring ? 'candidate' : 'idle', wantsDenseFixes: stirring, drive: null };
+    return { phase: stirring ? 'candidate' : 'idle', wantsDenseFixes: stirring, parkedAt, drive: null };
   }
   const latest = openDrive(ahead, offset);
   return latest?.startAt === settled.startAt
-    ? { phase: phaseOf(ahead, now), wantsDenseFixes: true, drive: latest }
-    : { phase: 'stopping', wantsDenseFixes: true, drive: settled };
+    ? { phase: phaseOf(ahead, now), wantsDenseFixes: true, parkedAt, drive: latest }
+    : { phase: 'stopping', wantsDenseFixes: true, parkedAt, drive: settled };
 }

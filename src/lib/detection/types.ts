@@ -44,6 +44,8 @@ export type DetectorEvent =
 export interface Outlook {
   phase: Phase;
   wantsDenseFixes: boolean;
+  /** When the car counts as parked if it moves no further. Null while no journey is being followed. */
+  parkedAt: number | null;
   drive: OpenDrive | null;
 }
 

@@ -17,4 +17,6 @@ export interface LocationSource {
   stop(): Promise<void>;
   /** Whether Android's location service has no notification showing. The user may have swiped it away. */
   serviceSeemsDown(): Promise<boolean>;
+  /** Whether a distance filter is active, so that each fix implies that the phone has moved. */
+  reportsOnlyMovement(): Promise<boolean>;
 }

@@ -22,9 +22,16 @@ function suggestsLostService(last: Heartbeat, next: Heartbeat): boolean {
 export async function recordHeartbeat(context: Context, position: Position): Promise<void> {
   const { draft, device, now } = context;
   const tracker = draft.read('tracker');
-  const heartbeat = { at: now, uptime: context.uptime, place: coarse(position) };
-  const suspected =
-    tracker.serviceLost || (tracker.heartbeat !== null && suggestsLostService(tracker.heartbeat, heartbeat));
+  const place = coarse(position);
+  const previous = tracker.heartbeat;
+  const hasMoved = previous !== null && metresBetween(previous.place, place) > 0;
+  const heartbeat = {
+    at: now,
+    uptime: context.uptime,
+    place,
+    movedAt: hasMoved ? now : (previous?.movedAt ?? 0),
+  };
+  const suspected = tracker.serviceLost || (previous !== null && suggestsLostService(previous, heartbeat));
   const serviceLost =
     suspected &&
     !device.lifecycle.isOnScreen() &&

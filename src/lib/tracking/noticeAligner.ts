@@ -1,6 +1,6 @@
 import type { HeldNotice, Notifier } from '../device/notifier';
-import { planNotices, type PlannedNotice } from './noticePlan';
-import { REOPEN_NOTICE } from './notices';
+import { planNotices } from './noticePlan';
+import type { PlannedNotice } from './plannedNotice';
 import type { Situation } from './situation';
 
 interface NoticeAligner {
@@ -52,11 +52,4 @@ export function createNoticeAligner(notifier: Notifier): NoticeAligner {
       }
     },
   };
-}
-
-/** Shows now the request that would follow days of silence. It is then no longer scheduled, so it shows once. */
-export async function askToBeOpened(notifier: Notifier): Promise<void> {
-  const held = await notifier.held();
-  const scheduled = held.some(({ id, scheduledAt }) => id === REOPEN_NOTICE.id && scheduledAt !== null);
-  if (scheduled) await notifier.show(REOPEN_NOTICE);
 }

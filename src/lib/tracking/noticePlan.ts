@@ -1,25 +1,13 @@
-import { HOUR, MINUTE } from '../../constants/time';
+import { MINUTE } from '../../constants/time';
 import { outlook } from '../detection/detector';
 import type { OpenDrive } from '../detection/types';
-import type { HeldNotice, Notice } from '../device/notifier';
+import type { HeldNotice } from '../device/notifier';
 import { matchesRejections } from '../logbook/regularTrips';
-import { fallbackNotice, LEFT_RUNNING_NOTICE, REOPEN_NOTICE, reviewNotice, storageNotice } from './notices';
-import { LONG_SILENCE } from './health';
+import { fallbackNotice, LEFT_RUNNING_NOTICE, reviewNotice } from './notices';
+import { roundUp, type PlannedNotice } from './plannedNotice';
 import type { Situation } from './situation';
 import type { Recording, TrackerState } from './trackerState';
-
-export interface PlannedNotice {
-  notice: Notice;
-  /** When it should show. */
-  at: number;
-  /** This command gave rise to it. An older one that is not in the tray was seen, and is not repeated. */
-  fresh?: boolean;
-}
-
-/** Rounding keeps a time that creeps forward from being rescheduled at every fix. */
-function roundUp(at: number, step: number): number {
-  return Math.ceil(at / step) * step;
-}
+import { planReopenWarning, planStorageWarning } from './warningPlan';
 
 /** Whether the open drive would be a regular trip if it ended at its current position. */
 function wouldBeRegularTrip({ draft, device }: Situation, recording: Recording, drive: OpenDrive): boolean {
@@ -69,33 +57,12 @@ async function reviewNotices(situation: Situation, held: HeldNotice[]): Promise<
   return planned;
 }
 
-function storageNotices({ draft, now, before }: Situation): PlannedNotice[] {
-  const level = draft.level();
-  if (level === 'ok' || !draft.read('settings').onboarded) return [];
-  return [{ notice: storageNotice(level), at: now, fresh: level !== before.storage }];
-}
-
-/** Scheduled ahead and put off by every sign of life, since a dead tracker can send nothing. */
-function reopenNotices(situation: Situation, held: HeldNotice[]): PlannedNotice[] {
-  const { draft, device, now, before, access } = situation;
-  const { onboarded, autoDetect } = draft.read('settings');
-  if (!onboarded || !autoDetect) return [];
-  // Access that is lost in the background is a silence like any other, until Home has named it.
-  const stillOwed = !device.lifecycle.isOnScreen() && held.some(({ id }) => id === REOPEN_NOTICE.id);
-  if (access.alwaysLocation !== 'granted' && !stillOwed) return [];
-  const { heartbeat, openedAt, serviceLost } = draft.read('tracker');
-  if (serviceLost) return [{ notice: REOPEN_NOTICE, at: now, fresh: !before.tracker.serviceLost }];
-  return [
-    { notice: REOPEN_NOTICE, at: roundUp(Math.max(heartbeat?.at ?? 0, openedAt) + LONG_SILENCE, HOUR) },
-  ];
-}
-
 /** Every notification that should be showing or scheduled. Any other is to be withdrawn. */
 export async function planNotices(situation: Situation, held: HeldNotice[]): Promise<PlannedNotice[]> {
   return [
     ...(await reviewNotices(situation, held)),
     ...planOpenDriveNotices(situation, situation.draft.read('tracker')),
-    ...storageNotices(situation),
-    ...reopenNotices(situation, held),
+    ...planStorageWarning(situation, held),
+    ...planReopenWarning(situation, held),
   ];
 }

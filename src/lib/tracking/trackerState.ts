@@ -9,6 +9,8 @@ export interface Heartbeat {
   uptime: number;
   /** To about a kilometre. */
   place: Position;
+  /** When `place` last changed, or 0 if it never has. */
+  movedAt: number;
 }
 
 /** The session that the detector's open drive is written to. */

@@ -60,6 +60,9 @@ export function expoLocation(
       motion.stop();
       for (const name of TASKS) await stopTask(modules, name);
     },
+    async reportsOnlyMovement() {
+      return system === 'android' && !(await modules.Location.hasStartedLocationUpdatesAsync(DRIVE_TASK));
+    },
     async serviceSeemsDown() {
       if (system === 'ios') return false;
       const tray = await modules.Notifications.getPresentedNotificationsAsync();
