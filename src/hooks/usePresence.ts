@@ -1,17 +1,18 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { SECOND } from '../constants/time';
 import { comeToForeground, tick } from '../lib/tracking/commands';
 import { useApp } from './useApp';
+import { useIsOnScreen } from './useIsOnScreen';
 
-const TICK_EVERY = 10 * SECOND;
+const TICK_INTERVAL = 10 * SECOND;
 
 /** Tells the app when it is on screen. iOS mounts the routes in the background too, where this waits. */
 export function usePresence(): { failed: boolean; retry(): Promise<void> } {
   const { device, send, watch } = useApp();
-  const onScreen = useSyncExternalStore(device.lifecycle.onChange, device.lifecycle.isOnScreen);
+  const onScreen = useIsOnScreen();
   const [failed, setFailed] = useState(false);
 
-  const arrive = useCallback(() => {
+  const enterForeground = useCallback(() => {
     watch();
     return send(comeToForeground()).then(
       () => setFailed(false),
@@ -22,14 +23,14 @@ export function usePresence(): { failed: boolean; retry(): Promise<void> } {
   useEffect(() => {
     if (!onScreen) return;
     // A failed tick changes nothing, and the next one tries again.
-    const passTime = (): void => void send(tick()).catch(() => {});
-    const timer = setInterval(passTime, TICK_EVERY);
-    void arrive();
+    const sendTick = (): void => void send(tick()).catch(() => {});
+    const timer = setInterval(sendTick, TICK_INTERVAL);
+    void enterForeground();
     return () => {
       clearInterval(timer);
-      if (!device.lifecycle.isOnScreen()) passTime();
+      if (!device.lifecycle.isOnScreen()) sendTick();
     };
-  }, [onScreen, arrive, send, device]);
+  }, [onScreen, enterForeground, send, device]);
 
-  return { failed, retry: arrive };
+  return { failed, retry: enterForeground };
 }

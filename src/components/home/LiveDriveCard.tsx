@@ -5,6 +5,7 @@ import { space, tones } from '../../constants/theme';
 import { SECOND } from '../../constants/time';
 import { useApp, useLargeText } from '../../hooks/useApp';
 import { useCommand } from '../../hooks/useCommand';
+import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useSettings } from '../../hooks/useLogbook';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -19,13 +20,15 @@ import { Text } from '../common/Text';
 
 function useNow(): number {
   const { clock } = useApp().device;
-  const [ticked, setTicked] = useState(clock.now);
+  const isOnScreen = useIsOnScreen();
+  const [lastTickAt, setLastTickAt] = useState(clock.now);
   useEffect(() => {
-    const timer = setInterval(() => setTicked(clock.now()), SECOND);
+    if (!isOnScreen) return;
+    const timer = setInterval(() => setLastTickAt(clock.now()), SECOND);
     return () => clearInterval(timer);
-  }, [clock]);
+  }, [clock, isOnScreen]);
   return Math.max(
-    ticked,
+    lastTickAt,
     useSnapshot(({ now }) => now),
   );
 }
