@@ -7,6 +7,7 @@ import { addSession, saveParts, saveSession } from '../../src/lib/logbook/saving
 import { allSessions } from '../../src/lib/logbook/session';
 import { defineNight } from '../../src/lib/logbook/settings';
 import { typedTimesOf } from '../../src/lib/logbook/typedTimes';
+import { StorageError } from '../../src/lib/storage/errors';
 import { startDrive, stopDrive } from '../../src/lib/tracking/commands';
 import { onboardedPhone } from '../phone/nodePhone';
 import { script } from '../phone/script';
@@ -78,7 +79,8 @@ test('no sequence of fixes, taps, clock changes and faults overlaps, inflates or
       const { pending, saved } = phone.snapshot();
       const session = [...pending, ...saved][amount % (pending.length + saved.length)];
       await Promise.resolve(EVENTS[event](world, amount, session)).catch((error) => {
-        if (!(error instanceof Refusal)) throw error;
+        const isFailedRecount = event === 'night' && error instanceof StorageError;
+        if (!(error instanceof Refusal || isFailedRecount)) throw error;
       });
 
       expectSound(phone.snapshot());

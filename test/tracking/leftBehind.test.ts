@@ -45,6 +45,21 @@ test.each([
   expect(await relaunched(phone)).toMatchObject({ discarded: [{ id }], storage: 'ok' });
 });
 
+test.each([
+  ['fits in the journal', 40],
+  ['is larger than the journal', 600],
+])('with the reserve released, "I was a passenger" erases a route that %s', async (_, durationMin) => {
+  const phone = await onboardedPhone({ database: openNodeDatabase(file.path()) });
+  fillFileSystem();
+  const route = await drive(phone, script(phone.now), durationMin);
+  const { pending, storage } = phone.snapshot();
+  expect(storage).toBe('low');
+
+  await phone.send(removeSessions([pending[0].id], 'passenger'));
+  expect(readable(route).length).toBe(0);
+  expect((await relaunched(phone)).discarded).toHaveLength(1);
+});
+
 test('a removed drive leaves none of its route on disk after thirty days', async () => {
   const phone = await onboardedPhone({ database: openNodeDatabase(file.path()) });
   const route = await drive(phone, script(phone.now), 20);

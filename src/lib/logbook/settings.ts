@@ -40,7 +40,10 @@ export function isSameNight(first: Settings, second: Settings): boolean {
   return shallow(getEffectiveNight(first), getEffectiveNight(second));
 }
 
-/** Recomputes the night minutes of every session that is not overridden. */
+/**
+ * Recomputes the night minutes of every session that is not overridden. If any changes, it commits the draft,
+ * and throws a StorageError if that does not fit on disk.
+ */
 export function defineNight(definition: NightDefinition): Command {
   return async (context) => {
     const { draft, now } = context;
@@ -53,9 +56,10 @@ export function defineNight(definition: NightDefinition): Command {
 
     const sessions = await allSessions(draft);
     const saved = sessions.filter(({ status }) => status === 'saved');
-    for (const [index, session] of recountNight(sessions, { ...setupOf(draft), saved }).entries()) {
-      if (session !== sessions[index]) draft.putSession({ ...session, updatedAt: now });
-    }
+    const recounted = recountNight(sessions, { ...setupOf(draft), saved });
+    const changed = recounted.filter((session, index) => session !== sessions[index]);
+    for (const session of changed) draft.putSession({ ...session, updatedAt: now });
+    if (changed.length > 0) await draft.commitOrFail();
   };
 }
 

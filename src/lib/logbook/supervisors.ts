@@ -40,10 +40,12 @@ export async function withSupervisor(context: Context, session: Session, name: s
   return { ...session, ...creditTo(supervisor) };
 }
 
-async function recredit({ draft, now }: Context, id: string, credit: Partial<Credit>): Promise<void> {
+/** Updates the sessions of supervisor `id` and commits. Throws a StorageError if they do not fit on disk. */
+async function commitCredit({ draft, now }: Context, id: string, credit: Partial<Credit>): Promise<void> {
   for (const session of await allSessions(draft)) {
     if (session.supervisorId === id) draft.putSession({ ...session, ...credit, updatedAt: now });
   }
+  await draft.commitOrFail();
 }
 
 /** Corrects past sessions too. */
@@ -56,7 +58,7 @@ export function editSupervisor(id: string, edit: Pick<Supervisor, 'name' | 'lice
     if (duplicate) throw new Refusal(`There is already a supervisor called ${duplicate.name}.`, 'name');
     const edited = { ...supervisor, ...edit, editedAt: getNextTimestamp(supervisor.editedAt, context.now) };
     context.draft.putSupervisor(edited);
-    await recredit(context, id, creditTo(edited));
+    await commitCredit(context, id, creditTo(edited));
   };
 }
 
@@ -64,6 +66,6 @@ export function editSupervisor(id: string, edit: Pick<Supervisor, 'name' | 'lice
 export function deleteSupervisor(id: string): Command {
   return async (context) => {
     context.draft.deleteSupervisor(id);
-    await recredit(context, id, { supervisorId: null });
+    await commitCredit(context, id, { supervisorId: null });
   };
 }

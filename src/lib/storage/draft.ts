@@ -3,6 +3,7 @@ import { overlaps, type TrackPoint } from '../conditions/geo';
 import type { Session, StoredSession, Supervisor, Tombstone } from '../logbook/types';
 import {
   copyChanges,
+  findDroppedTrackIds,
   isEmpty,
   joinPoints,
   noChanges,
@@ -44,7 +45,10 @@ export interface Draft {
   deleteTombstone(id: string): void;
   /** Every session and supervisor that this draft has changed, committed or not. */
   touched: Pick<Changes, 'sessions' | 'supervisors'> & { erased: boolean };
-  /** Writes in one transaction. If that fails, the changes stay in memory and go with the next commit. */
+  /**
+   * Writes in one transaction. If that fails, dropped tracks are deleted separately and the rest is retried.
+   * Changes that still fail stay in memory and go with the next commit.
+   */
   commit(): Promise<void>;
   /** For work that is too large to hold and can be repeated: a failure throws a StorageError. */
   commitOrFail(onProgress?: OnProgress): Promise<void>;
@@ -95,6 +99,14 @@ export function beginDraft(store: Store): Draft {
     changes = noChanges();
   }
 
+  /** On a full disk, deleting many points overflows the journal, and would block every later commit. */
+  async function deleteTracksAndRetry(error: unknown): Promise<void> {
+    const sessionIds = findDroppedTrackIds(changes);
+    if (sessionIds.length === 0) throw error;
+    for (const sessionId of sessionIds) await repository.deleteTrack(sessionId);
+    await flush();
+  }
+
   return {
     touched,
     read: (name) => changes.records[name] ?? store.records[name],
@@ -139,10 +151,13 @@ export function beginDraft(store: Store): Draft {
     deleteTombstone(id) {
       changes.tombstones.set(id, null);
     },
-    commit: () =>
-      flush().catch(() => {
+    async commit() {
+      try {
+        await flush().catch(deleteTracksAndRetry);
+      } catch {
         store.unwritten = copyChanges(changes);
-      }),
+      }
+    },
     commitOrFail: (onProgress) =>
       flush(onProgress).catch(async (error: unknown) => {
         // The reserve was released for work that is now given up.

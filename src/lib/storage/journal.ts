@@ -1,7 +1,7 @@
 import type { SqlDriver } from './driver';
 
 /** Several times what the largest wake changes. */
-const JOURNAL_BYTES = 192 * 1024;
+export const JOURNAL_BYTES = 192 * 1024;
 
 /**
  * The journal stays on disk between transactions, so that a write needs no new space. A write-ahead log
@@ -15,11 +15,11 @@ export function deleteJournal(db: SqlDriver): Promise<void> {
 }
 
 /**
- * Covers those pages and keeps their room. A secure delete copies the reserve's padding into the journal,
- * and is then undone. On a full disk it fails, but only once it has reached the journal's end.
+ * Overwrites the journal in place. A secure delete copies `JOURNAL_BYTES` of padding into it, and is then
+ * rolled back. On a full disk the delete fails, but only at the end of the journal file.
  */
 export async function overwriteJournal(db: SqlDriver): Promise<void> {
-  await db.exec('BEGIN; DELETE FROM reserve').catch(() => {});
+  await db.exec("BEGIN; DELETE FROM reserve WHERE purpose = 'journal'").catch(() => {});
   await db.exec('ROLLBACK').catch(() => {});
 }
 

@@ -67,7 +67,7 @@ const MIGRATIONS = [
     reason TEXT NOT NULL
   ) STRICT, WITHOUT ROWID;
 
-  CREATE TABLE reserve (padding BLOB NOT NULL) STRICT;`,
+  CREATE TABLE reserve (purpose TEXT PRIMARY KEY, padding BLOB NOT NULL) STRICT;`,
 ];
 
 export async function schemaVersion(db: SqlDriver): Promise<number> {

@@ -58,11 +58,13 @@ export interface Repository {
   readTombstones(): Promise<Tombstone[]>;
   /** Writes all or nothing, and throws a StorageError on failure. */
   write(changes: Changes, onProgress?: OnProgress): Promise<void>;
+  /** Deletes and scrubs a whole track. It is not atomic, so it fits in a journal that cannot grow. */
+  deleteTrack(sessionId: string): Promise<void>;
   /** Whether room for one long drive is being held back. */
   holdsReserve(): boolean;
   /** Holds that room back again, if the disk has it. */
   refillReserve(): Promise<void>;
-  /** Overwrites the copies that SQLite keeps of what earlier writes replaced. It needs the reserve. */
+  /** Overwrites the copies that SQLite keeps of what earlier writes replaced. */
   scrub(): Promise<void>;
   /** Leaves an empty logbook, with no byte of the old one in the file or its journal. */
   erase(): Promise<void>;

@@ -8,7 +8,7 @@ import { migrate, schemaVersion } from './migrations';
 import type { Changes, Repository } from './repository';
 import { openReserve } from './reserve';
 import { sessionTable, supervisorTable, tombstoneTable } from './tables';
-import { selectTrack, writeTrack } from './trackTable';
+import { deleteTrackInBatches, selectTrack, writeTrack } from './trackTable';
 
 /** Without `secure_delete` a deleted row stays readable, and without `temp_store` rows spill into other files. */
 const CONNECTION_SETTINGS = `PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA foreign_keys = ON;
@@ -20,9 +20,8 @@ export async function openRepository(connect: () => Promise<SqlDriver>): Promise
   try {
     db = await connect();
     await db.exec(CONNECTION_SETTINGS);
-    const version = await schemaVersion(db);
-    await migrate(db, version);
-    return await sqlRepository(db, version === 0);
+    await migrate(db, await schemaVersion(db));
+    return await createSqlRepository(db);
   } catch (error) {
     await db?.close().catch(() => {});
     throw error instanceof OpenError ? error : new OpenError('unreadable', error);
@@ -47,10 +46,11 @@ function writeChanges(db: SqlDriver, changes: Changes, onProgress?: OnProgress):
   });
 }
 
-async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository> {
+async function createSqlRepository(db: SqlDriver): Promise<Repository> {
   let reserve = await openReserve(db);
-  if (isNew) await reserve.hold();
   const records = await db.all<{ name: string; body: string }>('SELECT name, body FROM records', []);
+  // The database is new, or an erase was interrupted before it refilled the reserve.
+  if (records.length === 0) await reserve.hold();
 
   return {
     recordsAtOpen: Object.fromEntries(records.map(({ name, body }) => [name, JSON.parse(body)])),
@@ -77,6 +77,7 @@ async function sqlRepository(db: SqlDriver, isNew: boolean): Promise<Repository>
         throw new StorageError(error);
       }
     },
+    deleteTrack: (sessionId) => deleteTrackInBatches(db, sessionId),
     holdsReserve: () => reserve.isHeld(),
     refillReserve: () => reserve.hold(),
     scrub: () => overwriteJournal(db),

@@ -1,5 +1,6 @@
 import type { TrackPoint } from '../conditions/geo';
 import type { SqlDriver } from './driver';
+import { overwriteJournal } from './journal';
 import type { TrackChange } from './repository';
 
 /** Whole numbers take a sixth of the room of text and floats. */
@@ -13,6 +14,9 @@ export function packPoint({ t, lat, lon, speedMps, accuracyM }: TrackPoint): Pac
 export function unpackPoint([t, latE6, lonE6, speedCmps, accuracyM]: PackedPoint): TrackPoint {
   return { t, lat: latE6 / 1e6, lon: lonE6 / 1e6, speedMps: speedCmps / 100, accuracyM };
 }
+
+/** About 64 KB of pages, a third of the journal. */
+const DELETE_BATCH_SIZE = 2000;
 
 const KEY_OF_SESSION = '(SELECT trackKey FROM sessions WHERE id = ?)';
 
@@ -39,4 +43,14 @@ export async function writeTrack(db: SqlDriver, sessionId: string, change: Track
      FROM json_each(?)`,
     [sessionId, JSON.stringify(change.points.map(packPoint))],
   );
+}
+
+/** Deletes a whole track in separate transactions of `DELETE_BATCH_SIZE` points. */
+export async function deleteTrackInBatches(db: SqlDriver, sessionId: string): Promise<void> {
+  const track = await selectTrack(db, sessionId);
+  for (let remaining = track.length; remaining > 0; remaining -= DELETE_BATCH_SIZE) {
+    const lastKept: TrackPoint | undefined = track[remaining - DELETE_BATCH_SIZE - 1];
+    await writeTrack(db, sessionId, { keepUntil: lastKept?.t ?? 0, points: [] });
+    await overwriteJournal(db);
+  }
 }
