@@ -27,7 +27,7 @@ export function feed(
   const events: DetectorEvent[] = [];
   let state = from;
   for (const input of inputs) {
-    const result = detect(state, input, input.uptime ?? input.now);
+    const result = detect(state, input, { uptime: input.uptime ?? input.now, bootId: null });
     state = result.state;
     events.push(...result.events);
   }

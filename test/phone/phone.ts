@@ -35,12 +35,14 @@ export function createPhone({
   };
   // On for years, so that doubles which share a database agree on it.
   let uptime = startAt;
+  let bootCount = 1;
   let denseFor = 0;
 
   const clock = {
     now: () => system.now,
     utcOffsetMin: (at: number) => tzOffset(timeZone, new Date(at)),
     uptime: () => uptime,
+    getBootId: () => String(bootCount),
   };
   const tasks = createLocationTasks(system);
   const centre = createNotificationCentre(system, tasks);
@@ -102,6 +104,7 @@ export function createPhone({
     reboot(offFor = MINUTE) {
       phone.update();
       uptime = 0;
+      bootCount += 1;
       system.now += offFor;
       centre.boot();
       return wait(0);

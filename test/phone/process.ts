@@ -102,9 +102,11 @@ export function startProcess({
     TaskManager: { defineTask: (name, executor) => void executors.set(name, executor) },
   };
 
+  // The worst case on iOS: the sandbox refuses the boot identifier, so each process has its own.
+  const processId = crypto.randomUUID();
   const app = createApp({
     ...expoDevice(modules, system.manner === 'android' ? 'android' : 'ios'),
-    clock,
+    clock: system.manner === 'ios' ? { ...clock, getBootId: () => processId } : clock,
     openDatabase: async () => mortal(await disk.connect()),
     ...overrides,
   });

@@ -1,24 +1,35 @@
 import { GAP, LATE_ARRIVAL } from './thresholds';
 import type { DetectorInput } from './types';
 
-/** A drive keeps the time that it started by, so that setting the phone's clock does not change its length. */
-export interface DriveClock {
+/** A reading of the phone's monotonic clock, which setting the time does not change. */
+export interface MonotonicTime {
+  uptime: number;
+  /** Two readings with the same non-null `bootId` have no restart between them. */
+  bootId: string | null;
+}
+
+/** The clocks when the state last changed. A drive keeps the time that it started by, and so its length. */
+export interface DriveClock extends MonotonicTime {
   /** Added to the phone's time to give the drive's. */
   offset: number;
-  /** The drive's time when the state last changed. */
+  /** The drive's time. */
   shownAt: number;
-  /** The phone's uptime then. Setting the clock leaves it alone. */
-  uptime: number;
+}
+
+function isSameBoot(before: MonotonicTime, after: MonotonicTime, wallElapsed: number): boolean {
+  if (after.bootId !== null && after.bootId === before.bootId) return true;
+  // A phone that started within `wallElapsed` may have been off for the rest of it.
+  return after.uptime >= before.uptime && after.uptime > wallElapsed;
 }
 
 /** The offset that undoes any jump of the phone's clock since the state last changed. */
-export function offsetFor(clock: DriveClock, now: number, uptime: number): number {
-  const elapsed = now + clock.offset - clock.shownAt;
-  const witnessed = Math.max(0, uptime - clock.uptime);
-  // A phone that started within that time may have been off for the rest of it.
-  const stayedOn = uptime >= clock.uptime && uptime > elapsed;
-  const jumped = stayedOn ? Math.abs(elapsed - witnessed) > GAP : elapsed < -LATE_ARRIVAL;
-  return jumped ? clock.offset - Math.round(elapsed - witnessed) : clock.offset;
+export function computeOffset(clock: DriveClock, now: number, monotonic: MonotonicTime): number {
+  const wallElapsed = now + clock.offset - clock.shownAt;
+  const jump = wallElapsed - Math.max(0, monotonic.uptime - clock.uptime);
+  const hasJumped = isSameBoot(clock, monotonic, wallElapsed)
+    ? Math.abs(jump) > GAP
+    : wallElapsed < -LATE_ARRIVAL;
+  return hasJumped ? clock.offset - Math.round(jump) : clock.offset;
 }
 
 export function shifted(input: DetectorInput, offset: number): DetectorInput {

@@ -71,7 +71,7 @@ it('tells a consistent story through any taps and clock jumps, from a state that
       let open = false;
       for (const input of inputs) {
         const before = JSON.parse(stored);
-        const { state, events } = detect(before, input, input.now);
+        const { state, events } = detect(before, input, { uptime: input.now, bootId: null });
         expect(JSON.stringify(before)).toBe(stored);
         for (const event of events) {
           const opens = event.kind === 'started' || event.kind === 'resumed';

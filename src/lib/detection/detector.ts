@@ -1,5 +1,5 @@
 import { onStart, onStop } from './buttons';
-import { offsetFor, shifted, type DriveClock } from './clock';
+import { computeOffset, shifted, type DriveClock, type MonotonicTime } from './clock';
 import { receiveFixes, receiveReport, type Inbox } from './inbox';
 import { lookAhead } from './outlook';
 import {
@@ -28,7 +28,7 @@ export const IDLE_DETECTOR: DetectorState = {
   wantsDenseFixes: false,
   parkedAt: null,
   drive: null,
-  clock: { offset: 0, shownAt: 0, uptime: 0 },
+  clock: { offset: 0, shownAt: 0, uptime: 0, bootId: null },
   ...EMPTY_PIPELINE,
 };
 
@@ -66,24 +66,24 @@ function read(state: DetectorState, input: DetectorInput): Reading {
 }
 
 /** After a jump of the phone's clock, a journey under way keeps its own time. Otherwise all starts afresh. */
-function withClockFor(input: DetectorInput, uptime: number, state: DetectorState): DetectorState {
+function applyClockJump(input: DetectorInput, monotonic: MonotonicTime, state: DetectorState): DetectorState {
   const { clock, journey } = state;
-  const offset = offsetFor(clock, input.now, uptime);
+  const offset = computeOffset(clock, input.now, monotonic);
   const open = journey.mode === 'detected' || journey.mode === 'manual';
   const followed = (journey.mode === 'candidate' || journey.mode === 'dismissed') && input.kind !== 'start';
   if (offset !== 0 && !open && !followed) return IDLE_DETECTOR;
   return offset === clock.offset ? state : { ...state, clock: { ...clock, offset } };
 }
 
-/** Pure. It returns the very same state when the input changes nothing. `uptime` is the phone's. */
+/** Pure. It returns the very same state when the input changes nothing. */
 export function detect(
   state: DetectorState,
   input: DetectorInput,
-  uptime: number,
+  monotonic: MonotonicTime,
 ): { state: DetectorState; events: DetectorEvent[] } {
-  const before = withClockFor(input, uptime, state);
+  const before = applyClockJump(input, monotonic, state);
   const { offset } = before.clock;
-  const clock = { offset, shownAt: input.now + offset, uptime };
+  const clock = { offset, shownAt: input.now + offset, ...monotonic };
   const { events, ...pipeline } = read(before, shifted(input, offset));
   const nothingNew =
     pipeline.inbox === before.inbox &&

@@ -94,7 +94,8 @@ async function applyEvent(context: Context, event: DetectorEvent, input: Detecto
 /** Gives the detector one input, and carries what it decides into the logbook. */
 export async function advance(context: Context, input: DetectorInput): Promise<void> {
   const before = context.draft.read('tracker').detector;
-  const { state, events } = detect(before, input, context.uptime);
+  const monotonic = { uptime: context.uptime, bootId: context.device.clock.getBootId() };
+  const { state, events } = detect(before, input, monotonic);
   if (state !== before) updateTracker(context, { detector: state });
   for (const event of events) await applyEvent(context, event, input);
 }
