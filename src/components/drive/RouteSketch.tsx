@@ -10,7 +10,8 @@ import type { Session, Units } from '../../lib/logbook/types';
 import { scaleBar } from '../../utils/scaleBar';
 import { Text } from '../common/Text';
 
-const HEIGHT = 224;
+/** The height follows the width, which keeps the drive's times on screen on a small phone. */
+const ASPECT_RATIO = 1.6;
 const MARGIN = 28;
 const ROOM_FOR_SCALE = 24;
 const LONGEST_SCALE = 110;
@@ -35,10 +36,11 @@ interface Props {
 export function RouteSketch({ session, track, counted, spoken }: Props): ReactNode {
   const logbook = useLogbookAsOpened();
   const [width, setWidth] = useState(0);
+  const height = width / ASPECT_RATIO;
   const sketch = useMemo(() => {
-    const box = { width: width - 2 * MARGIN, height: HEIGHT - 2 * MARGIN - ROOM_FOR_SCALE };
+    const box = { width: width - 2 * MARGIN, height: height - 2 * MARGIN - ROOM_FOR_SCALE };
     return box.width > 0 && sketchOf(track, counted, nightTestFor(session, session.startPlace, logbook), box);
-  }, [track, counted, session, logbook, width]);
+  }, [track, counted, session, logbook, width, height]);
 
   return (
     <View
@@ -50,8 +52,8 @@ export function RouteSketch({ session, track, counted, spoken }: Props): ReactNo
     >
       {sketch && (
         <>
-          <Svg width={width} height={HEIGHT}>
-            <DotGrid width={width} />
+          <Svg width={width} height={height}>
+            <DotGrid width={width} height={height} />
             <Route {...sketch} />
           </Svg>
           <Scale metresPerUnit={sketch.metresPerUnit} units={logbook.settings.units} />
@@ -61,9 +63,9 @@ export function RouteSketch({ session, track, counted, spoken }: Props): ReactNo
   );
 }
 
-function DotGrid({ width }: { width: number }): ReactNode {
+function DotGrid({ width, height }: { width: number; height: number }): ReactNode {
   const rows = Array.from(
-    { length: HEIGHT / GRID },
+    { length: height / GRID },
     (_, row) => `M${GRID / 2} ${(row + 0.6) * GRID}H${width}`,
   );
   return (
@@ -117,7 +119,7 @@ function Scale({ metresPerUnit, units }: { metresPerUnit: number; units: Units }
 }
 
 const styles = StyleSheet.create({
-  canvas: { height: HEIGHT, backgroundColor: colors.sunken },
+  canvas: { width: '100%', aspectRatio: ASPECT_RATIO, backgroundColor: colors.sunken },
   scale: { position: 'absolute', left: 0, right: 0, bottom: space.md, alignItems: 'center' },
   scaleLine: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.secondary },
 });

@@ -41,6 +41,7 @@ export function RangeFields({ choice, onChange }: Props): ReactNode {
   return (
     <Section title="Dates">
       <ChipChoice
+        fill
         label="Dates"
         options={RANGES}
         value={custom ? 'custom' : choice}
