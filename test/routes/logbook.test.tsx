@@ -29,6 +29,16 @@ test('Sessions lists months with their totals, under four filters', async () => 
   }
 });
 
+test('a month with only pending drives shows no total', async () => {
+  const phone = await onboardedPhone();
+  await drive(phone);
+  await mountApp(phone);
+  await press('Sessions');
+
+  expect(screen.getByText('March 2027')).toBeOnTheScreen();
+  expect(screen.queryByText('0 min')).toBeNull();
+});
+
 test('a drive over midnight is a start and a length', async () => {
   const phone = await onboardedPhone();
   await mountApp(phone);

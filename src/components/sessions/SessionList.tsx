@@ -40,7 +40,7 @@ export function SessionList({ sessions, highlight }: Props): ReactNode {
         <View style={styles.heading}>
           <SectionHeading
             title={formats.monthAndYear(month.firstDay)}
-            aside={formatDuration(month.driven.total)}
+            aside={month.driven.total > 0 ? formatDuration(month.driven.total) : undefined}
           />
         </View>
       );
