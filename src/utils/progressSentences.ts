@@ -9,6 +9,7 @@ import { dayFromIso, startOfMonth, type Day } from './localTime';
 import { exactHours, ruleSentence } from './requirementSentences';
 
 const FURTHEST_FORECAST_DAYS = 5 * 365;
+const NO_BREAK_SPACE = '\u00a0';
 
 export const targetOf = ({ targetMin }: Goal): string => exactHours(targetMin / 60);
 
@@ -44,7 +45,8 @@ export function getCapName({ dailyCapHours }: Requirement): string {
 export function summariseAdjustment(durationMin: number, adjustment: Adjustment): string | null {
   const countedText = formatDuration(adjustment.counted.total);
   if (countedText === formatDuration(durationMin)) return null;
-  return `${adjustment.overCap.total > 0 ? 'Capped' : 'Lesson'}, counts as ${countedText}`;
+  const reason = adjustment.overCap.total > 0 ? 'Capped' : 'Lesson';
+  return `${reason}, counts as ${countedText.replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 export interface CountedTimeText {
@@ -91,6 +93,12 @@ export function differenceSentence(
   return reasons.length > 0 ? `${formatDuration(driven.total)} driven, ${reasons.join(', ')}` : null;
 }
 
+/** Explains night hours that are lower than those driven. Null when no cap removed any. */
+export function describeCappedNight({ overCap }: Totals): string | null {
+  if (overCap.night === 0) return null;
+  return `Of the time over the cap, ${formatDuration(overCap.night)} comes off the night hours.`;
+}
+
 export interface ReckoningLine {
   title: string;
   detail?: string;
@@ -105,17 +113,18 @@ export function reckoningOf(
 ): ReckoningLine[] {
   const requirement = requirementOf({ settings, requirementSet });
   const { preset } = requirement;
-  const because = (rule: RegionRule): string | undefined => (preset ? ruleSentence(rule, preset) : undefined);
+  const describeRule = (rule: RegionRule): string | undefined =>
+    preset ? ruleSentence(rule, preset) : undefined;
   const asOf = settings.broughtForward
     ? `As of ${formats.date(dayFromIso(settings.broughtForward.asOf))}`
     : undefined;
   const steps = [
     {
       title: `Over the ${getCapName(requirement)}`,
-      detail: because(preset?.dailyCapHours ? 'dailyCap' : 'weeklyCap'),
+      detail: describeRule(preset?.dailyCapHours ? 'dailyCap' : 'weeklyCap'),
       minutes: -totals.overCap.total,
     },
-    { title: 'Lesson credit', detail: because('lessonCredit'), minutes: totals.lessonCreditMin },
+    { title: 'Lesson credit', detail: describeRule('lessonCredit'), minutes: totals.lessonCreditMin },
     { title: 'Brought forward', detail: asOf, minutes: totals.broughtForward.total },
   ].filter(({ minutes }) => minutes !== 0);
   if (steps.length === 0) return [];

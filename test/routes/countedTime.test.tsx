@@ -26,7 +26,7 @@ describe('Review', () => {
     await press(/^Review your drive/);
     await press('Save');
 
-    expect(screen.getByText(/^Drive saved\. (19|20) min counts as 0 min\.$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Drive saved (19|20) min counts as 0 min$/)).toBeOnTheScreen();
   });
 
   test('shows what the weekly cap leaves of the drive', async () => {
@@ -157,4 +157,13 @@ test.each([
   await press(tab, 'tab');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Progress explains night hours that a cap removed', async () => {
+  const phone = await phoneIn('US-TX');
+  await typeIn(phone, '2027-03-01 20:00-23:00', { overrides: { nightMin: 150, highwayMin: null } });
+  await mountApp(phone);
+  await press('Progress');
+
+  expect(screen.getByText('Of the time over the cap, 30 min comes off the night hours.')).toBeOnTheScreen();
 });

@@ -79,7 +79,7 @@ export function DriveRow({
         </Text>
         {countedTime && (
           <Text variant="caption" color="accent">
-            {unbroken(countedTime)}
+            {countedTime}
           </Text>
         )}
       </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useLogbook } from '../../hooks/useLogbook';
 import type { Totals } from '../../lib/logbook/totals';
-import { reckoningOf } from '../../utils/progressSentences';
+import { describeCappedNight, reckoningOf } from '../../utils/progressSentences';
 import { RowGroup } from '../common/Card';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
@@ -12,7 +12,7 @@ export function Reckoning({ totals }: { totals: Totals }): ReactNode {
   const lines = reckoningOf(totals, useLogbook(), useApp().formats);
   if (lines.length === 0) return null;
   return (
-    <Section title="How it adds up">
+    <Section title="How it adds up" note={describeCappedNight(totals) ?? undefined}>
       <RowGroup>
         {lines.map((line) => (
           <Row key={line.title} {...line} valueColor={line === lines.at(-1) ? 'accent' : 'text'} />

@@ -58,7 +58,7 @@ export function ReviewDrive({ session, track }: { session: Session; track: Track
         ? saveSession(id, details)
         : saveParts(id, selection.chosen, { ...details, times: times?.times }),
     // On a small phone, Save can be pressed before `countedTime` is scrolled into view.
-    toast: countedTime ? `Drive saved. ${countedTime.title}.` : 'Drive saved',
+    toast: countedTime ? `Drive saved\n${countedTime.title}` : 'Drive saved',
     onDone: leave,
   });
 

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../../../constants/categories';
 import { counted, formatDuration } from '../../../utils/format';
-import { differenceSentence, goalSentence } from '../../../utils/progressSentences';
+import { describeCappedNight, differenceSentence, goalSentence } from '../../../utils/progressSentences';
 import { nightWords, ownFormSentence, targetSentence } from '../../../utils/requirementSentences';
 import { goalsOf } from '../../logbook/goals';
 import { rangeWords } from '../ranges';
@@ -37,13 +37,12 @@ function figures({ totals, requirement }: Log): Content {
   );
 }
 
-function remarks({ totals, settings, requirement, formats }: Log): Content {
+function buildRemarks({ totals, settings, requirement, formats }: Log): Content {
   const difference = differenceSentence(totals, requirement);
   const { unchecked } = totals.driven;
   const sentences = [
     difference && `The total is ${difference}.`,
-    totals.overCap.night > 0 &&
-      `Of the time over the cap, ${formatDuration(totals.overCap.night)} comes off the night hours.`,
+    describeCappedNight(totals),
     unchecked > 0 && `${formatDuration(unchecked)} of the driving is unchecked, and marked U.`,
     `Night is from ${nightWords(settings, formats)}.`,
   ];
@@ -55,7 +54,7 @@ function remarks({ totals, settings, requirement, formats }: Log): Content {
 
 /** The top of the first page: all that a clerk needs at a glance. */
 export function opening(log: Log): Content {
-  return flow(text('title', TITLE), gap(9), particulars(log), figures(log), remarks(log), gap(15));
+  return flow(text('title', TITLE), gap(9), particulars(log), figures(log), buildRemarks(log), gap(15));
 }
 
 /** The top of each later page, so that a loose one can be placed. */
