@@ -92,3 +92,10 @@ test('American times, which are wider, fit as many drives on a page', async ({ p
   const pages = await printedPages(page, (await exported(holdings, { locale })).content);
   expect(numbersIn(pages[1], ROW).length).toBeGreaterThanOrEqual(22);
 });
+
+test('a wide fallback font wraps no figure or column head', async ({ page }) => {
+  const holdings = madeUpLogbook({ drives: 1, settings: { broughtForward: PAPER_HOURS } });
+  const [firstPage] = await print(page, holdings, '"DejaVu Sans", Verdana,');
+  expect(firstPage).toContain('Highway est. min Distance km');
+  expect(firstPage).toContain('1080.0 240.0 1320.0');
+});

@@ -42,7 +42,7 @@ export function styleSheet(paper: Paper): string {
 @page { size: ${paper.width}pt ${paper.height}pt; margin: 0 }
 * { margin: 0; box-sizing: border-box }
 html { -webkit-text-size-adjust: none; color: #000; background: #fff }
-body { font-family: Helvetica, Arial, Roboto, sans-serif; font-variant-numeric: tabular-nums }
+body { font-family: Helvetica, Arial, Roboto, "DejaVu Sans Condensed", sans-serif; font-variant-numeric: tabular-nums }
 section { width: ${paper.width}pt; padding: ${MARGIN}pt ${MARGIN}pt 0 }
 section + section { page-break-before: always }
 table { width: 100%; table-layout: fixed; border-spacing: 0 }
