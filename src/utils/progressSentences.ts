@@ -79,7 +79,7 @@ export function describeCountedTime(
 }
 
 /** Why the counted hours are not the driven ones. Null when they are. */
-export function differenceSentence(
+export function describeDifference(
   { driven, overCap, lessonCreditMin, broughtForward }: Totals,
   requirement: Requirement,
 ): string | null {
@@ -106,7 +106,7 @@ export interface ReckoningLine {
 }
 
 /** The same difference as a sum, with each step's reason. Empty when there is none. */
-export function reckoningOf(
+export function buildReckoning(
   totals: Totals,
   { settings, requirementSet }: Setup,
   formats: DateFormats,

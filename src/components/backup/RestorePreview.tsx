@@ -7,7 +7,7 @@ import { requirementOf } from '../../lib/logbook/requirement';
 import { tally } from '../../lib/logbook/totals';
 import { counted, formatDuration } from '../../utils/format';
 import { dayOf } from '../../utils/localTime';
-import { differenceSentence } from '../../utils/progressSentences';
+import { describeDifference } from '../../utils/progressSentences';
 import { RowGroup } from '../common/Card';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
@@ -38,7 +38,7 @@ export const RestorePreview = memo(function RestorePreview({ backup, outcome }: 
         heading={`Backup of ${made}`}
         minutes={totals.counted}
         detail={contents.filter(Boolean).join(' · ')}
-        note={differenceSentence(totals, requirementOf(backup))}
+        note={describeDifference(totals, requirementOf(backup))}
       />
       <Section title="Restoring will">
         <RowGroup>

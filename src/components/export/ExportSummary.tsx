@@ -6,7 +6,7 @@ import type { Extract } from '../../lib/export/extract';
 import { rangeWords } from '../../lib/export/ranges';
 import type { Settings } from '../../lib/logbook/types';
 import { counted, formatDuration } from '../../utils/format';
-import { differenceSentence } from '../../utils/progressSentences';
+import { describeDifference } from '../../utils/progressSentences';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { HoursCard } from './HoursCard';
@@ -18,7 +18,7 @@ interface Props extends Pick<ExportChoices, 'format'> {
 
 /** Why the figure is not the hours driven, or not the one on Home. */
 function noteOn({ totals, settings, requirement }: Extract, format: Props['format']): string | null {
-  const difference = differenceSentence(totals, requirement);
+  const difference = describeDifference(totals, requirement);
   if (format === 'csv') {
     return (
       difference &&

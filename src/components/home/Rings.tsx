@@ -8,7 +8,7 @@ import { useRequirement } from '../../hooks/useLogbook';
 import type { Goal, Goals } from '../../lib/logbook/goals';
 import type { Totals } from '../../lib/logbook/totals';
 import { formatHours } from '../../utils/format';
-import { differenceSentence, goalSentence, targetOf } from '../../utils/progressSentences';
+import { describeDifference, goalSentence, targetOf } from '../../utils/progressSentences';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -37,7 +37,7 @@ export function Rings({ goals, totals }: { goals: Goals; totals: Totals }): Reac
   const done = formatHours(total.doneMin);
   const target = targetOf(total);
   const fitsAcross = `${done}/${target}`.length <= LONGEST_FIGURE;
-  const difference = differenceSentence(totals, useRequirement());
+  const difference = describeDifference(totals, useRequirement());
 
   return (
     <Card onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < NARROW_CARD)}>

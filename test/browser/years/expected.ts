@@ -43,7 +43,7 @@ export function bySupervisor({ drives }: Expected) {
   });
 }
 
-export function marksOf({ unchecked, edited, loggedBy, lesson, clocksChange, exceedsCap }: Drive) {
+export function getExpectedMarks({ unchecked, edited, loggedBy, lesson, clocksChange, exceedsCap }: Drive) {
   return [
     unchecked && 'U',
     edited && 'E',

@@ -3,7 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { downloadBy, exportPdf } from '../files';
 import type { SimulatorPage } from '../simulatorPage';
 import { dateOf, timeOf, type Calendar } from './calendar';
-import { bySupervisor, figuresOf, goals, inOrder, marksOf, type Expected } from './expected';
+import { bySupervisor, figuresOf, goals, inOrder, getExpectedMarks, type Expected } from './expected';
 import { inWords } from './figures';
 import { minutesOf, type Drive } from './plan';
 import { printedDrives } from './printedLog';
@@ -82,7 +82,7 @@ export class Parent {
         ...figuresOf(drive, expected),
         when: this.whenWords(drive),
         rest: expect.stringMatching(
-          `^${[...marksOf(drive), drive.supervisor].join(' ')}.*${drive.notes ?? ''}`,
+          `^${[...getExpectedMarks(drive), drive.supervisor].join(' ')}.*${drive.notes ?? ''}`,
         ),
       })),
     );

@@ -1,5 +1,5 @@
 import { counted, formatDuration } from '../../../utils/format';
-import { reckoningOf } from '../../../utils/progressSentences';
+import { buildReckoning } from '../../../utils/progressSentences';
 import { bySupervisor } from '../../logbook/breakdowns';
 import { toTenth, type Minutes } from '../../logbook/minutes';
 import { flow, gap, grid, text, type Cell, type Content, type Edge } from './blocks';
@@ -43,7 +43,7 @@ function supervisorTotals({ sessions, totals }: Log): Content[] {
 }
 
 function reckoning(log: Log): Content {
-  const steps = reckoningOf(log.totals, log, log.formats);
+  const steps = buildReckoning(log.totals, log, log.formats);
   const lines = steps.map(({ title, detail = '', value }, index) =>
     index < steps.length - 1
       ? line(index === 0 ? 'heavy' : 'light', 'cell', [title, detail, value])

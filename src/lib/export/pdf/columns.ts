@@ -38,7 +38,7 @@ function regionColumns({ requirement }: Log): Column[] {
     .map((need) => asked[need]);
 }
 
-export function columnsOf(log: Log): Column[] {
+export function buildColumns(log: Log): Column[] {
   const extra = regionColumns(log);
   const tight = extra.length > 0;
   const { drives, driven, broughtForward, counted } = log.totals;

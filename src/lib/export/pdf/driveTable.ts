@@ -6,7 +6,7 @@ import type { Requirement } from '../../logbook/requirement';
 import type { Adjustment } from '../../logbook/totals';
 import type { Session } from '../../logbook/types';
 import { gap, row, stack, sum, table, text, within, type Cell, type Content, type Edge } from './blocks';
-import { columnsOf, type Entry } from './columns';
+import { buildColumns, type Entry } from './columns';
 import { formatMarks, isPartlyMeasured } from './marks';
 import type { TypeStyle } from './styles';
 import type { Block, Log } from './types';
@@ -54,9 +54,9 @@ function describeAdjustment(adjustment: Adjustment, requirement: Requirement): s
   return `Counts as ${adjustment.counted.total.toFixed(1)} min: ${reasons.filter(Boolean).join(', and ')}.`;
 }
 
-export function driveTable(log: Log): DriveTable {
+export function buildDriveTable(log: Log): DriveTable {
   const { formats, settings, requirement, totals } = log;
-  const columns = columnsOf(log);
+  const columns = buildColumns(log);
   const widths = columns.map(({ width }) => width);
   const heads = columns.map(({ head, look }) => ({ content: text('label', head), look }));
   const head = within('thead', row(widths, 'heavy', heads, 'th'));

@@ -1,14 +1,14 @@
 import { inBatches, type OnProgress } from '../../../utils/inBatches';
 import { flow, gap, grid, text, type Cell, type Content } from './blocks';
 import { closing } from './closing';
-import { driveTable } from './driveTable';
+import { buildDriveTable } from './driveTable';
 import { formatLegend } from './marks';
 import { opening, runningHead, TITLE } from './opening';
 import { paginate } from './pages';
 import { contentSize, styleSheet } from './styles';
 import type { Log } from './types';
 
-function footerOf(log: Log): (page: number, pages: number) => Content {
+function createFooterBuilder(log: Log): (page: number, pages: number) => Content {
   const key = text('small', formatLegend(log));
   const origin: Cell = { content: text('small', `Made with Roadtally on ${log.formats.date(log.today)}`) };
   return (page, pages) => {
@@ -20,7 +20,7 @@ function footerOf(log: Log): (page: number, pages: number) => Content {
 /** The whole log as HTML to print. It loads nothing and holds no place. */
 export async function logHtml(log: Log, onProgress?: OnProgress): Promise<string> {
   const { width, height } = contentSize(log.paper);
-  const table = driveTable(log);
+  const table = buildDriveTable(log);
   const drives = await inBatches(
     [...log.sessions.entries()],
     (batch) => batch.map(([index, session]) => table.drive(session, index + 1)),
@@ -34,7 +34,7 @@ export async function logHtml(log: Log, onProgress?: OnProgress): Promise<string
     closing: closing(log).map((content) => content(width)),
   };
 
-  const footer = footerOf(log);
+  const footer = createFooterBuilder(log);
   const room = height - footer(1, 1)(width).height;
   const pages = paginate(parts, room).map(
     ({ html }, index, { length }) =>

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../../../constants/categories';
 import { counted, formatDuration } from '../../../utils/format';
-import { describeCappedNight, differenceSentence, goalSentence } from '../../../utils/progressSentences';
+import { describeCappedNight, describeDifference, goalSentence } from '../../../utils/progressSentences';
 import { nightWords, ownFormSentence, targetSentence } from '../../../utils/requirementSentences';
 import { goalsOf } from '../../logbook/goals';
 import { rangeWords } from '../ranges';
@@ -38,7 +38,7 @@ function figures({ totals, requirement }: Log): Content {
 }
 
 function buildRemarks({ totals, settings, requirement, formats }: Log): Content {
-  const difference = differenceSentence(totals, requirement);
+  const difference = describeDifference(totals, requirement);
   const { unchecked } = totals.driven;
   const sentences = [
     difference && `The total is ${difference}.`,
