@@ -118,6 +118,7 @@ function createCap(capHours: number | null): (firstDay: Day, minutes: Minutes) =
     const used = usedByPeriod.get(firstDay) ?? NO_MINUTES;
     const nowUsed = byCategory((category) => Math.min(capHours * 60, used[category] + minutes[category]));
     usedByPeriod.set(firstDay, nowUsed);
+    if (nowUsed.total < capHours * 60) return minutes;
     return byCategory((category) => nowUsed[category] - used[category]);
   };
 }
