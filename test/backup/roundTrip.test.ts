@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { DAY, MINUTE } from '../../src/constants/time';
 import { Refusal } from '../../src/lib/app/command';
+import { readBackup } from '../../src/lib/backup/readBackup';
 import { nameInput, notesInput } from '../../src/lib/logbook/inputs';
 import { remainderOf } from '../../src/lib/logbook/overlap';
 import { removeSessions, restoreSessions } from '../../src/lib/logbook/removal';
@@ -19,6 +20,7 @@ import {
 import { PAPER_HOURS } from '../export/madeUp';
 import { drive, phoneIn, typeIn } from '../logbook';
 import { script } from '../phone/script';
+import { relaunched } from '../tracking/helpers';
 import { backUp, everythingOn, restore } from './backups';
 
 const typed = fc.string({ unit: 'binary', maxLength: 15 });
@@ -73,22 +75,26 @@ const action = fc.oneof(fc.constant('drive'), {
   weight: 4,
   arbitrary: fc.constantFrom(...Object.keys(ACTIONS)),
 });
-const life = fc.array(fc.tuple(action, fc.nat(22), details), { maxLength: 25, size: 'max' });
+const actionSequence = fc.array(fc.tuple(action, fc.nat(22), details), { maxLength: 25, size: 'max' });
+
+async function runActions(phone, steps) {
+  for (const [step, number, edit] of steps) {
+    try {
+      await ACTIONS[step](phone, number, edit);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+}
 
 test('backup, delete all and restore gives the identical logbook, and restoring again writes nothing', async () => {
   const property = fc.asyncProperty(
     fc.constantFrom('AU-NSW', 'US-TX', 'US-PA'),
-    life,
+    actionSequence,
     async (preset, steps) => {
       let writes = 0;
       const phone = await phoneIn(preset, { beforeCall: (call) => (writes += Number(call === 'run')) });
-      for (const [step, number, edit] of steps) {
-        try {
-          await ACTIONS[step](phone, number, edit);
-        } catch (error) {
-          if (!(error instanceof Refusal)) throw error;
-        }
-      }
+      await runActions(phone, steps);
       const file = await backUp(phone);
       const original = await everythingOn(phone);
 
@@ -105,6 +111,41 @@ test('backup, delete all and restore gives the identical logbook, and restoring 
     },
   );
   await fc.assert(property, { seed: 5, numRuns: 25 });
+});
+
+test('merging two diverged logbooks is idempotent', async () => {
+  // Replaying fixes is slow, and the merge does not depend on a session's source.
+  const sequence = actionSequence.map((steps) =>
+    steps.map(([step, ...args]) => [step === 'drive' ? 'startAndStop' : step, ...args]),
+  );
+  const property = fc.asyncProperty(
+    fc.tuple(sequence, sequence, sequence),
+    async ([commonSteps, sourceSteps, targetSteps]) => {
+      const source = await phoneIn('AU-NSW');
+      await runActions(source, commonSteps);
+      const target = await phoneIn('AU-NSW', { startAt: source.now });
+      await restore(target, await backUp(source));
+      await runActions(source, sourceSteps);
+      await runActions(target, targetSteps);
+      const file = await backUp(source);
+      await restore(target, file);
+      const merged = await everythingOn(target);
+
+      expect(await restore(target, file)).toMatchObject({ changesAnything: false });
+      expect(await everythingOn(target)).toEqual(merged);
+    },
+  );
+  await fc.assert(property, { seed: 6, numRuns: 30 });
+});
+
+test('a fix with an absurd speed does not keep its drive out of the database or the backup', async () => {
+  const phone = await phoneIn('AU-NSW');
+  await phone.send(startDrive('manual'));
+  const fixes = script(phone.now).move(10, 15).fixes();
+  await phone.deliver(fixes.with(50, { ...fixes[50], speedMps: 3.4e38 }));
+  await phone.send(stopDrive());
+  await relaunched(phone);
+  expect((await readBackup(await backUp(phone))).sessions).toHaveLength(1);
 });
 
 test('a run that follows a saved drive leaves no drive that ends before it starts', async () => {

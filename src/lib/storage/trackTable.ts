@@ -6,9 +6,13 @@ import type { TrackChange } from './repository';
 /** Whole numbers take a sixth of the room of text and floats. */
 export type PackedPoint = [t: number, latE6: number, lonE6: number, speedCmps: number, accuracyM: number];
 
+/** A larger reported speed could overflow the INTEGER column, which would fail every write of the track. */
+const MAX_SPEED_CMPS = 2 ** 31 - 1;
+
 export function packPoint({ t, lat, lon, speedMps, accuracyM }: TrackPoint): PackedPoint {
-  const { round, ceil } = Math;
-  return [round(t), round(lat * 1e6), round(lon * 1e6), round(speedMps * 100), ceil(accuracyM)];
+  const { round, ceil, min } = Math;
+  const speedCmps = min(round(speedMps * 100), MAX_SPEED_CMPS);
+  return [round(t), round(lat * 1e6), round(lon * 1e6), speedCmps, ceil(accuracyM)];
 }
 
 export function unpackPoint([t, latE6, lonE6, speedCmps, accuracyM]: PackedPoint): TrackPoint {
