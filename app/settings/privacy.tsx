@@ -54,7 +54,7 @@ export default function PrivacyScreen(): ReactNode {
           <Row
             icon="arrow-undo-outline"
             title="Removed drives"
-            detail={`They go for good after ${DAYS_KEPT_AFTER_REMOVAL} days. If you were a passenger, the route goes at once.`}
+            detail={`They go for good after ${DAYS_KEPT_AFTER_REMOVAL} days, leaving only when and why you removed them. If you were a passenger, the route goes at once.`}
           />
           <Row
             icon="trash-outline"

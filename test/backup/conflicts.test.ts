@@ -57,6 +57,15 @@ describe('a user action on one phone', () => {
     expect(await exchangeBackups()).toMatchObject([{ saved: [] }, { saved: [] }]);
   });
 
+  test('an edit survives in Recently removed after a later deletion on the other', async () => {
+    const { first, second, id, advanceClocks, exchangeBackups } = await createPhonePair(addSavedSession);
+    await first.send(saveSession(id, { notes: 'Hill start', times: times('2027-03-01 10:00-10:40') }));
+    await advanceClocks(HOUR);
+    await second.send(removeSessions([id], 'deleted'));
+    const expected = { discarded: [{ notes: 'Hill start', durationMin: 40 }] };
+    expect(await exchangeBackups()).toMatchObject([expected, expected]);
+  });
+
   test('an undo outranks the discard that both phones had', async () => {
     const { first, id, exchangeBackups } = await createPhonePair(addPendingSession);
     await first.send(removeSessions([id], 'discarded'));

@@ -101,7 +101,7 @@ test('the preview says that a purged drive returns to Recently removed', async (
   await phone.open();
   await mountApp(phone);
   await chooseInSettings(phone, file);
-  expect(screen.getByText('Put 1 drive in Recently removed')).toBeVisible();
+  expect(screen.getByText('Return 1 drive to Recently removed')).toBeVisible();
   expect(screen.queryByText(/^Take your total/)).toBeNull();
 });
 

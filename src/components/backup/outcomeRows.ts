@@ -28,7 +28,7 @@ function createChangeRows(outcome: Outcome): (RowProps | false)[] {
     },
     addedAsRemoved > 0 && {
       icon: 'trash-outline',
-      title: `Put ${counted(addedAsRemoved, 'drive')} in Recently removed`,
+      title: `Return ${counted(addedAsRemoved, 'drive')} to Recently removed`,
       detail: 'A drive you removed counts again only if you restore it from there.',
     },
     overlapping > 0 && {

@@ -1,6 +1,6 @@
 import { markRemoved } from '../logbook/removal';
 import type { Session, Tombstone } from '../logbook/types';
-import { createExpiredTombstones } from '../logbook/upkeep';
+import { createTombstones, isExpired } from '../logbook/upkeep';
 import { byId } from './holdings';
 import type { Holdings } from './types';
 
@@ -11,14 +11,13 @@ export interface MergedSessions {
   tombstones: Tombstone[];
 }
 
-/**
- * Whether `candidate` wins over `current`, another copy of the same session. An undo changes no content, so
- * it counts only against a removal. On a tie, the longer copy is the recording that was reopened.
- */
+/** Whether to take the content of `candidate` instead of `current`, another copy of the same session. */
 function shouldReplace(current: Session, candidate: Session): boolean {
-  const field = current.removal || candidate.removal ? 'userActionAt' : 'reviewedAt';
-  if (candidate[field] === current[field]) return candidate.durationMin > current.durationMin;
-  return candidate[field] > current[field];
+  if (current.removal && candidate.userActionAt > current.userActionAt) return true;
+  if (candidate.removal && current.userActionAt > candidate.userActionAt) return false;
+  if (candidate.reviewedAt !== current.reviewedAt) return candidate.reviewedAt > current.reviewedAt;
+  // A pending session grows when its recording is reopened.
+  return candidate.durationMin > current.durationMin;
 }
 
 /** The retention period runs from when a session on the phone is removed there, not from an earlier date. */
@@ -42,14 +41,18 @@ function indexLatestTombstones(tombstones: readonly Tombstone[]): Map<string, To
   return latest;
 }
 
-/** Chooses one copy of each session by the user's actions on it. Automatic changes have no effect. */
+/**
+ * Chooses one copy of each session by the user's actions on it, and ignores automatic changes. Removals are
+ * then applied as tombstones, so a removal on one phone preserves an earlier edit from the other.
+ */
 export function mergeSessions(phone: Holdings, backup: Holdings, now: number): MergedSessions {
-  const expired = byId(createExpiredTombstones(backup.sessions, now));
-  const tombstones = indexLatestTombstones([...phone.tombstones, ...backup.tombstones, ...expired.values()]);
+  const tombstones = indexLatestTombstones(
+    [phone, backup].flatMap((side) => [...side.tombstones, ...createTombstones(side.sessions)]),
+  );
 
   const onPhone = byId(phone.sessions);
   const chosen = new Map<string, Session>();
-  for (const candidate of backup.sessions.filter(({ id }) => !expired.has(id))) {
+  for (const candidate of backup.sessions.filter((session) => !isExpired(session, now))) {
     const current = onPhone.get(candidate.id);
     if (!current) {
       chosen.set(candidate.id, candidate);

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { recountNight } from '../logbook/measure';
 import { isSameNight } from '../logbook/settings';
 import type { RejectedTrip, Session, Supervisor } from '../logbook/types';
-import { byId, logbookOf } from './holdings';
+import { byId, findChangedRows, logbookOf } from './holdings';
 import { mergeSessions } from './mergeSessions';
 import { kinshipOf, mergeSetup, type Kinship } from './mergeSetup';
 import { mergeSupervisors } from './mergeSupervisors';
@@ -22,26 +22,26 @@ interface MergeInput {
   phone: Holdings;
   backup: Holdings;
   kinship: Kinship;
-  /** The sessions that the restore takes from `backup`. */
-  fromBackup: Session[];
+  /** The sessions that the restore adds, replaces or removes. */
+  changedSessions: Session[];
 }
 
 /** In the same logbook, a missing supervisor may have been deleted, and is restored only with a session. */
-function selectBackupSupervisors({ phone, backup, kinship, fromBackup }: MergeInput): Supervisor[] {
+function selectBackupSupervisors({ phone, backup, kinship, changedSessions }: MergeInput): Supervisor[] {
   if (kinship !== 'same') return backup.supervisors;
   const onPhone = byId(phone.supervisors);
-  const creditedIds = new Set(fromBackup.map(({ supervisorId }) => supervisorId));
+  const creditedIds = new Set(changedSessions.map(({ supervisorId }) => supervisorId));
   return backup.supervisors.filter(({ id }) => onPhone.has(id) || creditedIds.has(id));
 }
 
 /** A rejection follows its session: it is restored with the removal, and dropped with the undo. */
-function mergeRejectedTrips({ phone, backup, kinship, fromBackup }: MergeInput): RejectedTrip[] {
-  const restored = byId(fromBackup);
+function mergeRejectedTrips({ phone, backup, kinship, changedSessions }: MergeInput): RejectedTrip[] {
+  const changed = byId(changedSessions);
   const rejectedIds = new Set(phone.rejectedTrips.map(({ sessionId }) => sessionId));
   const added = backup.rejectedTrips.filter(
-    ({ sessionId }) => !rejectedIds.has(sessionId) && (kinship !== 'same' || restored.has(sessionId)),
+    ({ sessionId }) => !rejectedIds.has(sessionId) && (kinship !== 'same' || changed.has(sessionId)),
   );
-  const active = byId(fromBackup.filter(({ removal }) => !removal));
+  const active = byId(changedSessions.filter(({ removal }) => !removal));
   const merged = [...added, ...phone.rejectedTrips.filter(({ sessionId }) => !active.has(sessionId))];
   return shallow(merged, phone.rejectedTrips) ? phone.rejectedTrips : merged;
 }
@@ -50,7 +50,8 @@ export function planRestore(phone: Holdings, backup: Holdings, now: number): Pla
   const kinship = kinshipOf(phone, backup);
   const setup = mergeSetup(phone, backup, kinship);
   const { fromPhone, fromBackup, tombstones } = mergeSessions(phone, backup, now);
-  const input = { phone, backup, kinship, fromBackup };
+  const changedSessions = findChangedRows(phone.sessions, [...fromPhone, ...fromBackup]);
+  const input = { phone, backup, kinship, changedSessions };
   const { supervisors, updateCredit } = mergeSupervisors(phone.supervisors, selectBackupSupervisors(input));
 
   const kept = fromPhone.map(updateCredit);

@@ -27,15 +27,21 @@ export function daysUntilPurge(removal: Removal, now: number): number {
   return Math.ceil(DAYS_KEPT_AFTER_REMOVAL - (now - removal.at) / DAY);
 }
 
-/** Returns a tombstone for each of `sessions` whose retention period has ended at `now`. */
-export function createExpiredTombstones(sessions: readonly Session[], now: number): Tombstone[] {
+/** Whether `session` is removed and its retention period has ended at `now`. */
+export function isExpired({ removal }: Session, now: number): boolean {
+  return removal !== null && daysUntilPurge(removal, now) <= 0;
+}
+
+/** Returns a tombstone for each removed session in `sessions`. */
+export function createTombstones(sessions: readonly Session[]): Tombstone[] {
   return sessions.flatMap(({ id, userActionAt, removal }) =>
-    removal && daysUntilPurge(removal, now) <= 0 ? [{ id, userActionAt, reason: removal.reason }] : [],
+    removal ? [{ id, userActionAt, reason: removal.reason }] : [],
   );
 }
 
 export async function purgeExpired({ draft, now }: Context): Promise<void> {
-  for (const tombstone of createExpiredTombstones(await draft.sessions({ status: 'discarded' }), now)) {
+  const removed = await draft.sessions({ status: 'discarded' });
+  for (const tombstone of createTombstones(removed.filter((session) => isExpired(session, now)))) {
     draft.purgeSession(tombstone.id);
     draft.putTombstone(tombstone);
   }
