@@ -38,7 +38,7 @@ export default function RestoreScreen(): ReactNode {
       device.haptics.saved();
       toast({ text: 'Backup restored' });
       // The backup answers the rest of onboarding, but permissions belong to the phone.
-      if (outcome.kinship === 'blank') setNeedsPermissions(true);
+      if (outcome.relation === 'blank') setNeedsPermissions(true);
       else goHome();
     }, UNCHANGED);
 

@@ -1,6 +1,6 @@
 import { MINUTE } from '../../src/constants/time';
 import { backupFile } from '../../src/lib/backup/backupFile';
-import { holdingsOf } from '../../src/lib/backup/holdings';
+import { readHoldings } from '../../src/lib/backup/holdings';
 import { readBackup } from '../../src/lib/backup/readBackup';
 import { previewRestore, restoreBackup } from '../../src/lib/backup/restore';
 import { settleBackupReminder } from '../../src/lib/logbook/backupReminder';
@@ -23,9 +23,9 @@ export async function restore(phone: Phone, text: string) {
 }
 
 /** The whole logbook as it is stored, points included. */
-export function everythingOn(phone: Phone) {
+export function readStoredLogbook(phone: Phone) {
   return phone.send(async ({ draft }) => {
-    const { sessions, supervisors, tombstones, ...records } = await holdingsOf(draft);
+    const { sessions, supervisors, tombstones, ...records } = await readHoldings(draft);
     const drives = new Set();
     for (const session of sessions) drives.add({ ...session, points: await draft.points(session.id) });
     return { ...records, drives, supervisors: new Set(supervisors), tombstones: new Set(tombstones) };

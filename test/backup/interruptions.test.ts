@@ -5,7 +5,7 @@ import { newPhone } from '../phone/nodePhone';
 import { openNodeDatabase } from '../phone/nodeSqlite';
 import { temporaryDatabaseFile } from '../tracking/databaseFile';
 import { relaunched } from '../tracking/helpers';
-import { everythingOn } from './backups';
+import { readStoredLogbook } from './backups';
 
 const NOTES = 'Stalled twice';
 const BACKUP = madeUpBackup({ drives: 2, each: () => ({ notes: NOTES }) });
@@ -40,13 +40,13 @@ async function createKillablePhone() {
 
 test('a restore that is killed between any two SQL calls writes everything or nothing', async () => {
   const { phone, interruptCommand } = await createKillablePhone();
-  const empty = await everythingOn(phone);
+  const empty = await readStoredLogbook(phone);
   const interruptedStates = [];
   while (await interruptCommand(restoreBackup(BACKUP), interruptedStates.length)) {
-    interruptedStates.push(await everythingOn(phone));
+    interruptedStates.push(await readStoredLogbook(phone));
     await phone.send(deleteAllData());
   }
-  const restored = await everythingOn(phone);
+  const restored = await readStoredLogbook(phone);
   expect(interruptedStates).not.toEqual([]);
   for (const state of interruptedStates) expect([empty, restored]).toContainEqual(state);
 });

@@ -8,7 +8,7 @@ import { startDrive, stopDrive, tick } from '../../src/lib/tracking/commands';
 import { madeUpBackup } from '../export/madeUp';
 import { pendingDrive, typeIn } from '../logbook';
 import { onboardedPhone } from '../phone/nodePhone';
-import { backUp, everythingOn, restore } from './backups';
+import { backUp, readStoredLogbook, restore } from './backups';
 
 const minutesOn = (phone) => tally(phone.snapshot()).driven.total;
 
@@ -58,7 +58,7 @@ test('a passenger’s trip and its route stay gone, and go from the other phone 
   await restore(phone, await backUp(old));
   expect(await restore(old, await backUp(phone))).toMatchObject({ removed: 1 });
   for (const each of [old, phone]) {
-    expect([...(await everythingOn(each)).drives]).toMatchObject([{ status: 'discarded', points: [] }]);
+    expect([...(await readStoredLogbook(each)).drives]).toMatchObject([{ status: 'discarded', points: [] }]);
   }
 });
 
@@ -129,11 +129,11 @@ test('a removed drive whose thirty days are over does not come back', async () =
 test('on a full disk a restore changes nothing, and the room for the next drive stays', async () => {
   const phone = await onboardedPhone();
   await typeIn(phone, '2027-03-01 10:00-11:00');
-  const before = await everythingOn(phone);
+  const before = await readStoredLogbook(phone);
   const backup = madeUpBackup({ drives: 100 });
   await phone.setDisk('full');
   await expect(phone.send(restoreBackup(backup))).rejects.toThrow(StorageError);
-  expect(await everythingOn(phone)).toEqual(before);
+  expect(await readStoredLogbook(phone)).toEqual(before);
   expect(phone.snapshot().storage).toBe('ok');
 
   await phone.setDisk('free');

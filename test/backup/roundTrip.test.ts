@@ -21,7 +21,7 @@ import { PAPER_HOURS } from '../export/madeUp';
 import { drive, phoneIn, typeIn } from '../logbook';
 import { script } from '../phone/script';
 import { relaunched } from '../tracking/helpers';
-import { backUp, everythingOn, restore } from './backups';
+import { backUp, readStoredLogbook, restore } from './backups';
 
 const typed = fc.string({ unit: 'binary', maxLength: 15 });
 const name = fc.oneof(fc.constantFrom('Mum', 'mum', 'Dad'), typed).map((text) => v.parse(nameInput, text));
@@ -96,17 +96,17 @@ test('backup, delete all and restore gives the identical logbook, and restoring 
       const phone = await phoneIn(preset, { beforeCall: (call) => (writes += Number(call === 'run')) });
       await runActions(phone, steps);
       const file = await backUp(phone);
-      const original = await everythingOn(phone);
+      const original = await readStoredLogbook(phone);
 
       await phone.send(deleteAllData());
       await restore(phone, file);
       phone.kill();
       await phone.open();
-      expect(await everythingOn(phone)).toEqual(original);
+      expect(await readStoredLogbook(phone)).toEqual(original);
 
       writes = 0;
       expect(await restore(phone, file)).toMatchObject({ changesAnything: false });
-      expect(await everythingOn(phone)).toEqual(original);
+      expect(await readStoredLogbook(phone)).toEqual(original);
       if (original.drives.size > 0) expect(writes).toBe(0);
     },
   );
@@ -129,10 +129,10 @@ test('merging two diverged logbooks is idempotent', async () => {
       await runActions(target, targetSteps);
       const file = await backUp(source);
       await restore(target, file);
-      const merged = await everythingOn(target);
+      const merged = await readStoredLogbook(target);
 
       expect(await restore(target, file)).toMatchObject({ changesAnything: false });
-      expect(await everythingOn(target)).toEqual(merged);
+      expect(await readStoredLogbook(target)).toEqual(merged);
     },
   );
   await fc.assert(property, { seed: 6, numRuns: 30 });

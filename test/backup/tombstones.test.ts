@@ -6,7 +6,7 @@ import { deleteAllData } from '../../src/lib/tracking/commands';
 import { PAPER_HOURS } from '../export/madeUp';
 import { drive, pendingDrive } from '../logbook';
 import { onboardedPhone } from '../phone/nodePhone';
-import { backUp, createPhonePair, everythingOn, restore } from './backups';
+import { backUp, createPhonePair, readStoredLogbook, restore } from './backups';
 
 const readPoints = (phone, id) => phone.send(({ draft }) => draft.points(id));
 
@@ -37,14 +37,14 @@ async function createPurgedSession(reason) {
 
 test('a purged session leaves only its id and the time and reason of its removal', async () => {
   const { phone, id, removedAt } = await createPurgedSession('deleted');
-  const { drives, tombstones } = await everythingOn(phone);
+  const { drives, tombstones } = await readStoredLogbook(phone);
   expect([...drives, ...tombstones]).toEqual([{ id, userActionAt: removedAt, reason: 'deleted' }]);
 });
 
 test('a short drive leaves no tombstone', async () => {
   const phone = await onboardedPhone();
   await drive(phone, (road) => road.move(4, 15));
-  expect((await everythingOn(phone)).tombstones).toEqual(new Set());
+  expect((await readStoredLogbook(phone)).tombstones).toEqual(new Set());
 });
 
 describe('restoring a backup from before a purged removal', () => {
@@ -66,7 +66,7 @@ describe('restoring a backup from before a purged removal', () => {
     const { phone, oldFile } = await createPurgedSession('passenger');
     await restore(phone, oldFile);
     const expected = { points: [], outline: '', startPlace: null, endPlace: null };
-    expect([...(await everythingOn(phone)).drives]).toMatchObject([expected]);
+    expect([...(await readStoredLogbook(phone)).drives]).toMatchObject([expected]);
   });
 
   test('changes nothing the second time', async () => {
@@ -112,7 +112,7 @@ test.each([
   const replacement = await onboardedPhone({ startAt: phone.now });
   for (const file of order([oldFile, await backUp(phone)])) await restore(replacement, file);
   const expected = { id, status: 'discarded', points: [] };
-  expect([...(await everythingOn(replacement)).drives]).toMatchObject([expected]);
+  expect([...(await readStoredLogbook(replacement)).drives]).toMatchObject([expected]);
 });
 
 test('a removal that has expired in the backup is restored as a tombstone', async () => {
@@ -121,7 +121,7 @@ test('a removal that has expired in the backup is restored as a tombstone', asyn
   await phone.send(removeSessions([id], 'deleted'));
   const replacement = await onboardedPhone({ startAt: phone.now + 31 * DAY });
   expect(await restore(replacement, await backUp(phone))).toMatchObject({ addedTombstones: 1 });
-  expect([...(await everythingOn(replacement)).tombstones]).toMatchObject([{ id }]);
+  expect([...(await readStoredLogbook(replacement)).tombstones]).toMatchObject([{ id }]);
 });
 
 test('an edit on the other phone after the removal outranks the tombstone', async () => {

@@ -3,7 +3,7 @@ import { DAY } from '../../src/constants/time';
 import { LARGEST_BACKUP_BYTES } from '../../src/lib/backup/format';
 import { removeSessions } from '../../src/lib/logbook/removal';
 import { bringForward, defineNight } from '../../src/lib/logbook/settings';
-import { backUp, everythingOn } from '../backup/backups';
+import { backUp, readStoredLogbook } from '../backup/backups';
 import { PAPER_HOURS } from '../export/madeUp';
 import { phoneIn, typeIn } from '../logbook';
 import { newPhone, onboardedPhone } from '../phone/nodePhone';
@@ -127,11 +127,11 @@ test.each([
 ])('a bad file is told %s and changes nothing', async (message, spoil) => {
   const file = spoil(await oldPhonesBackup());
   const phone = await onboardedPhone();
-  const before = await everythingOn(phone);
+  const before = await readStoredLogbook(phone);
   await mountApp(phone);
   await chooseInSettings(phone, file);
   expect(screen.getByText(message)).toBeVisible();
-  await meanwhile(async () => expect(await everythingOn(phone)).toEqual(before));
+  await meanwhile(async () => expect(await readStoredLogbook(phone)).toEqual(before));
 });
 
 test('a restore that cannot be written says so, and can be tried again', async () => {

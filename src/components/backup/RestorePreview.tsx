@@ -12,7 +12,7 @@ import { RowGroup } from '../common/Card';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { HoursCard } from '../export/HoursCard';
-import { outcomeRows } from './outcomeRows';
+import { createOutcomeRows } from './outcomeRows';
 
 export interface Preview {
   backup: Backup;
@@ -42,10 +42,10 @@ export const RestorePreview = memo(function RestorePreview({ backup, outcome }: 
       />
       <Section title="Restoring will">
         <RowGroup>
-          {outcomeRows(outcome, backup).map((row) => (
+          {createOutcomeRows(outcome, backup).map((row) => (
             <Row key={row.title} {...row} />
           ))}
-          {was !== willBe && outcome.kinship !== 'blank' && (
+          {was !== willBe && outcome.relation !== 'blank' && (
             <Row
               icon="time-outline"
               color="accent"

@@ -90,7 +90,7 @@ function doubleCountRow({ before, after }: Outcome, backup: Setup): RowProps | f
   );
 }
 
-function settingsRow({ kinship, before, after }: Outcome): RowProps {
+function createSettingsRow({ relation, before, after }: Outcome): RowProps {
   const requirement = requirementOf(after);
   const filled = [
     before.settings.learnerName !== after.settings.learnerName && 'the learner’s name',
@@ -98,7 +98,7 @@ function settingsRow({ kinship, before, after }: Outcome): RowProps {
     before.settings.rulesOff.length !== after.settings.rulesOff.length && 'which rules are off',
   ].filter(Boolean);
   const target = `${requirement.label}: ${targetSentence(requirement)}.`;
-  if (kinship === 'blank')
+  if (relation === 'blank')
     return { icon: 'flag-outline', title: 'Use the backup’s settings', detail: target };
   return {
     icon: 'flag-outline',
@@ -108,7 +108,7 @@ function settingsRow({ kinship, before, after }: Outcome): RowProps {
 }
 
 /** Each row finishes the heading "Restoring will". */
-export function outcomeRows(outcome: Outcome, backup: Backup): RowProps[] {
+export function createOutcomeRows(outcome: Outcome, backup: Backup): RowProps[] {
   const nothing: RowProps = {
     icon: 'checkmark-done-outline',
     title: 'Change nothing',
@@ -119,7 +119,7 @@ export function outcomeRows(outcome: Outcome, backup: Backup): RowProps[] {
         ...createChangeRows(outcome),
         earlierHoursRow(outcome, backup),
         doubleCountRow(outcome, backup),
-        settingsRow(outcome),
+        createSettingsRow(outcome),
       ]
     : [nothing, earlierHoursRow(outcome, backup)];
   return [impossibleRow(backup), ...rows].filter((row) => row !== false);

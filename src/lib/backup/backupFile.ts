@@ -4,7 +4,7 @@ import { Refusal, type Command, type Send } from '../app/command';
 import type { OutgoingFile } from '../device/files';
 import type { Session } from '../logbook/types';
 import { APP, checksumOf, FORMAT, LARGEST_BACKUP_BYTES, LARGEST_BACKUP_MB, lineOf } from './format';
-import { holdingsOf } from './holdings';
+import { readHoldings } from './holdings';
 import { stepsOf } from './steps';
 
 function driveLines(sessions: readonly Session[]): Command<string[]> {
@@ -24,7 +24,7 @@ export async function backupFile(
   const { sessions, today, ...setup } = await send(async ({ draft, device, now }) => ({
     madeAt: now,
     today: dayOf(now, device.clock.utcOffsetMin(now)),
-    ...(await holdingsOf(draft)),
+    ...(await readHoldings(draft)),
   }));
   const head = [{ app: APP, format: FORMAT }, setup].map(lineOf);
 

@@ -4,7 +4,7 @@ import type { Logbook } from '../logbook/types';
 import { newestFirst, type Draft } from '../storage/draft';
 import type { Holdings } from './types';
 
-export async function holdingsOf(draft: Draft): Promise<Holdings> {
+export async function readHoldings(draft: Draft): Promise<Holdings> {
   return {
     ...setupOf(draft),
     sessions: await allSessions(draft),

@@ -8,9 +8,9 @@ import type { Holdings } from './types';
  * What the phone is to the backup. `blank`: not set up. `separate`: set up, but with none of its drives,
  * like a new phone that went through onboarding first. `same`: it already holds this logbook.
  */
-export type Kinship = 'blank' | 'separate' | 'same';
+export type LogbookRelation = 'blank' | 'separate' | 'same';
 
-export function kinshipOf(phone: Holdings, backup: Holdings): Kinship {
+export function getRelation(phone: Holdings, backup: Holdings): LogbookRelation {
   if (!phone.settings.onboarded) return 'blank';
   const onPhone = byId([...phone.sessions, ...phone.tombstones]);
   return [...backup.sessions, ...backup.tombstones].some(({ id }) => onPhone.has(id)) ? 'same' : 'separate';
@@ -35,14 +35,14 @@ function fillBlanks(phone: Setup, backup: Setup): Settings {
   };
 }
 
-export function mergeSetup(phone: Holdings, backup: Holdings, kinship: Kinship): Setup {
+export function mergeSetup(phone: Holdings, backup: Holdings, relation: LogbookRelation): Setup {
   // Here a blank may be one that the user has cleared since the backup was made.
-  if (kinship === 'same') return { settings: phone.settings, requirementSet: phone.requirementSet };
+  if (relation === 'same') return { settings: phone.settings, requirementSet: phone.requirementSet };
   const backupOfferedAtMin = Math.max(
     phone.settings.backupOfferedAtMin,
     tally(logbookOf(backup)).driven.total,
   );
-  return kinship === 'blank'
+  return relation === 'blank'
     ? { settings: { ...backup.settings, backupOfferedAtMin }, requirementSet: backup.requirementSet }
     : {
         settings: { ...fillBlanks(phone, backup), backupOfferedAtMin },

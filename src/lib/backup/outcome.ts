@@ -4,7 +4,7 @@ import type { Plan } from './plan';
 import type { Holdings } from './types';
 
 /** A plan in the figures that the user is shown. */
-export interface Outcome extends Pick<Plan, 'kinship'> {
+export interface Outcome extends Pick<Plan, 'relation'> {
   changesAnything: boolean;
   added: number;
   updated: number;
@@ -46,7 +46,7 @@ function allButDrives({ settings, requirementSet, supervisors, rejectedTrips }: 
   return JSON.stringify([settings, requirementSet, supervisors, rejectedTrips]);
 }
 
-export function summarizePlan({ kinship, before, after, taken }: Plan): Outcome {
+export function summarizePlan({ relation, before, after, taken }: Plan): Outcome {
   const previousById = byId(before.sessions);
   const changes = after.sessions
     .map((session) => classifyChange(previousById.get(session.id), session, taken.has(session.id)))
@@ -57,7 +57,7 @@ export function summarizePlan({ kinship, before, after, taken }: Plan): Outcome 
   );
   const addedTombstones = findChangedRows(before.tombstones, after.tombstones).length;
   return {
-    kinship,
+    relation,
     changesAnything:
       changes.length > 0 || addedTombstones > 0 || allButDrives(before) !== allButDrives(after),
     added: countChanges('added'),

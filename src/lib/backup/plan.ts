@@ -4,14 +4,14 @@ import { isSameNight } from '../logbook/settings';
 import type { RejectedTrip, Session, Supervisor } from '../logbook/types';
 import { byId, findChangedRows, logbookOf } from './holdings';
 import { mergeSessions } from './mergeSessions';
-import { kinshipOf, mergeSetup, type Kinship } from './mergeSetup';
+import { getRelation, mergeSetup, type LogbookRelation } from './mergeSetup';
 import { mergeSupervisors } from './mergeSupervisors';
 import { settleOverlaps } from './settleOverlaps';
 import type { Holdings } from './types';
 
 /** What restoring would do. Whatever it leaves alone is the same object before and after. */
 export interface Plan {
-  kinship: Kinship;
+  relation: LogbookRelation;
   before: Holdings;
   after: Holdings;
   /** The ids of the drives that come from the backup, with their routes. */
@@ -21,25 +21,25 @@ export interface Plan {
 interface MergeInput {
   phone: Holdings;
   backup: Holdings;
-  kinship: Kinship;
+  relation: LogbookRelation;
   /** The sessions that the restore adds, replaces or removes. */
   changedSessions: Session[];
 }
 
 /** In the same logbook, a missing supervisor may have been deleted, and is restored only with a session. */
-function selectBackupSupervisors({ phone, backup, kinship, changedSessions }: MergeInput): Supervisor[] {
-  if (kinship !== 'same') return backup.supervisors;
+function selectBackupSupervisors({ phone, backup, relation, changedSessions }: MergeInput): Supervisor[] {
+  if (relation !== 'same') return backup.supervisors;
   const onPhone = byId(phone.supervisors);
   const creditedIds = new Set(changedSessions.map(({ supervisorId }) => supervisorId));
   return backup.supervisors.filter(({ id }) => onPhone.has(id) || creditedIds.has(id));
 }
 
 /** A rejection follows its session: it is restored with the removal, and dropped with the undo. */
-function mergeRejectedTrips({ phone, backup, kinship, changedSessions }: MergeInput): RejectedTrip[] {
+function mergeRejectedTrips({ phone, backup, relation, changedSessions }: MergeInput): RejectedTrip[] {
   const changed = byId(changedSessions);
   const rejectedIds = new Set(phone.rejectedTrips.map(({ sessionId }) => sessionId));
   const added = backup.rejectedTrips.filter(
-    ({ sessionId }) => !rejectedIds.has(sessionId) && (kinship !== 'same' || changed.has(sessionId)),
+    ({ sessionId }) => !rejectedIds.has(sessionId) && (relation !== 'same' || changed.has(sessionId)),
   );
   const active = byId(changedSessions.filter(({ removal }) => !removal));
   const merged = [...added, ...phone.rejectedTrips.filter(({ sessionId }) => !active.has(sessionId))];
@@ -47,11 +47,11 @@ function mergeRejectedTrips({ phone, backup, kinship, changedSessions }: MergeIn
 }
 
 export function planRestore(phone: Holdings, backup: Holdings, now: number): Plan {
-  const kinship = kinshipOf(phone, backup);
-  const setup = mergeSetup(phone, backup, kinship);
+  const relation = getRelation(phone, backup);
+  const setup = mergeSetup(phone, backup, relation);
   const { fromPhone, fromBackup, tombstones } = mergeSessions(phone, backup, now);
   const changedSessions = findChangedRows(phone.sessions, [...fromPhone, ...fromBackup]);
-  const input = { phone, backup, kinship, changedSessions };
+  const input = { phone, backup, relation, changedSessions };
   const { supervisors, updateCredit } = mergeSupervisors(phone.supervisors, selectBackupSupervisors(input));
 
   const kept = fromPhone.map(updateCredit);
@@ -67,5 +67,5 @@ export function planRestore(phone: Holdings, backup: Holdings, now: number): Pla
     rejectedTrips: mergeRejectedTrips(input),
     tombstones,
   };
-  return { kinship, before: phone, after, taken: new Set(fromBackup.map(({ id }) => id)) };
+  return { relation, before: phone, after, taken: new Set(fromBackup.map(({ id }) => id)) };
 }

@@ -1,7 +1,7 @@
 import type { OnProgress } from '../../utils/inBatches';
 import type { Command, Context } from '../app/command';
 import { dropsRoute } from '../logbook/removal';
-import { findChangedRows, findDeletedIds, holdingsOf } from './holdings';
+import { findChangedRows, findDeletedIds, readHoldings } from './holdings';
 import { summarizePlan, type Outcome } from './outcome';
 import { planRestore, type Plan } from './plan';
 import { trackOf } from './steps';
@@ -15,7 +15,7 @@ async function createPlan({ draft, now }: Context, backup: Backup): Promise<Plan
   const recordingId = draft.read('tracker').recording?.sessionId;
   const sessions = backup.sessions.filter(({ id }) => id !== recordingId);
   const tombstones = backup.tombstones.filter(({ id }) => id !== recordingId);
-  return planRestore(await holdingsOf(draft), { ...backup, sessions, tombstones }, now);
+  return planRestore(await readHoldings(draft), { ...backup, sessions, tombstones }, now);
 }
 
 /** Says what `restoreBackup` would do, and changes nothing. */

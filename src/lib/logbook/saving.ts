@@ -9,7 +9,7 @@ import { reconsiderOverlaps, refuseClash } from './overlap';
 import { timeParts } from './parts';
 import { trustTrip } from './regularTrips';
 import { newSession, sessionInLog } from './session';
-import { withSupervisor } from './supervisors';
+import { assignSupervisor } from './supervisors';
 import { getNextTimestamp } from './timestamps';
 import { readTimes, type TypedTimes } from './typedTimes';
 import type { Session } from './types';
@@ -41,7 +41,7 @@ async function putReviewedSession(
   const { notes = session.notes, lesson = session.lesson, badWeather = session.badWeather } = details;
   const reviewedAt = getNextTimestamp(session.userActionAt, context.now);
   context.draft.putSession({
-    ...(await withSupervisor(context, session, details.supervisor ?? session.supervisorName)),
+    ...(await assignSupervisor(context, session, details.supervisor ?? session.supervisorName)),
     notes,
     lesson,
     badWeather,

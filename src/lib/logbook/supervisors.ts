@@ -26,7 +26,7 @@ export function likelySupervisor(supervisors: readonly Supervisor[], saved: read
 }
 
 /** Puts the named supervisor on a session, and adds them to the list if they are new. */
-export async function withSupervisor(context: Context, session: Session, name: string): Promise<Session> {
+export async function assignSupervisor(context: Context, session: Session, name: string): Promise<Session> {
   const { draft, device, now } = context;
   // Unchanged, so a supervisor who has since been deleted is not brought back.
   if (sameName(name, session.supervisorName)) return session;

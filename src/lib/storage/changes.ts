@@ -3,7 +3,7 @@ import type { Changes, TrackChange } from './repository';
 
 export const UNCHANGED_TRACK: TrackChange = { keepUntil: Infinity, points: [] };
 
-export function noChanges(): Changes {
+export function createEmptyChanges(): Changes {
   return {
     records: {},
     sessions: new Map(),

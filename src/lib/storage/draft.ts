@@ -6,7 +6,7 @@ import {
   findDroppedTrackIds,
   isEmpty,
   joinPoints,
-  noChanges,
+  createEmptyChanges,
   overlay,
   pointsUntil,
   UNCHANGED_TRACK,
@@ -69,7 +69,7 @@ function matches(session: StoredSession, query: SessionQuery): session is Sessio
 export function beginDraft(store: Store): Draft {
   const { repository } = store;
   const touched: Draft['touched'] = { sessions: new Map(), supervisors: new Map(), erased: false };
-  let changes = store.unwritten ? copyChanges(store.unwritten) : noChanges();
+  let changes = store.unwritten ? copyChanges(store.unwritten) : createEmptyChanges();
 
   function setSession(id: string, session: StoredSession | null): void {
     changes.sessions.set(id, session);
@@ -96,7 +96,7 @@ export function beginDraft(store: Store): Draft {
     store.records = { ...store.records, ...changes.records };
     if (store.unwritten) await repository.refillReserve();
     store.unwritten = null;
-    changes = noChanges();
+    changes = createEmptyChanges();
   }
 
   /** On a full disk, deleting many points overflows the journal, and would block every later commit. */
@@ -175,7 +175,7 @@ export function beginDraft(store: Store): Draft {
       await repository.erase();
       store.records = BLANK_RECORDS;
       store.unwritten = null;
-      changes = noChanges();
+      changes = createEmptyChanges();
       touched.erased = true;
     },
   };
