@@ -37,8 +37,12 @@ const config: ExpoConfig = {
       backgroundColor: YELLOW,
     },
     allowBackup: false,
-    // expo-task-manager persists its jobs, which needs this, and does not declare it.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // expo-task-manager persists its jobs, which needs this, and does not declare it.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Where this is granted, expo-notifications sets exact alarms, so a drive's notification is on time.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
   },
   plugins: [
     // Plugins edit the native projects in reverse order, so the one that removes things stays first.

@@ -44,6 +44,7 @@ describe('the generated Android project', () => {
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.FOREGROUND_SERVICE_LOCATION',
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.VIBRATE',
       'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
     ]);
