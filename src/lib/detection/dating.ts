@@ -5,27 +5,32 @@ import { cameOnFoot } from './running';
 import { isGap, sureMetres } from './steps';
 import {
   BRISKEST_WALK_MPS,
+  DRIVING_MPS,
   ELSEWHERE_M,
   LATEST_WAKE,
   LONGEST_GAP,
   MANOEUVRE_PAUSE,
   MOVING_MPS,
   PROBATION,
-  PULLING_AWAY,
+  PULLING_AWAY_M,
   TOWN_MPS,
   WINDING_RATIO,
 } from './thresholds';
 
-/** How long a car seen at `speedMps` needs to get from one point to another. */
-function drivingTime(from: TrackPoint, to: TrackPoint, speedMps: number): number {
-  return Math.round((WINDING_RATIO * metresBetween(from, to)) / Math.max(speedMps, TOWN_MPS)) * SECOND;
+function estimateRoadMetres(from: TrackPoint, to: TrackPoint): number {
+  return WINDING_RATIO * metresBetween(from, to);
+}
+
+/** How long a car that was seen at `speedMps` needs for `metres`. */
+function estimateDrivingTime(metres: number, speedMps: number): number {
+  return Math.round(metres / Math.max(speedMps, TOWN_MPS)) * SECOND;
 }
 
 /** When a car that stood at `from` must have left to be at `to`. */
 export function leftAt(from: TrackPoint, to: TrackPoint, speedMps = to.speedMps): number {
   if (!isGap(from, to)) return from.t;
-  const driving = drivingTime(from, to, speedMps);
-  const time = driving + Math.min(driving, PULLING_AWAY);
+  const metres = estimateRoadMetres(from, to);
+  const time = estimateDrivingTime(metres + Math.min(metres, PULLING_AWAY_M), speedMps);
   // A long way in a long silence may have been covered at any time and by any means.
   if (time > LATEST_WAKE && to.t - from.t > LONGEST_GAP) return to.t;
   return Math.max(from.t, to.t - Math.min(time, LATEST_WAKE));
@@ -33,7 +38,7 @@ export function leftAt(from: TrackPoint, to: TrackPoint, speedMps = to.speedMps)
 
 /** When a car that was under way at `from` must have come to rest at `to`. */
 export function arrivedAt(from: TrackPoint, to: TrackPoint): number {
-  return Math.min(to.t, from.t + drivingTime(from, to, from.speedMps));
+  return Math.min(to.t, from.t + estimateDrivingTime(estimateRoadMetres(from, to), from.speedMps));
 }
 
 /** Whether good fixes show the phone still at the first of them a while later. */
@@ -48,7 +53,11 @@ function coversGround(trail: readonly TrackPoint[], i: number): boolean {
   const [from, to] = [trail[i - 1], trail[i]];
   const metres = sureMetres(from, to);
   if (to.speedMps > BRISKEST_WALK_MPS) return metres > 0;
-  return isGap(from, to) && metres > ELSEWHERE_M && !stood(trail.slice(i));
+  if (!isGap(from, to)) return false;
+  // Getting into a car takes longer than one step, so a phone that is driving by the next fix was in it.
+  const next = trail.at(i + 1);
+  if (next && !isGap(to, next) && next.speedMps > DRIVING_MPS) return metres > 0;
+  return metres > ELSEWHERE_M && !stood(trail.slice(i));
 }
 
 /** The end of the trail, from the moment the car moved off. It leaves out the walk to the car. */
@@ -64,6 +73,20 @@ export function sinceMovingOff(trail: readonly TrackPoint[]): TrackPoint[] {
   const rest = trail[first - 1];
   const t = leftAt(rest, moving[0], trail[trail.length - 1].speedMps);
   return t < moving[0].t ? [{ ...rest, t }, ...moving] : moving;
+}
+
+/**
+ * An estimated start uses the speed of one fix, which shows no stops or bends. This repeats the estimate
+ * with the average progress since that fix. The start moves earlier by at most the time observed.
+ */
+export function refineStartTime(points: readonly TrackPoint[], earliestStartAt: number): number {
+  const [start, firstSeen] = points;
+  const lastSeen = points[points.length - 1];
+  const observedTime = lastSeen.t - firstSeen.t;
+  if (observedTime === 0) return start.t;
+  const averageMps = metresBetween(firstSeen, lastSeen) / (observedTime / SECOND);
+  const estimate = leftAt({ ...start, t: earliestStartAt }, firstSeen, averageMps);
+  return Math.min(start.t, Math.max(estimate, start.t - observedTime));
 }
 
 /** A phone that woke in mid-drive may have felt the car move before it had a fix to show it. */

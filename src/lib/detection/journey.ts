@@ -13,6 +13,8 @@ export interface Candidate {
   mode: 'candidate';
   trip: Trip;
   points: TrackPoint[];
+  /** The lower bound for the time of the first point, which may be an estimate. */
+  earliestStartAt: number;
 }
 
 export interface Detected {

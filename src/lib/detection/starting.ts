@@ -1,6 +1,7 @@
-import { feltMovingOffAt, sinceMovingOff } from './dating';
+import { feltMovingOffAt, refineStartTime, sinceMovingOff } from './dating';
 import { become, resting, type Candidate, type Moment, type Resting, type Transition } from './journey';
 import { cameOnFoot } from './running';
+import { isGap } from './steps';
 import {
   ELSEWHERE_M,
   GAP,
@@ -14,18 +15,29 @@ import {
 import { extend, givenUpAt, hasParked, isDriving, movedAt, tripFrom, type Trip } from './trip';
 import type { DetectorEvent } from './types';
 
-export function watchForMovement(journey: Resting, moment: Moment): Transition {
+function createCandidate({ notBefore }: Resting, moment: Moment): Candidate {
   const { point, trail, activity, activitySince } = moment;
-  if (!isDriving(point, activity) || point.t < journey.notBefore) return become(journey);
-  // A runner's spurt is not worth dense fixes.
-  const spurt = activity !== 'automotive' && point.speedMps <= SPRINT_MPS && cameOnFoot(trail, point.t);
-  if (spurt) return become(journey);
-  const points = sinceMovingOff(trail).filter(({ t }) => t >= journey.notBefore);
+  const points = sinceMovingOff(trail).filter(({ t }) => t >= notBefore);
   const trip = points.slice(1).reduce((sum, next) => extend(sum, next, null), tripFrom(points[0]));
   const movedOffAt =
     activity === 'automotive' ? feltMovingOffAt(trail, trip.startAt, activitySince) : trip.startAt;
-  const startAt = Math.max(movedOffAt, journey.notBefore);
-  return become({ mode: 'candidate', trip: { ...trip, startAt, drivenAt: point.t }, points });
+  const lastAtRest = trail.findLast(({ t }) => t <= points[0].t) ?? points[0];
+  // Position error can raise a candidate, so earlier distance confirms it only if it was covered across a gap.
+  const drivenM = isGap(trail.at(-2) ?? point, point) ? trip.drivenM : 0;
+  return {
+    mode: 'candidate',
+    trip: { ...trip, startAt: Math.max(movedOffAt, notBefore), drivenM, drivenAt: point.t },
+    points,
+    earliestStartAt: Math.max(lastAtRest.t, notBefore),
+  };
+}
+
+export function watchForMovement(journey: Resting, moment: Moment): Transition {
+  const { point, trail, activity } = moment;
+  if (!isDriving(point, activity) || point.t < journey.notBefore) return become(journey);
+  // A runner's sprint is not worth dense fixes.
+  const isSprint = activity !== 'automotive' && point.speedMps <= SPRINT_MPS && cameOnFoot(trail, point.t);
+  return become(isSprint ? journey : createCandidate(journey, moment));
 }
 
 /** Whether it has gone further at driving speed than a wobble of the fix or a sprint for the bus. */
@@ -53,13 +65,21 @@ export function openingEvents({ trip, points }: Candidate): DetectorEvent[] {
   ];
 }
 
+function confirmCandidate(candidate: Candidate): Transition {
+  const [start, ...laterPoints] = candidate.points;
+  const t = refineStartTime(candidate.points, candidate.earliestStartAt);
+  const trip = { ...candidate.trip, startAt: Math.min(candidate.trip.startAt, t) };
+  const points = [{ ...start, t }, ...laterPoints];
+  return become({ mode: 'detected', trip }, ...openingEvents({ ...candidate, trip, points }));
+}
+
 export function weighCandidate(before: Candidate, moment: Moment): Transition {
   const trip = extend(before.trip, moment.point, moment.activity);
   // A wild speed from a car that went nowhere must not become the start of the drive that follows.
   const falseAlarm = before.trip.travelledM === 0 && !before.trip.movement.underWay && trip.movement.underWay;
   if (falseAlarm || hasParked(before.trip, trip))
     return watchForMovement(resting(movedAt(before.trip)), moment);
-  const candidate: Candidate = { mode: 'candidate', trip, points: [...before.points, moment.point] };
+  const candidate: Candidate = { ...before, trip, points: [...before.points, moment.point] };
   const sustained = hasDriven(trip) && movedAt(trip) - trip.startAt >= SUSTAINED;
-  return sustained ? become({ mode: 'detected', trip }, ...openingEvents(candidate)) : become(candidate);
+  return sustained ? confirmCandidate(candidate) : become(candidate);
 }

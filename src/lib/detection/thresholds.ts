@@ -67,8 +67,8 @@ export const UNSTEADY_WEIGHT = 4;
 
 /** A pause this short, on the way out of a driveway or car park, is part of the drive. */
 export const MANOEUVRE_PAUSE = 2 * MINUTE;
-/** The first stretch, out of the parking place, goes at half speed and costs up to this much more. */
-export const PULLING_AWAY = 30 * SECOND;
+/** The first stretch, out of the parking place, is driven at half speed. */
+export const PULLING_AWAY_M = 210;
 /** How much longer a road is than the straight line. */
 export const WINDING_RATIO = 1.1;
 /** No start is put further than this before the first fix of the drive. */
