@@ -52,13 +52,17 @@ export function onFoot(crawl: Crawl | null): Crawl | null {
   return crawl && crawl.steadyMs >= LONGEST_CRAWL ? crawl : null;
 }
 
-/** Whether the minutes before `at` passed with no halt and nothing faster than a sprint. */
-export function cameOnFoot(trail: readonly TrackPoint[], at: number): boolean {
-  const from = trail.findLastIndex(({ t }) => t <= at - LONGEST_CRAWL);
-  if (from < 0) return false;
-  const spell = trail.slice(from).filter(({ t }) => t <= at);
-  return spell.slice(1).every((next, i) => {
-    const point = spell[i];
-    return point.speedMps >= STROLLING_MPS && point.speedMps <= SPRINT_MPS && !isGap(point, next);
+/** Whether the `LONGEST_CRAWL` before `at` had no halt, no gap and no speed above `maxMps`. */
+export function hasKeptMoving(trail: readonly TrackPoint[], at: number, maxMps = Infinity): boolean {
+  const firstIndex = trail.findLastIndex(({ t }) => t <= at - LONGEST_CRAWL);
+  if (firstIndex < 0) return false;
+  const points = trail.slice(firstIndex).filter(({ t }) => t <= at);
+  return points.slice(1).every((next, index) => {
+    const point = points[index];
+    return point.speedMps >= STROLLING_MPS && point.speedMps <= maxMps && !isGap(point, next);
   });
+}
+
+export function cameOnFoot(trail: readonly TrackPoint[], at: number): boolean {
+  return hasKeptMoving(trail, at, SPRINT_MPS);
 }

@@ -43,3 +43,9 @@ it('confirms a drive whose fixes are ten minutes apart', () => {
   const { fixes } = road({ everyS: 600, reportsSpeed: false }).go(100, 15);
   expect(play(fixes).drives).toHaveLength(1);
 });
+
+it('confirms a drive in a jam whose only fast step is its first', () => {
+  const route = road({ everyS: 30, reportsSpeed: false }).stand(3).go(0.5, 4).go(0.5, 10);
+  for (let burst = 0; burst < 10; burst++) route.stand(1).go(1, 4);
+  expect(play(route.stand(10).fixes).drives).toHaveLength(1);
+});

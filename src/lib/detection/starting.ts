@@ -1,7 +1,6 @@
 import { feltMovingOffAt, refineStartTime, sinceMovingOff } from './dating';
 import { become, resting, type Candidate, type Moment, type Resting, type Transition } from './journey';
-import { cameOnFoot } from './running';
-import { isGap } from './steps';
+import { cameOnFoot, hasKeptMoving } from './running';
 import {
   ELSEWHERE_M,
   GAP,
@@ -22,8 +21,8 @@ function createCandidate({ notBefore }: Resting, moment: Moment): Candidate {
   const movedOffAt =
     activity === 'automotive' ? feltMovingOffAt(trail, trip.startAt, activitySince) : trip.startAt;
   const lastAtRest = trail.findLast(({ t }) => t <= points[0].t) ?? points[0];
-  // Position error can raise a candidate, so earlier distance confirms it only if it was covered across a gap.
-  const drivenM = isGap(trail.at(-2) ?? point, point) ? trip.drivenM : 0;
+  // A drive begins at a halt. Without one, the speed so far may be a runner's position error.
+  const drivenM = hasKeptMoving(trail, point.t) ? 0 : trip.drivenM;
   return {
     mode: 'candidate',
     trip: { ...trip, startAt: Math.max(movedOffAt, notBefore), drivenM, drivenAt: point.t },
