@@ -12,6 +12,8 @@ const filled = (words: string, length: number) => [...words.repeat(length)].slic
 /** A drive's number, date and times, and then its day, night and total minutes. */
 const ROW = /(\d+) \w+ \w+,? 20\d\d [\d:]+ [ap]m – [\d:]+ [ap]m \S+ \S+ (\S+)/gi;
 
+const WIDE_FONTS = '"DejaVu Sans", Verdana,';
+
 const numbersIn = (text: string, pattern: RegExp, group = 1) =>
   [...text.matchAll(pattern)].map((match) => Number(match[group]));
 
@@ -95,7 +97,15 @@ test('American times, which are wider, fit as many drives on a page', async ({ p
 
 test('a wide fallback font wraps no figure or column head', async ({ page }) => {
   const holdings = madeUpLogbook({ drives: 1, settings: { broughtForward: PAPER_HOURS } });
-  const [firstPage] = await print(page, holdings, '"DejaVu Sans", Verdana,');
+  const [firstPage] = await print(page, holdings, WIDE_FONTS);
   expect(firstPage).toContain('Highway est. min Distance km');
   expect(firstPage).toContain('1080.0 240.0 1320.0');
+});
+
+test('a wide fallback font wraps no date', async ({ page }) => {
+  const startAt = Date.parse('2023-05-28T09:00+10:00');
+  await print(page, madeUpLogbook({ drives: 1, preset: 'US-CA', each: () => ({ startAt }) }), WIDE_FONTS);
+  const dateBox = await page.locator('.cell', { hasText: 'May 28, 2023' }).boundingBox();
+  const supervisorBox = await page.locator('.cell', { hasText: 'Mum' }).first().boundingBox();
+  expect(dateBox!.height).toBe(supervisorBox!.height);
 });

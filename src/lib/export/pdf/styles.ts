@@ -9,8 +9,8 @@ export const RULE = 0.75;
 /** Left unused at the foot of each page, since WebViews round lengths differently. */
 const SLACK = 8;
 
-/** Scales a wider fallback font to Helvetica's digit width, so that no figure or column head wraps. */
-const TABLE_BOLD = 'font-weight: bold; font-size-adjust: ch-width 0.556';
+/** Scales a wider fallback font to Helvetica's digit width, which the column widths assume. */
+const FONT_SIZE_ADJUST = 'font-size-adjust: ch-width 0.556';
 
 /** Line heights are whole pixels, which no WebView rounds. Android enlarges type below 6 points. */
 export const TYPE = {
@@ -18,10 +18,10 @@ export const TYPE = {
   figure: { size: 15, line: 19.5, css: 'font-weight: bold' },
   heading: { size: 10.5, line: 15, css: 'font-weight: bold' },
   body: { size: 9, line: 12.75, css: '' },
-  cell: { size: 8, line: 10.5, css: '' },
-  total: { size: 8, line: 10.5, css: TABLE_BOLD },
+  cell: { size: 8, line: 10.5, css: FONT_SIZE_ADJUST },
+  total: { size: 8, line: 10.5, css: `${FONT_SIZE_ADJUST}; font-weight: bold` },
   small: { size: 7.5, line: 9.75, css: 'color: #444' },
-  label: { size: 7, line: 9, css: `${TABLE_BOLD}; color: #444` },
+  label: { size: 7, line: 9, css: `${FONT_SIZE_ADJUST}; font-weight: bold; color: #444` },
 };
 
 export type TypeStyle = keyof typeof TYPE;
@@ -42,7 +42,7 @@ export function styleSheet(paper: Paper): string {
 @page { size: ${paper.width}pt ${paper.height}pt; margin: 0 }
 * { margin: 0; box-sizing: border-box }
 html { -webkit-text-size-adjust: none; color: #000; background: #fff }
-body { font-family: Helvetica, Arial, Roboto, "DejaVu Sans Condensed", sans-serif; font-variant-numeric: tabular-nums }
+body { font-family: Helvetica, Arial, Roboto, sans-serif; font-variant-numeric: tabular-nums }
 section { width: ${paper.width}pt; padding: ${MARGIN}pt ${MARGIN}pt 0 }
 section + section { page-break-before: always }
 table { width: 100%; table-layout: fixed; border-spacing: 0 }
