@@ -26,15 +26,18 @@ export interface DriveTable {
   around(rows: Block[]): Block;
 }
 
-const figure = (value: number): string => (value > 0 ? value.toFixed(1) : '–');
+const formatDecimal = (value: number): string => (value === 0 ? '–' : value.toFixed(1));
 
-/** Minutes keep their tenths, so that each column adds up exactly. */
-function entryOf({ total, night, highway }: Minutes): Entry {
+/**
+ * Minutes keep their tenths, so that each column adds up exactly. The counted `day` is negative when the
+ * range starts within a capped week and its night minutes displace day minutes from before the range.
+ */
+function formatMinutes({ total, night, highway }: Minutes): Entry {
   return {
-    day: figure(total - night),
-    night: figure(night),
-    total: figure(total),
-    highway: figure(highway),
+    day: formatDecimal(total - night),
+    night: formatDecimal(night),
+    total: formatDecimal(total),
+    highway: formatDecimal(highway),
   };
 }
 
@@ -48,8 +51,8 @@ function compact(notes: string): string {
 function describeAdjustment(adjustment: Adjustment, requirement: Requirement): string {
   const { overCap, lessonCreditMin } = adjustment;
   const reasons = [
-    overCap.total > 0 && `${figure(overCap.total)} min is over the ${getCapName(requirement)}`,
-    lessonCreditMin > 0 && `${figure(lessonCreditMin)} min is lesson credit`,
+    overCap.total > 0 && `${formatDecimal(overCap.total)} min is over the ${getCapName(requirement)}`,
+    lessonCreditMin > 0 && `${formatDecimal(lessonCreditMin)} min is lesson credit`,
   ];
   return `Counts as ${adjustment.counted.total.toFixed(1)} min: ${reasons.filter(Boolean).join(', and ')}.`;
 }
@@ -60,7 +63,7 @@ export function buildDriveTable(log: Log): DriveTable {
   const widths = columns.map(({ width }) => width);
   const heads = columns.map(({ head, look }) => ({ content: text('label', head), look }));
   const head = within('thead', row(widths, 'heavy', heads, 'th'));
-  const distance = (metres: number): string => figure(metres / METRES_PER_UNIT[settings.units]);
+  const distance = (metres: number): string => formatDecimal(metres / METRES_PER_UNIT[settings.units]);
 
   const cellsOf = (entry: Entry, style: TypeStyle): Cell[] =>
     columns.map(({ field, look }) => ({
@@ -71,7 +74,7 @@ export function buildDriveTable(log: Log): DriveTable {
           : text(field === 'total' ? 'total' : style, entry[field] ?? ''),
     }));
 
-  function sums(edge: Edge, title: string, entry: Entry): Block {
+  function buildSumRow(edge: Edge, title: string, entry: Entry): Block {
     const cells = cellsOf(entry, 'total').slice(TITLE_COLUMNS);
     return within(
       'tbody',
@@ -91,22 +94,24 @@ export function buildDriveTable(log: Log): DriveTable {
   const { driven, overCap, lessonCreditMin, broughtForward } = totals;
   const first: Block[] = [];
   const drives = {
-    ...entryOf(driven),
+    ...formatMinutes(driven),
     distance: distance(sum(log.sessions.map(({ distanceM }) => distanceM))),
   };
-  const last = [sums('heavy', `Total of ${counted(totals.drives, 'drive')}`, drives)];
+  const last = [buildSumRow('heavy', `Total of ${counted(totals.drives, 'drive')}`, drives)];
   if (overCap.total > 0) {
-    last.push(sums('light', `Minus time over the ${getCapName(requirement)}`, entryOf(overCap)));
+    last.push(buildSumRow('light', `Minus time over the ${getCapName(requirement)}`, formatMinutes(overCap)));
   }
   if (lessonCreditMin > 0) {
-    last.push(sums('light', 'Plus lesson credit', entryOf({ ...NO_MINUTES, total: lessonCreditMin })));
+    last.push(
+      buildSumRow('light', 'Plus lesson credit', formatMinutes({ ...NO_MINUTES, total: lessonCreditMin })),
+    );
   }
   if (settings.broughtForward && broughtForward.total > 0) {
     const asOf = formats.date(dayFromIso(settings.broughtForward.asOf));
-    first.push(sums('light', `Brought forward, ${asOf}`, entryOf(broughtForward)));
-    last.push(sums('light', 'Plus hours brought forward', entryOf(broughtForward)));
+    first.push(buildSumRow('light', `Brought forward, ${asOf}`, formatMinutes(broughtForward)));
+    last.push(buildSumRow('light', 'Plus hours brought forward', formatMinutes(broughtForward)));
   }
-  if (last.length > 1) last.push(sums('heavy', 'Total counted', entryOf(totals.counted)));
+  if (last.length > 1) last.push(buildSumRow('heavy', 'Total counted', formatMinutes(totals.counted)));
 
   return {
     first: stack(first),
@@ -114,7 +119,7 @@ export function buildDriveTable(log: Log): DriveTable {
     around: (rows) => table(widths, [head, ...rows]),
     drive(session, number) {
       const entry: Entry = {
-        ...entryOf(minutesDriven([session])),
+        ...formatMinutes(minutesDriven([session])),
         number: String(number),
         date: formats.date(dayOfDrive(session)),
         times: formats.times(session),

@@ -136,7 +136,7 @@ describe('in a region with counting rules', () => {
     expect(words).toContain('Counts as 30.0 min: 60.0 min is over the daily cap.');
   });
 
-  test('each lesson shows its credit until the allowance is used up', async () => {
+  test('each lesson shows its credit until the allowance is exhausted', async () => {
     const { words } = await pdf(lessons);
     expect(words.match(/Counts as .*? credit/g)).toEqual([
       'Counts as 1080.0 min: 720.0 min is lesson credit',
@@ -144,13 +144,28 @@ describe('in a region with counting rules', () => {
     ]);
   });
 
-  test('the sum rows lead from capped drives and hours brought forward to the counted total', async () => {
+  test('the sum rows subtract capped minutes and add hours brought forward', async () => {
     const { words } = await pdf({ ...texasDay, settings: { broughtForward: PAPER_HOURS } });
     const expectedRows = [
       'Total of 2 drives 90.0 90.0 180.0 – 126.0',
       'Minus time over the daily cap 60.0 – 60.0 –',
       'Plus hours brought forward 1080.0 240.0 1320.0 60.0',
       'Total counted 1110.0 330.0 1440.0 60.0',
+    ];
+    expect(words).toContain(expectedRows.join(' '));
+  });
+
+  test('the day column adds up when night minutes displace day minutes from before the range', async () => {
+    const durationsMin = [600, 10, 10, 60];
+    const monday = dayFromIso('2023-01-02');
+    const { words } = await pdf(
+      { drives: 4, preset: 'US-NC', each: (index) => ({ durationMin: durationsMin[index], highwayMin: 0 }) },
+      { range: { from: monday, to: monday } },
+    );
+    const expectedRows = [
+      'Total of 2 drives 10.0 60.0 70.0 – 49.0',
+      'Minus time over the weekly cap 70.0 – 70.0 –',
+      'Total counted -60.0 60.0 – –',
     ];
     expect(words).toContain(expectedRows.join(' '));
   });
