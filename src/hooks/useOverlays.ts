@@ -1,12 +1,11 @@
 import { createContext } from 'react';
-import type { RemovalReason } from '../lib/logbook/types';
 import { useProvided, type PickerRequest } from './useApp';
 
 export interface ToastMessage {
   text: string;
   failed?: boolean;
   /** The removed sessions that the Undo button passes to `restore`, latest removal first. */
-  undo?: { ids: string[]; reason: RemovalReason; restore(ids: string[]): unknown };
+  undo?: { ids: string[]; restore(ids: string[]): unknown };
 }
 
 export interface Question {

@@ -21,7 +21,7 @@ export function useRemoval(): Removal {
     return {
       restore,
       async remove(ids, reason) {
-        const toast = { text: removedSentence(ids.length, reason), undo: { ids, reason, restore } };
+        const toast = { text: removedSentence(ids.length, reason), undo: { ids, restore } };
         return (await run(removeSessions(ids, reason), { haptic: 'removed', toast })) !== null;
       },
     };
