@@ -1,15 +1,13 @@
 import type { Goal } from '../lib/logbook/goals';
 import type { Pace } from '../lib/logbook/pace';
 import { requirementOf, type Requirement } from '../lib/logbook/requirement';
-import type { Adjustment, Totals } from '../lib/logbook/totals';
-import type { TotalsPreview } from '../lib/logbook/totalsPreview';
+import type { Totals } from '../lib/logbook/totals';
 import type { RegionRule, Setup } from '../lib/logbook/types';
 import { counted, DAYS_WITHOUT_YEAR, formatDuration, formatHours, type DateFormats } from './format';
 import { dayFromIso, startOfMonth, type Day } from './localTime';
 import { exactHours, ruleSentence } from './requirementSentences';
 
 const FURTHEST_FORECAST_DAYS = 5 * 365;
-const NO_BREAK_SPACE = '\u00a0';
 
 export const targetOf = ({ targetMin }: Goal): string => exactHours(targetMin / 60);
 
@@ -39,43 +37,6 @@ export function paceSentence(pace: Pace | null, today: Day, formats: DateFormats
 /** Never a bare "limit": in a driving log, being over that means something else. */
 export function getCapName({ dailyCapHours }: Requirement): string {
   return dailyCapHours ? 'daily cap' : 'weekly cap';
-}
-
-/** The short form for a list row. Null when the driven and counted times round to the same minute. */
-export function summariseAdjustment(durationMin: number, adjustment: Adjustment): string | null {
-  const countedText = formatDuration(adjustment.counted.total);
-  if (countedText === formatDuration(durationMin)) return null;
-  const reason = adjustment.overCap.total > 0 ? 'Capped' : 'Lesson';
-  return `${reason}, counts as ${countedText.replaceAll(' ', NO_BREAK_SPACE)}`;
-}
-
-export interface CountedTimeText {
-  title: string;
-  detail: string;
-}
-
-/** One drive's driven and counted time, with the rule that separates them. Null when no rule does. */
-export function describeCountedTime(
-  { driven, counted: countedMinutes, displacedMin }: TotalsPreview,
-  { preset, dailyCapHours, weeklyCapHours, lessonCredit }: Requirement,
-): CountedTimeText | null {
-  const drivenText = formatDuration(driven.total);
-  const countedText = formatDuration(countedMinutes.total);
-  const [title, ...otherEffects] = [
-    drivenText !== countedText && `${drivenText} counts as ${countedText}`,
-    displacedMin >= 1 && `Later drives will count ${formatDuration(displacedMin)} less`,
-  ].filter((effect) => effect !== false);
-  if (!preset || !title) return null;
-
-  const sentences = [
-    dailyCapHours && ruleSentence('dailyCap', preset),
-    weeklyCapHours && ruleSentence('weeklyCap', preset),
-    lessonCredit && ruleSentence('lessonCredit', preset),
-    countedMinutes.night > countedMinutes.total &&
-      `It still adds ${formatDuration(countedMinutes.night)} to your night hours`,
-    ...otherEffects,
-  ];
-  return { title, detail: `${sentences.filter(Boolean).join('. ')}.` };
 }
 
 /** Why the counted hours are not the driven ones. Null when they are. */

@@ -7,7 +7,7 @@ const COUNTED_TIME = /counts as|will count/;
 const LESSON_MARK = 'A lesson with an instructor';
 
 describe('Review', () => {
-  test('shows what the daily cap leaves of the drive', async () => {
+  test('shows the counted time under a daily cap', async () => {
     const phone = await phoneIn('US-TX');
     await typeIn(phone, '2027-03-02 07:00-08:45');
     await drive(phone, (road) => road.move(40, 15));
@@ -18,7 +18,7 @@ describe('Review', () => {
     expect(screen.getByText('At most 2 hours a day count.')).toBeOnTheScreen();
   });
 
-  test('repeats the cut in the toast after Save', async () => {
+  test('repeats the counted time in the toast after Save', async () => {
     const phone = await phoneIn('US-TX');
     await typeIn(phone, '2027-03-02 07:00-09:00');
     await drive(phone);
@@ -29,7 +29,7 @@ describe('Review', () => {
     expect(screen.getByText(/^Drive saved (19|20) min counts as 0 min$/)).toBeOnTheScreen();
   });
 
-  test('shows what the weekly cap leaves of the drive', async () => {
+  test('shows the counted time under a weekly cap', async () => {
     const phone = await phoneIn('US-NC');
     await typeIn(phone, '2027-02-27 08:00-18:00');
     await typeIn(phone, '2027-02-28 08:00-17:50');
@@ -41,7 +41,7 @@ describe('Review', () => {
     expect(screen.getByText('At most 10 hours a week count.')).toBeOnTheScreen();
   });
 
-  test('charges a leg after midnight to the next day’s cap', async () => {
+  test('applies the next day’s cap to a leg that starts after midnight', async () => {
     const phone = await phoneIn('US-TX', { startAt: Date.parse('2027-03-02T23:40:00+11:00') });
     await typeIn(phone, '2027-03-02 07:00-09:00');
     await drive(phone, (road) => road.move(10, 15).still(4).move(10, 15).still(4).move(20, 15));
@@ -77,14 +77,14 @@ describe('Session Detail', () => {
     return phone;
   }
 
-  test('shows the cut on the drive that exceeded the cap', async () => {
+  test('shows the counted time on the drive that exceeded the cap', async () => {
     await mountApp(await createTexasDay());
     await press(/^Yesterday, 6:00/);
 
     expect(screen.getByText('1 h 30 min counts as 30 min')).toBeOnTheScreen();
   });
 
-  test('shows no cut on the earlier drive of that day', async () => {
+  test('shows no counted time on the earlier drive of that day', async () => {
     await mountApp(await createTexasDay());
     await press(/^Yesterday, 9:00/);
 
@@ -92,7 +92,7 @@ describe('Session Detail', () => {
     expect(screen.queryByText(COUNTED_TIME)).toBeNull();
   });
 
-  test('says when an edit pushes a later drive further over the cap', async () => {
+  test('warns when an edit reduces the counted time of a later drive', async () => {
     await mountApp(await createTexasDay());
     await press(/^Yesterday, 9:00/);
     await pick('End', '10:50');
@@ -107,7 +107,7 @@ describe('Session Detail', () => {
     expect(screen.getByText(/It still adds 1 h to your night hours\.$/)).toBeOnTheScreen();
   });
 
-  test('shows no cut when the cap is switched off', async () => {
+  test('shows no counted time when the cap is switched off', async () => {
     const phone = await createTexasDay();
     await phone.send(setPreferences({ rulesOff: ['dailyCap'] }));
     await mountApp(phone);
@@ -126,6 +126,14 @@ describe('Session Detail', () => {
     expect(screen.getByText('1 h counts as 3 h')).toBeOnTheScreen();
   });
 
+  test('uses non-breaking spaces within each duration', async () => {
+    await mountApp(await createTexasDay());
+    await press(/^Yesterday, 6:00/);
+
+    const title = screen.getByText('1 h 30 min counts as 30 min');
+    expect(title.props.children).toBe('1\u00a0h\u00a030\u00a0min counts as 30\u00a0min');
+  });
+
   test('shows nothing in a region without a cap or lesson credit', async () => {
     const phone = await phoneIn('US-CA');
     await typeIn(phone, '2027-03-01 07:00-18:00', { lesson: true });
@@ -137,7 +145,7 @@ describe('Session Detail', () => {
   });
 });
 
-test('a new entry shows the cut before it is saved', async () => {
+test('a new entry shows the counted time before it is saved', async () => {
   await mountApp(await phoneIn('US-TX'));
   await press('Sessions');
   await press('Add a drive');
@@ -145,6 +153,19 @@ test('a new entry shows the cut before it is saved', async () => {
   await pick('End', '09:00');
 
   expect(screen.getByText('3 h counts as 2 h')).toBeOnTheScreen();
+});
+
+test('a backdated lesson shows both its credit and the credit that later lessons lose', async () => {
+  const phone = await phoneIn('AU-QLD');
+  await typeIn(phone, '2027-03-01 08:00-18:00', { lesson: true });
+  await mountApp(phone, '/sessions');
+  await press('Add a drive');
+  await pick('Date', '2027-02-27');
+  await press('1 h');
+  await press(LESSON_MARK);
+
+  expect(screen.getByText('1 h counts as 3 h')).toBeOnTheScreen();
+  expect(screen.getByText(/Later drives will count 2 h less\.$/)).toBeOnTheScreen();
 });
 
 test.each([

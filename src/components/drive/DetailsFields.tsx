@@ -7,7 +7,7 @@ import { nameInput, notesInput } from '../../lib/logbook/inputs';
 import type { Details } from '../../lib/logbook/saving';
 import { likelySupervisor } from '../../lib/logbook/supervisors';
 import type { Session } from '../../lib/logbook/types';
-import type { CountedTimeText } from '../../utils/progressSentences';
+import type { CountedTimeText } from '../../utils/countedTimeSentences';
 import { Banner } from '../common/Banner';
 import { Chip, ChipRow } from '../common/Chip';
 import type { IconName } from '../common/Icon';
@@ -37,7 +37,7 @@ export function useDetailsOf(session: Session | null, suggest: boolean): Details
 export function DetailsFields({ countedTime }: { countedTime: CountedTimeText | null }): ReactNode {
   const { lessonCredit, badWeatherHours } = useRequirement();
   const { field, fieldState } = useController<Details, 'supervisor'>({ name: 'supervisor' });
-  // It goes below the control that changes it (the times, or the lesson mark), so that control never moves.
+  // Rendered below the input that changes `countedTime` (times or lesson), so that input never shifts.
   const countedTimeBanner = countedTime && (
     <Banner tone="accent" icon="calculator-outline" {...countedTime} />
   );

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useLogbookAsOpened } from '../../hooks/useLogbook';
 import { requirementOf } from '../../lib/logbook/requirement';
 import { previewTotals, type UnsavedDrive } from '../../lib/logbook/totalsPreview';
-import { describeCountedTime, type CountedTimeText } from '../../utils/progressSentences';
+import { describeCountedTime, type CountedTimeText } from '../../utils/countedTimeSentences';
 
 /** Describes how the region's rules change what a drive counts for. Null when they do not. */
 export function useCountedTime({ id, parts, lesson }: UnsavedDrive): CountedTimeText | null {

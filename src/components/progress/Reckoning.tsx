@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useApp } from '../../hooks/useApp';
 import { useLogbook } from '../../hooks/useLogbook';
 import type { Totals } from '../../lib/logbook/totals';
-import { describeCappedNight, buildReckoning } from '../../utils/progressSentences';
+import { buildReckoning, describeCappedNight } from '../../utils/progressSentences';
 import { RowGroup } from '../common/Card';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
