@@ -72,7 +72,7 @@ test('progress never rounds up, and tenths add up exactly', async () => {
 });
 
 test.each(['US-TX', 'US-NC', 'AU-NSW'])(
-  'in %s, a drive counts for what it added to the drives before it',
+  'in %s, the counted minutes of a drive equal its increase of the running total',
   (preset) => {
     const drive = fc.record({
       durationMin: fc.integer({ min: 1, max: 3000 }).map((tenths) => tenths / 10),
@@ -84,10 +84,11 @@ test.each(['US-TX', 'US-NC', 'AU-NSW'])(
           madeUpLogbook({ drives: drives.length, preset, each: (index) => drives[index] }),
         );
         const { adjustments } = tally(logbook);
-        const countFrom = (index) => tally({ ...logbook, saved: logbook.saved.slice(index) }).counted.total;
+        const getRunningTotal = (index) =>
+          tally({ ...logbook, saved: logbook.saved.slice(index) }).counted.total;
         for (const [index, { id, durationMin }] of logbook.saved.entries()) {
           const countedMin = adjustments.get(id)?.counted.total ?? durationMin;
-          expect(countedMin).toBeCloseTo(countFrom(index) - countFrom(index + 1));
+          expect(countedMin).toBeCloseTo(getRunningTotal(index) - getRunningTotal(index + 1));
         }
       }),
       { seed: 1, numRuns: 30 },

@@ -32,18 +32,16 @@ const ALL_DAYS: DayRange = { from: -Infinity, to: Infinity };
 
 /**
  * The one source of totals for screens, speech and exports. Caps and the lesson allowance are consumed in
- * chronological order over the whole logbook, so `range` is never granted what earlier drives have used.
+ * chronological order over the whole logbook, so drives before `range` reduce what is available to it.
  */
 export function tally(logbook: TallyInput, range: DayRange = ALL_DAYS): Totals {
-  const isInRange = (day: Day): boolean => range.from <= day && day <= range.to;
-  const drives = logbook.saved.filter((drive) => isInRange(dayOfDrive(drive)));
-  const adjusted = adjustDrives(logbook).filter(({ day }) => isInRange(day));
-  const earlier = logbook.settings.broughtForward;
+  const drives = logbook.saved.filter((drive) => isInRange(dayOfDrive(drive), range));
+  const adjusted = adjustDrives(logbook).filter(({ day }) => isInRange(day, range));
 
   const driven = minutesDriven(drives);
-  const overCap = byCategory((category) => adjusted.reduce((sum, each) => sum + each.overCap[category], 0));
-  const lessonCreditMin = toTenth(adjusted.reduce((sum, each) => sum + each.lessonCreditMin, 0));
-  const broughtForward = earlier && isInRange(dayFromIso(earlier.asOf)) ? minutesOf(earlier) : NO_MINUTES;
+  const overCap = byCategory((category) => adjusted.reduce((sum, drive) => sum + drive.overCap[category], 0));
+  const lessonCreditMin = toTenth(adjusted.reduce((sum, drive) => sum + drive.lessonCreditMin, 0));
+  const broughtForward = getBroughtForwardMinutes(logbook.settings.broughtForward, range);
   const fromDrives = getCountedMinutes(driven, overCap, lessonCreditMin);
   return {
     drives: drives.length,
@@ -52,12 +50,16 @@ export function tally(logbook: TallyInput, range: DayRange = ALL_DAYS): Totals {
     lessonCreditMin,
     broughtForward,
     counted: byCategory((category) => fromDrives[category] + broughtForward[category]),
-    adjustments: new Map(adjusted.map((each) => [each.id, each])),
+    adjustments: new Map(adjusted.map((drive) => [drive.id, drive])),
   };
 }
 
 export async function readTotals(draft: Draft): Promise<Totals> {
   return tally({ ...setupOf(draft), saved: await draft.sessions({ status: 'saved' }) });
+}
+
+function isInRange(day: Day, { from, to }: DayRange): boolean {
+  return from <= day && day <= to;
 }
 
 function getCountedMinutes(driven: Minutes, overCap: Minutes, lessonCreditMin: number): Minutes {
@@ -66,7 +68,9 @@ function getCountedMinutes(driven: Minutes, overCap: Minutes, lessonCreditMin: n
   );
 }
 
-function minutesOf({ totalMin, nightMin, highwayMin, badWeatherMin, lessonMin }: BroughtForward): Minutes {
+function getBroughtForwardMinutes(broughtForward: BroughtForward | null, range: DayRange): Minutes {
+  if (!broughtForward || !isInRange(dayFromIso(broughtForward.asOf), range)) return NO_MINUTES;
+  const { totalMin, nightMin, highwayMin, badWeatherMin, lessonMin } = broughtForward;
   return {
     total: totalMin,
     night: nightMin,
@@ -92,9 +96,10 @@ function adjustDrives(logbook: TallyInput): AdjustedDrive[] {
   const applyWeeklyCap = createCap(weeklyCapHours);
   const grantLessonCredit = createLessonAllowance(requirement, logbook.settings.broughtForward);
   const hasCap = dailyCapHours !== null || weeklyCapHours !== null;
+  const adjustableDrives = logbook.saved.filter(({ lesson }) => hasCap || lesson).reverse();
 
   const adjusted: AdjustedDrive[] = [];
-  for (const drive of logbook.saved.filter(({ lesson }) => hasCap || lesson).reverse()) {
+  for (const drive of adjustableDrives) {
     const day = dayOfDrive(drive);
     const driven = minutesDriven([drive]);
     const allowed = applyWeeklyCap(startOfWeek(day, firstWeekday), applyDailyCap(day, driven));
@@ -108,23 +113,24 @@ function adjustDrives(logbook: TallyInput): AdjustedDrive[] {
 }
 
 /**
- * Returns a function that charges `minutes` to the period starting on `firstDay`, and returns the part that
- * fits. Each category is capped separately, so ordinary daytime minutes are the first to be excluded.
+ * Returns a function that adds `minutes` to the period starting on `firstDay`, and returns the part within
+ * `capHours`. Each category is capped separately, so ordinary daytime minutes are excluded first.
  */
 function createCap(capHours: number | null): (firstDay: Day, minutes: Minutes) => Minutes {
+  if (capHours === null) return (_firstDay, minutes) => minutes;
+  const capMin = capHours * 60;
   const usedByPeriod = new Map<Day, Minutes>();
   return (firstDay, minutes) => {
-    if (capHours === null) return minutes;
     const used = usedByPeriod.get(firstDay) ?? NO_MINUTES;
-    const nowUsed = byCategory((category) => Math.min(capHours * 60, used[category] + minutes[category]));
+    const nowUsed = byCategory((category) => Math.min(capMin, used[category] + minutes[category]));
     usedByPeriod.set(firstDay, nowUsed);
-    if (nowUsed.total < capHours * 60) return minutes;
+    if (nowUsed.total < capMin) return minutes;
     return byCategory((category) => nowUsed[category] - used[category]);
   };
 }
 
 /**
- * Returns a function that charges `lessonMin` to the allowance, and returns the extra minutes that it earns.
+ * Returns a function that deducts `lessonMin` from the allowance, and returns the credit in minutes.
  * Lessons in `broughtForward` already include their credit, so they only reduce the allowance.
  */
 function createLessonAllowance(
