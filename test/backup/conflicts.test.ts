@@ -74,6 +74,18 @@ describe('a user action on one phone', () => {
     expect(await exchangeBackups()).toMatchObject([{ pending: [{ id }] }, { pending: [{ id }] }]);
   });
 
+  test('an undo still outranks its deletion after an earlier edit is restored from the other', async () => {
+    const { first, second, id, advanceClocks } = await createPhonePair(addSavedSession);
+    await first.send(saveSession(id, { notes: 'Hill start' }));
+    await advanceClocks(HOUR);
+    await second.send(removeSessions([id], 'deleted'));
+    const fileWithDeletion = await backUp(second);
+    await second.send(restoreSessions([id]));
+    await restore(second, await backUp(first));
+    await restore(second, fileWithDeletion);
+    expect(second.snapshot().saved).toMatchObject([{ notes: 'Hill start' }]);
+  });
+
   test('an undo clears the rejected trip on the other', async () => {
     const { first, id, exchangeBackups } = await createPhonePair(addPendingSession);
     await first.send(removeSessions([id], 'discarded'));

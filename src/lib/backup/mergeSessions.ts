@@ -20,10 +20,13 @@ function shouldReplace(current: Session, candidate: Session): boolean {
   return candidate.durationMin > current.durationMin;
 }
 
-/** The retention period runs from when a session on the phone is removed there, not from an earlier date. */
-function restartRetention(candidate: Session, current: Session, now: number): Session {
-  if (!candidate.removal) return candidate;
-  return { ...candidate, removal: { ...candidate.removal, at: current.removal?.at ?? now } };
+function createReplacement(current: Session, candidate: Session, now: number): Session {
+  return {
+    ...candidate,
+    // The retention period starts when the session is removed on this phone, not at the backup's date.
+    removal: candidate.removal && { ...candidate.removal, at: current.removal?.at ?? now },
+    userActionAt: Math.max(current.userActionAt, candidate.userActionAt),
+  };
 }
 
 /** Moves `session` to Recently removed, unless the user acted on it after the removal in `tombstone`. */
@@ -57,7 +60,7 @@ export function mergeSessions(phone: Holdings, backup: Holdings, now: number): M
     if (!current) {
       chosen.set(candidate.id, candidate);
     } else if (shouldReplace(current, candidate)) {
-      chosen.set(candidate.id, restartRetention(candidate, current, now));
+      chosen.set(candidate.id, createReplacement(current, candidate, now));
     }
   }
 
