@@ -1,9 +1,10 @@
 import { restoreBackup } from '../../src/lib/backup/restore';
+import { removeSessions } from '../../src/lib/logbook/removal';
 import { deleteAllData } from '../../src/lib/tracking/commands';
 import { madeUpBackup } from '../export/madeUp';
 import { newPhone } from '../phone/nodePhone';
 import { openNodeDatabase } from '../phone/nodeSqlite';
-import { temporaryDatabaseFile } from '../tracking/databaseFile';
+import { fillFileSystem, temporaryDatabaseFile } from '../tracking/databaseFile';
 import { relaunched } from '../tracking/helpers';
 import { readStoredLogbook } from './backups';
 
@@ -69,4 +70,22 @@ test('the reserve is held again after an interrupted Delete all data', async () 
     storageLevels.push(phone.snapshot().storage);
   }
   expect(new Set(storageLevels)).toEqual(new Set(['ok']));
+});
+
+test('a passenger removal on a full disk, killed between any two SQL calls, is complete or absent', async () => {
+  const { phone, interruptCommand } = await createKillablePhone();
+  // 7,200 points, which is more than the journal holds.
+  const backup = madeUpBackup({ drives: 1, each: () => ({ id: 'long-drive', durationMin: 600 }) });
+  const outcomes = new Set();
+  let wasKilled = true;
+  for (let callCount = 0; wasKilled; callCount += 1) {
+    await phone.send(restoreBackup(backup));
+    fillFileSystem();
+    wasKilled = await interruptCommand(removeSessions(['long-drive'], 'passenger'), callCount);
+    const [{ status, points }] = (await readStoredLogbook(phone)).drives;
+    outcomes.add(`${status} with ${points.length} points`);
+    jest.restoreAllMocks();
+    await phone.send(deleteAllData());
+  }
+  expect(outcomes).toEqual(new Set(['saved with 7200 points', 'discarded with 0 points']));
 });

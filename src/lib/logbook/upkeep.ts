@@ -1,6 +1,7 @@
 import { DAY } from '../../constants/time';
 import type { Context } from '../app/command';
 import { findClash, reconsiderOverlaps } from './overlap';
+import { dropsRoute } from './removal';
 import type { Removal, Session, Tombstone } from './types';
 
 const AUTO_SAVE_AFTER = DAY;
@@ -39,10 +40,14 @@ export function createTombstones(sessions: readonly Session[]): Tombstone[] {
   );
 }
 
+/** Replaces expired sessions with tombstones, and finishes any interrupted deletion of a passenger's route. */
 export async function purgeExpired({ draft, now }: Context): Promise<void> {
   const removed = await draft.sessions({ status: 'discarded' });
   for (const tombstone of createTombstones(removed.filter((session) => isExpired(session, now)))) {
     draft.purgeSession(tombstone.id);
     draft.putTombstone(tombstone);
+  }
+  for (const { id } of removed.filter(({ removal }) => removal && dropsRoute(removal.reason))) {
+    if ((await draft.points(id)).length > 0) draft.dropPoints(id);
   }
 }

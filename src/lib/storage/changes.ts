@@ -27,12 +27,6 @@ export function isEmpty({ records, sessions, supervisors, tombstones, tracks }: 
   return Object.keys(records).length + sessions.size + supervisors.size + tombstones.size + tracks.size === 0;
 }
 
-/** The ids of the sessions whose whole track is deleted and not replaced. */
-export function findDroppedTrackIds({ tracks }: Changes): string[] {
-  const dropped = [...tracks].filter(([, { keepUntil, points }]) => keepUntil === 0 && points.length === 0);
-  return dropped.map(([sessionId]) => sessionId);
-}
-
 /** Lays changed rows over stored ones. */
 export function overlay<Row extends { id: string }>(
   stored: readonly Row[],

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { openNodeDatabase } from '../../../test/phone/nodeSqlite';
+import { markRemoved } from '../logbook/removal';
 import { newSession } from '../logbook/session';
 import { beginDraft } from './draft';
 import { StorageError } from './errors';
@@ -97,4 +98,21 @@ test('a write that fails part of the way leaves nothing behind', async () => {
   const next = await draftOver(database);
   expect(await next.session('a')).toBeNull();
   expect(next.level()).toBe('ok');
+});
+
+test('a stored session keeps its track while its removal cannot be written', async () => {
+  const database = openNodeDatabase();
+  const draft = await draftOver(database);
+  draft.putSession(session('stored'));
+  draft.addPoints('stored', [point(1)]);
+  await draft.commit();
+
+  await database.exec('PRAGMA max_page_count = 1');
+  draft.putSession(session('larger-than-reserve', { notes: 'n'.repeat(500_000) }));
+  draft.putSession(markRemoved(session('stored'), 'passenger', 3000));
+  draft.dropPoints('stored');
+  await draft.commit();
+
+  expect(draft.level()).toBe('full');
+  expect(await (await draftOver(database)).points('stored')).toEqual([point(1)]);
 });

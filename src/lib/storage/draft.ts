@@ -1,12 +1,12 @@
 import type { OnProgress } from '../../utils/inBatches';
 import { overlaps, type TrackPoint } from '../conditions/geo';
 import type { Session, StoredSession, Supervisor, Tombstone } from '../logbook/types';
+import { writeWithBatchFallback } from './batchedWrite';
 import {
   copyChanges,
-  findDroppedTrackIds,
+  createEmptyChanges,
   isEmpty,
   joinPoints,
-  createEmptyChanges,
   overlay,
   pointsUntil,
   UNCHANGED_TRACK,
@@ -45,10 +45,7 @@ export interface Draft {
   deleteTombstone(id: string): void;
   /** Every session and supervisor that this draft has changed, committed or not. */
   touched: Pick<Changes, 'sessions' | 'supervisors'> & { erased: boolean };
-  /**
-   * Writes in one transaction. If that fails, dropped tracks are deleted separately and the rest is retried.
-   * Changes that still fail stay in memory and go with the next commit.
-   */
+  /** Writes the changes. If that fails, they stay in memory and are retried by the next commit. */
   commit(): Promise<void>;
   /** For work that is too large to hold and can be repeated: a failure throws a StorageError. */
   commitOrFail(onProgress?: OnProgress): Promise<void>;
@@ -89,22 +86,14 @@ export function beginDraft(store: Store): Draft {
     });
   }
 
-  async function flush(onProgress?: OnProgress): Promise<void> {
+  async function flushChanges(writeChanges: () => Promise<void>): Promise<void> {
     if (isEmpty(changes)) return;
-    await repository.write(changes, onProgress);
+    await writeChanges();
     if (needsScrub(changes, store.records)) await repository.scrub();
     store.records = { ...store.records, ...changes.records };
     if (store.unwritten) await repository.refillReserve();
     store.unwritten = null;
     changes = createEmptyChanges();
-  }
-
-  /** On a full disk, deleting many points overflows the journal, and would block every later commit. */
-  async function deleteTracksAndRetry(error: unknown): Promise<void> {
-    const sessionIds = findDroppedTrackIds(changes);
-    if (sessionIds.length === 0) throw error;
-    for (const sessionId of sessionIds) await repository.deleteTrack(sessionId);
-    await flush();
   }
 
   return {
@@ -153,13 +142,13 @@ export function beginDraft(store: Store): Draft {
     },
     async commit() {
       try {
-        await flush().catch(deleteTracksAndRetry);
+        await flushChanges(() => writeWithBatchFallback(repository, changes));
       } catch {
         store.unwritten = copyChanges(changes);
       }
     },
     commitOrFail: (onProgress) =>
-      flush(onProgress).catch(async (error: unknown) => {
+      flushChanges(() => repository.write(changes, onProgress)).catch(async (error: unknown) => {
         // The reserve was released for work that is now given up.
         await repository.refillReserve();
         throw error;

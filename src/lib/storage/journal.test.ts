@@ -1,3 +1,4 @@
+import { readStoredLogbook } from '../../../test/backup/backups';
 import { madeUpBackup } from '../../../test/export/madeUp';
 import { onboardedPhone } from '../../../test/phone/nodePhone';
 import { openNodeDatabase } from '../../../test/phone/nodeSqlite';
@@ -36,24 +37,29 @@ test('purging many expired sessions does not block the next drive', async () => 
   await expectNextDriveToPersist(phone);
 });
 
-test('a restore fails without changes, and does not block the next drive', async () => {
+test('a failed restore changes nothing', async () => {
   const phone = await createPhoneFromBackup(madeUpBackup({ drives: 2 }));
-  const { saved } = phone.snapshot();
+  const expected = await readStoredLogbook(phone);
+  fillFileSystem();
+  await expect(phone.send(restoreBackup(madeUpBackup({ drives: 80 })))).rejects.toThrow(StorageError);
+  expect(await readStoredLogbook(phone)).toEqual(expected);
+});
+
+test('a failed restore does not block the next drive', async () => {
+  const phone = await createPhoneFromBackup(madeUpBackup({ drives: 2 }));
   fillFileSystem();
   await expect(phone.send(restoreBackup(madeUpBackup({ drives: 80 })))).rejects.toThrow(StorageError);
   await expectNextDriveToPersist(phone);
-  expect(phone.snapshot().saved).toEqual(saved);
 });
 
 test.each([
-  ['renaming a supervisor', editSupervisor('mum', { name: 'Mother', licence: '' })],
-  ['deleting a supervisor', deleteSupervisor('mum')],
-  ['redefining night', defineNight({ nightMode: 'fixed', nightStart: '07:00', nightEnd: '09:00' })],
-])('%s in a large logbook fails, and does not block the next drive', async (_, command) => {
+  ['supervisor rename', editSupervisor('mum', { name: 'Mother', licence: '' })],
+  ['supervisor deletion', deleteSupervisor('mum')],
+  ['night recount', defineNight({ nightMode: 'fixed', nightStart: '07:00', nightEnd: '09:00' })],
+])('a failed %s in a large logbook does not block the next drive', async (_, command) => {
   const backup = madeUpBackup({ drives: 300, each: () => ({ notes: 'n'.repeat(500) }) });
   const phone = await createPhoneFromBackup({ ...backup, tracks: new Map() });
   fillFileSystem();
-  const [result] = await Promise.allSettled([phone.send(command)]);
+  await expect(phone.send(command)).rejects.toThrow(StorageError);
   await expectNextDriveToPersist(phone);
-  expect(result.reason).toBeInstanceOf(StorageError);
 });

@@ -58,7 +58,7 @@ export interface Repository {
   readTombstones(): Promise<Tombstone[]>;
   /** Writes all or nothing, and throws a StorageError on failure. */
   write(changes: Changes, onProgress?: OnProgress): Promise<void>;
-  /** Deletes and scrubs a whole track. It is not atomic, so it fits in a journal that cannot grow. */
+  /** Deletes and scrubs a whole track, in several transactions that each fit in the journal. */
   deleteTrack(sessionId: string): Promise<void>;
   /** Whether room for one long drive is being held back. */
   holdsReserve(): boolean;
