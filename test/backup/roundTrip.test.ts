@@ -138,7 +138,7 @@ test('merging two diverged logbooks is idempotent', async () => {
   await fc.assert(property, { seed: 6, numRuns: 30 });
 });
 
-test('a fix with an absurd speed does not keep its drive out of the database or the backup', async () => {
+test('a drive with an out-of-range speed is stored and backed up', async () => {
   const phone = await phoneIn('AU-NSW');
   await phone.send(startDrive('manual'));
   const fixes = script(phone.now).move(10, 15).fixes();

@@ -50,7 +50,7 @@ test('a short drive leaves no tombstone', async () => {
 describe('restoring a backup from before a purged removal', () => {
   test('puts the session in Recently removed', async () => {
     const { phone, id, oldFile } = await createPurgedSession('discarded');
-    expect(await restore(phone, oldFile)).toMatchObject({ added: 0, addedAsRemoved: 1 });
+    expect(await restore(phone, oldFile)).toMatchObject({ added: 0, addedAsRemovedCount: 1 });
     expect(phone.snapshot()).toMatchObject({ saved: [], pending: [], discarded: [{ id }] });
   });
 
@@ -107,20 +107,23 @@ describe('restoring a backup from before a purged removal', () => {
 test.each([
   ['oldest', (files) => files],
   ['newest', (files) => files.toReversed()],
-])('a new phone does not count a purged session when the %s backup is restored first', async (_, order) => {
-  const { phone, id, oldFile } = await createPurgedSession('passenger');
-  const replacement = await onboardedPhone({ startAt: phone.now });
-  for (const file of order([oldFile, await backUp(phone)])) await restore(replacement, file);
-  const expected = { id, status: 'discarded', points: [] };
-  expect([...(await readStoredLogbook(replacement)).drives]).toMatchObject([expected]);
-});
+])(
+  'a new phone does not count a purged session when the %s backup is restored first',
+  async (_, sortFiles) => {
+    const { phone, id, oldFile } = await createPurgedSession('passenger');
+    const replacement = await onboardedPhone({ startAt: phone.now });
+    for (const file of sortFiles([oldFile, await backUp(phone)])) await restore(replacement, file);
+    const expected = { id, status: 'discarded', points: [] };
+    expect([...(await readStoredLogbook(replacement)).drives]).toMatchObject([expected]);
+  },
+);
 
 test('a removal that has expired in the backup is restored as a tombstone', async () => {
   const phone = await onboardedPhone();
   const id = await addRecordedSession(phone);
   await phone.send(removeSessions([id], 'deleted'));
   const replacement = await onboardedPhone({ startAt: phone.now + 31 * DAY });
-  expect(await restore(replacement, await backUp(phone))).toMatchObject({ addedTombstones: 1 });
+  expect(await restore(replacement, await backUp(phone))).toMatchObject({ addedTombstoneCount: 1 });
   expect([...(await readStoredLogbook(replacement)).tombstones]).toMatchObject([{ id }]);
 });
 

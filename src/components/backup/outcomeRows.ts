@@ -12,8 +12,15 @@ import type { RowProps } from '../common/Row';
 const earlierMin = ({ settings }: Setup): number => settings.broughtForward?.totalMin ?? 0;
 
 function createChangeRows(outcome: Outcome): (RowProps | false)[] {
-  const { added, updated, removed, addedAsRemoved, overlapping, addedTombstones, updatedSupervisors } =
-    outcome;
+  const {
+    added,
+    updated,
+    removed,
+    addedAsRemovedCount,
+    overlapping,
+    addedTombstoneCount,
+    updatedSupervisorCount,
+  } = outcome;
   return [
     added > 0 && { icon: 'add-circle-outline', title: `Add ${counted(added, 'drive')}` },
     updated > 0 && {
@@ -26,9 +33,9 @@ function createChangeRows(outcome: Outcome): (RowProps | false)[] {
       title: `Move ${counted(removed, 'drive')} to Recently removed`,
       detail: 'As in the backup.',
     },
-    addedAsRemoved > 0 && {
+    addedAsRemovedCount > 0 && {
       icon: 'trash-outline',
-      title: `Return ${counted(addedAsRemoved, 'drive')} to Recently removed`,
+      title: `Return ${counted(addedAsRemovedCount, 'drive')} to Recently removed`,
       detail: 'A drive you removed counts again only if you restore it from there.',
     },
     overlapping > 0 && {
@@ -36,14 +43,14 @@ function createChangeRows(outcome: Outcome): (RowProps | false)[] {
       title: `Hold ${counted(overlapping, 'overlapping drive')} for review`,
       detail: 'No minute counts twice.',
     },
-    addedTombstones > 0 && {
+    addedTombstoneCount > 0 && {
       icon: 'remove-circle-outline',
-      title: `Remember ${counted(addedTombstones, 'drive')} removed for good`,
+      title: `Remember ${counted(addedTombstoneCount, 'drive')} removed for good`,
       detail: 'An older backup won’t add that time back.',
     },
-    updatedSupervisors > 0 && {
+    updatedSupervisorCount > 0 && {
       icon: 'person-outline',
-      title: `Update ${counted(updatedSupervisors, 'supervisor')}`,
+      title: `Update ${counted(updatedSupervisorCount, 'supervisor')}`,
       detail: 'With the name or licence number in the backup.',
     },
   ];

@@ -11,12 +11,12 @@ export interface Outcome extends Pick<Plan, 'relation'> {
   /** On the phone, but removed in the backup. */
   removed: number;
   /** Not on the phone, and restored to Recently removed. */
-  addedAsRemoved: number;
+  addedAsRemovedCount: number;
   /** Of those added or updated, the ones that will wait for review because their minutes are taken. */
   overlapping: number;
-  addedTombstones: number;
+  addedTombstoneCount: number;
   /** Supervisors on the phone whose name or licence number changes. */
-  updatedSupervisors: number;
+  updatedSupervisorCount: number;
   before: Logbook;
   after: Logbook;
 }
@@ -26,12 +26,12 @@ type SessionChange = 'added' | 'updated' | 'removed' | 'addedAsRemoved';
 function classifyChange(
   previous: Session | undefined,
   next: Session,
-  isTaken: boolean,
+  isFromBackup: boolean,
 ): SessionChange | null {
   if (!previous) return next.removal ? 'addedAsRemoved' : 'added';
   if (previous.removal && !next.removal) return 'added';
   if (!previous.removal && next.removal) return 'removed';
-  return isTaken ? 'updated' : null;
+  return isFromBackup ? 'updated' : null;
 }
 
 function countUpdatedSupervisors(before: Holdings, after: Holdings): number {
@@ -42,31 +42,31 @@ function countUpdatedSupervisors(before: Holdings, after: Holdings): number {
   }).length;
 }
 
-function allButDrives({ settings, requirementSet, supervisors, rejectedTrips }: Holdings): string {
+function serializeRecords({ settings, requirementSet, supervisors, rejectedTrips }: Holdings): string {
   return JSON.stringify([settings, requirementSet, supervisors, rejectedTrips]);
 }
 
-export function summarizePlan({ relation, before, after, taken }: Plan): Outcome {
+export function summarizePlan({ relation, before, after, restoredIds }: Plan): Outcome {
   const previousById = byId(before.sessions);
   const changes = after.sessions
-    .map((session) => classifyChange(previousById.get(session.id), session, taken.has(session.id)))
+    .map((session) => classifyChange(previousById.get(session.id), session, restoredIds.has(session.id)))
     .filter((change) => change !== null);
   const countChanges = (kind: SessionChange): number => changes.filter((change) => change === kind).length;
   const overlapping = after.sessions.filter(
-    ({ id, status, doubt }) => taken.has(id) && status === 'pending' && doubt === 'overlap',
+    ({ id, status, doubt }) => restoredIds.has(id) && status === 'pending' && doubt === 'overlap',
   );
-  const addedTombstones = findChangedRows(before.tombstones, after.tombstones).length;
+  const addedTombstoneCount = findChangedRows(before.tombstones, after.tombstones).length;
   return {
     relation,
     changesAnything:
-      changes.length > 0 || addedTombstones > 0 || allButDrives(before) !== allButDrives(after),
+      changes.length > 0 || addedTombstoneCount > 0 || serializeRecords(before) !== serializeRecords(after),
     added: countChanges('added'),
     updated: countChanges('updated'),
     removed: countChanges('removed'),
-    addedAsRemoved: countChanges('addedAsRemoved'),
+    addedAsRemovedCount: countChanges('addedAsRemoved'),
     overlapping: overlapping.length,
-    addedTombstones,
-    updatedSupervisors: countUpdatedSupervisors(before, after),
+    addedTombstoneCount,
+    updatedSupervisorCount: countUpdatedSupervisors(before, after),
     before: logbookOf(before),
     after: logbookOf(after),
   };

@@ -15,7 +15,7 @@ export interface Plan {
   before: Holdings;
   after: Holdings;
   /** The ids of the drives that come from the backup, with their routes. */
-  taken: Set<string>;
+  restoredIds: Set<string>;
 }
 
 interface MergeInput {
@@ -34,7 +34,7 @@ function selectBackupSupervisors({ phone, backup, relation, changedSessions }: M
   return backup.supervisors.filter(({ id }) => onPhone.has(id) || creditedIds.has(id));
 }
 
-/** A rejection follows its session: it is restored with the removal, and dropped with the undo. */
+/** A rejected trip is added when its session's removal is restored, and deleted when the undo is. */
 function mergeRejectedTrips({ phone, backup, relation, changedSessions }: MergeInput): RejectedTrip[] {
   const changed = byId(changedSessions);
   const rejectedIds = new Set(phone.rejectedTrips.map(({ sessionId }) => sessionId));
@@ -67,5 +67,5 @@ export function planRestore(phone: Holdings, backup: Holdings, now: number): Pla
     rejectedTrips: mergeRejectedTrips(input),
     tombstones,
   };
-  return { relation, before: phone, after, taken: new Set(fromBackup.map(({ id }) => id)) };
+  return { relation, before: phone, after, restoredIds: new Set(fromBackup.map(({ id }) => id)) };
 }

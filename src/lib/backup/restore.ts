@@ -27,7 +27,7 @@ export function previewRestore(backup: Backup): Command<Outcome> {
 export function restoreBackup(backup: Backup, onProgress?: OnProgress): Command {
   return async (context) => {
     const { draft } = context;
-    const { before, after, taken } = await createPlan(context, backup);
+    const { before, after, restoredIds } = await createPlan(context, backup);
     for (const record of ['settings', 'requirementSet', 'rejectedTrips'] as const) {
       if (after[record] !== before[record]) draft.write(record, after[record]);
     }
@@ -40,7 +40,7 @@ export function restoreBackup(backup: Backup, onProgress?: OnProgress): Command 
     for (const [index, session] of sessions.entries()) {
       if (session.removal && dropsRoute(session.removal.reason)) {
         draft.dropPoints(session.id);
-      } else if (taken.has(session.id)) {
+      } else if (restoredIds.has(session.id)) {
         // This read also lets the screen draw. A timer would not do: Android halts them in the background.
         if (await draft.session(session.id)) draft.dropPoints(session.id);
         draft.addPoints(session.id, trackOf(backup.tracks.get(session.id) ?? []));

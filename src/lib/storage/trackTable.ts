@@ -52,9 +52,9 @@ export async function writeTrack(db: SqlDriver, sessionId: string, change: Track
 /** Deletes a whole track in separate transactions of `DELETE_BATCH_SIZE` points. */
 export async function deleteTrackInBatches(db: SqlDriver, sessionId: string): Promise<void> {
   const track = await selectTrack(db, sessionId);
-  for (let remaining = track.length; remaining > 0; remaining -= DELETE_BATCH_SIZE) {
-    const lastKept: TrackPoint | undefined = track[remaining - DELETE_BATCH_SIZE - 1];
-    await writeTrack(db, sessionId, { keepUntil: lastKept?.t ?? 0, points: [] });
+  for (let pointCount = track.length; pointCount > 0; pointCount -= DELETE_BATCH_SIZE) {
+    const lastKeptPoint: TrackPoint | undefined = track[pointCount - DELETE_BATCH_SIZE - 1];
+    await writeTrack(db, sessionId, { keepUntil: lastKeptPoint?.t ?? 0, points: [] });
     await overwriteJournal(db);
   }
 }
