@@ -27,7 +27,7 @@ function estimateDrivingTime(metres: number, speedMps: number): number {
 }
 
 /** When a car that stood at `from` must have left to be at `to`. */
-export function leftAt(from: TrackPoint, to: TrackPoint, speedMps = to.speedMps): number {
+export function estimateDepartureTime(from: TrackPoint, to: TrackPoint, speedMps = to.speedMps): number {
   if (!isGap(from, to)) return from.t;
   const metres = estimateRoadMetres(from, to);
   const time = estimateDrivingTime(metres + Math.min(metres, PULLING_AWAY_M), speedMps);
@@ -37,7 +37,7 @@ export function leftAt(from: TrackPoint, to: TrackPoint, speedMps = to.speedMps)
 }
 
 /** When a car that was under way at `from` must have come to rest at `to`. */
-export function arrivedAt(from: TrackPoint, to: TrackPoint): number {
+export function estimateArrivalTime(from: TrackPoint, to: TrackPoint): number {
   return Math.min(to.t, from.t + estimateDrivingTime(estimateRoadMetres(from, to), from.speedMps));
 }
 
@@ -49,15 +49,15 @@ function stood([first, ...later]: readonly TrackPoint[]): boolean {
 }
 
 /** A phone that wakes in another place may be at a red light. If it stays, it got there some time ago. */
-function coversGround(trail: readonly TrackPoint[], i: number): boolean {
-  const [from, to] = [trail[i - 1], trail[i]];
+function isDrivenStep(trail: readonly TrackPoint[], index: number): boolean {
+  const [from, to] = [trail[index - 1], trail[index]];
   const metres = sureMetres(from, to);
   if (to.speedMps > BRISKEST_WALK_MPS) return metres > 0;
   if (!isGap(from, to)) return false;
   // Getting into a car takes longer than one step, so a phone that is driving by the next fix was in it.
-  const next = trail.at(i + 1);
+  const next = trail.at(index + 1);
   if (next && !isGap(to, next) && next.speedMps > DRIVING_MPS) return metres > 0;
-  return metres > ELSEWHERE_M && !stood(trail.slice(i));
+  return metres > ELSEWHERE_M && !stood(trail.slice(index));
 }
 
 /** The end of the trail, from the moment the car moved off. It leaves out the walk to the car. */
@@ -66,12 +66,12 @@ export function sinceMovingOff(trail: readonly TrackPoint[]): TrackPoint[] {
   for (let i = first; i >= 0 && trail[first].t - trail[i].t <= MANOEUVRE_PAUSE; i--) {
     if (trail[i].speedMps < MOVING_MPS && cameOnFoot(trail, trail[i].t)) break;
     const unbroken = i === first - 1 && trail[i].speedMps >= MOVING_MPS;
-    if (unbroken || (i > 0 && coversGround(trail, i))) first = i;
+    if (unbroken || (i > 0 && isDrivenStep(trail, i))) first = i;
   }
   const moving = trail.slice(first);
   if (first === 0) return moving;
   const rest = trail[first - 1];
-  const t = leftAt(rest, moving[0], trail[trail.length - 1].speedMps);
+  const t = estimateDepartureTime(rest, moving[0], trail[trail.length - 1].speedMps);
   return t < moving[0].t ? [{ ...rest, t }, ...moving] : moving;
 }
 
@@ -85,7 +85,7 @@ export function refineStartTime(points: readonly TrackPoint[], earliestStartAt: 
   const observedTime = lastSeen.t - firstSeen.t;
   if (observedTime === 0) return start.t;
   const averageMps = metresBetween(firstSeen, lastSeen) / (observedTime / SECOND);
-  const estimate = leftAt({ ...start, t: earliestStartAt }, firstSeen, averageMps);
+  const estimate = estimateDepartureTime({ ...start, t: earliestStartAt }, firstSeen, averageMps);
   return Math.min(start.t, Math.max(estimate, start.t - observedTime));
 }
 

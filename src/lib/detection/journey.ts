@@ -1,6 +1,6 @@
 import type { TrackPoint } from '../conditions/geo';
 import type { Trip } from './trip';
-import type { ActivityKind, DetectorEvent } from './types';
+import type { ActivityKind, DetectorEvent, TrackDoubt } from './types';
 
 /** Nothing is under way. No drive may be dated back beyond `notBefore`. */
 export interface Resting {
@@ -33,7 +33,7 @@ export interface Manual {
   mode: 'manual';
   startAt: number;
   trip: Trip | null;
-  leftRunning: boolean;
+  doubt: TrackDoubt | null;
 }
 
 /** The user stopped the drive, and the car has yet to park. */

@@ -4,8 +4,8 @@ import { restBetween } from './movement';
 import { DRIVING_MPS, LONGEST_REST, LONGEST_UNSEEN, REMIND_AT_REST } from './thresholds';
 import { extend, movedAt, tripFrom, type Trip } from './trip';
 
-export function manualFrom(startAt: number, trip: Trip | null): Manual {
-  return { mode: 'manual', startAt, trip, leftRunning: false };
+export function createManualJourney(startAt: number, trip: Trip | null): Manual {
+  return { mode: 'manual', startAt, trip, doubt: null };
 }
 
 /** Since when the car has stood, or null if there are no fixes or they stopped in mid-drive. */
@@ -26,19 +26,18 @@ export function followManual(manual: Manual, { point, activity }: Moment): Trans
   if (point.t < manual.startAt) return become(manual);
   const trip = manual.trip ? extend(manual.trip, point, activity) : tripFrom(point);
   const rest = manual.trip ? restBetween(manual.trip.movement, trip.movement) : 0;
-  const leftRunning =
-    manual.leftRunning || rest > LONGEST_REST || point.t - lastSeenAt(manual) > LONGEST_UNSEEN;
-  return become({ ...manual, trip, leftRunning }, { kind: 'points', points: [point] });
+  const leftRunning = rest > LONGEST_REST || point.t - lastSeenAt(manual) > LONGEST_UNSEEN;
+  const doubt = leftRunning ? 'left-running' : manual.doubt;
+  return become({ ...manual, trip, doubt }, { kind: 'points', points: [point] });
 }
 
 export function endManual(manual: Manual, at: number): Transition {
   const { startAt } = manual;
   const endAt = Math.min(Math.max(at, startAt), startAt + LONGEST_DRIVE);
   const leftRunning =
-    manual.leftRunning ||
     endAt - startAt === LONGEST_DRIVE ||
     endAt - lastSeenAt(manual) > LONGEST_UNSEEN ||
     endAt - (restingSince(manual) ?? endAt) > LONGEST_REST;
-  const doubt = leftRunning ? 'left-running' : null;
+  const doubt = leftRunning ? 'left-running' : manual.doubt;
   return become(afterStop(manual.trip, endAt), { kind: 'ended', startAt, endAt, doubt });
 }

@@ -1,6 +1,6 @@
 import { isMeasurable } from '../conditions/distance';
 import { metresBetween, type TrackPoint } from '../conditions/geo';
-import { arrivedAt, leftAt } from './dating';
+import { estimateArrivalTime, estimateDepartureTime } from './dating';
 import type { Sighting } from './inbox';
 import { isGap, isReachable, sureMetres, sureMps } from './steps';
 import {
@@ -98,13 +98,14 @@ export function follow(movement: Movement, point: TrackPoint, activity: Activity
   if (braked || keptTravelling(movement, point)) {
     return {
       ...next,
-      moved: underWay ? point : { ...point, t: Math.max(moved.t, arrivedAt(last, point)) },
+      moved: underWay ? point : { ...point, t: Math.max(moved.t, estimateArrivalTime(last, point)) },
       walkedMs: 0,
     };
   }
   if (!underWay) return followSlowly(next, last);
   // One quick step may be a wobble of the fix. Two in a row that lead somewhere are the car.
-  if (!movement.underWay || isGap(last, point)) return { ...next, setOffAt: leftAt(last, point) };
+  if (!movement.underWay || isGap(last, point))
+    return { ...next, setOffAt: estimateDepartureTime(last, point) };
   return leadsSomewhere(moved, point, activity) ? { ...next, moved: point, walkedMs: 0 } : next;
 }
 

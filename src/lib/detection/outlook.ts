@@ -4,7 +4,7 @@ import type { DriveClock } from './clock';
 import { remindAt } from './manual';
 import { awaitedSighting, readUntil, type Pipeline } from './pipeline';
 import { GAP, LATE_ARRIVAL, STOPPING_AFTER } from './thresholds';
-import { givenUpAt, movedAt, verdictOn } from './trip';
+import { getTimeoutAt, movedAt, verdictOn } from './trip';
 import type { OpenDrive, Outlook, Phase } from './types';
 
 function phaseOf({ journey, motion }: Pipeline, now: number): Phase {
@@ -26,7 +26,7 @@ function phaseOf({ journey, motion }: Pipeline, now: number): Phase {
 }
 
 /** Its deadlines are by the phone's clock, which is `offset` behind the drive's. */
-function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
+function getOpenDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
   const { journey } = pipeline;
   if (journey.mode === 'manual') {
     const { startAt, trip } = journey;
@@ -42,7 +42,7 @@ function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
   }
   if (journey.mode !== 'detected') return null;
   const { trip } = journey;
-  const endsAt = Math.max(givenUpAt(trip), (awaitedSighting(pipeline)?.t ?? 0) + GAP) + LATE_ARRIVAL;
+  const endsAt = Math.max(getTimeoutAt(trip), (awaitedSighting(pipeline)?.t ?? 0) + GAP) + LATE_ARRIVAL;
   return {
     startAt: trip.startAt,
     distanceM: trip.odometer.metres,
@@ -57,8 +57,9 @@ function openDrive(pipeline: Pipeline, offset: number): OpenDrive | null {
 /** By the phone's clock. A drive that the user started and that has no fixes may be moving until its reminder. */
 function getParkedAt({ journey }: Pipeline, offset: number): number | null {
   if (journey.mode === 'resting' || journey.mode === 'interrupted') return null;
-  if (journey.mode === 'manual') return (journey.trip ? givenUpAt(journey.trip) : remindAt(journey)) - offset;
-  return givenUpAt(journey.trip) - offset;
+  if (journey.mode === 'manual')
+    return (journey.trip ? getTimeoutAt(journey.trip) : remindAt(journey)) - offset;
+  return getTimeoutAt(journey.trip) - offset;
 }
 
 /**
@@ -68,12 +69,12 @@ function getParkedAt({ journey }: Pipeline, offset: number): number | null {
 export function lookAhead(pipeline: Pipeline, { offset, shownAt: now }: DriveClock): Outlook {
   const ahead = readUntil(pipeline, Infinity);
   const parkedAt = getParkedAt(ahead, offset);
-  const settled = openDrive(pipeline, offset);
+  const settled = getOpenDrive(pipeline, offset);
   if (!settled) {
-    const stirring = phaseOf(ahead, now) !== 'idle';
-    return { phase: stirring ? 'candidate' : 'idle', wantsDenseFixes: stirring, parkedAt, drive: null };
+    const isCandidate = phaseOf(ahead, now) !== 'idle';
+    return { phase: isCandidate ? 'candidate' : 'idle', wantsDenseFixes: isCandidate, parkedAt, drive: null };
   }
-  const latest = openDrive(ahead, offset);
+  const latest = getOpenDrive(ahead, offset);
   return latest?.startAt === settled.startAt
     ? { phase: phaseOf(ahead, now), wantsDenseFixes: true, parkedAt, drive: latest }
     : { phase: 'stopping', wantsDenseFixes: true, parkedAt, drive: settled };

@@ -6,7 +6,7 @@ import { addReport, motionAt, type Motion } from './motion';
 import { keptTravelling } from './movement';
 import { GAP, LATE_ARRIVAL } from './thresholds';
 import { onPoint, onReport, onTime } from './transitions';
-import { givenUpAt } from './trip';
+import { getTimeoutAt } from './trip';
 import type { Activity, DetectorEvent } from './types';
 
 /** The stages that input passes through: put in order, cleaned, then read as a journey. */
@@ -47,7 +47,7 @@ export function passTime(reading: Reading, until: number): Reading {
 export function awaitedSighting({ inbox, cleaner, journey }: Pipeline): Sighting | null {
   const next = cleaner.suspects.at(0) ?? inbox.sightings.at(0);
   if (journey.mode !== 'detected' || !next) return null;
-  const inTime = next.t < givenUpAt(journey.trip) + LATE_ARRIVAL;
+  const inTime = next.t < getTimeoutAt(journey.trip) + LATE_ARRIVAL;
   return inTime && keptTravelling(journey.trip.movement, next) ? next : null;
 }
 

@@ -33,7 +33,7 @@ describe('an estimated start', () => {
   });
 });
 
-it("does not confirm a candidate that a runner's drifting position raised", () => {
+it("does not confirm a candidate caused by a runner's position error", () => {
   const route = road({ everyS: 30, reportsSpeed: false }).go(10, 4);
   const { fixes } = route.go(0.5, 9).go(10, 3.5).stand(10);
   expect(play(fixes).events).toEqual([]);

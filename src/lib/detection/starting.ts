@@ -11,7 +11,7 @@ import {
   SUSTAINED,
   SUSTAINED_M,
 } from './thresholds';
-import { extend, givenUpAt, hasParked, isDriving, movedAt, tripFrom, type Trip } from './trip';
+import { extend, getTimeoutAt, hasParked, isDriving, movedAt, tripFrom, type Trip } from './trip';
 import type { DetectorEvent } from './types';
 
 function createCandidate({ notBefore }: Resting, moment: Moment): Candidate {
@@ -52,7 +52,7 @@ function isHeldUp(trip: Trip): boolean {
 
 /** A car that is held up may wait as long as in any drive. A false alarm goes sooner, to spare the battery. */
 export function expireCandidate({ trip }: Candidate, at: number): Transition | null {
-  if (hasDriven(trip)) return at >= givenUpAt(trip) ? become({ mode: 'interrupted', trip }) : null;
+  if (hasDriven(trip)) return at >= getTimeoutAt(trip) ? become({ mode: 'interrupted', trip }) : null;
   const queued = isHeldUp(trip) && at < Math.min(movedAt(trip) + PARKED_AFTER, trip.drivenAt + LONGEST_GAP);
   return queued || at < trip.drivenAt + STOPPING_AFTER ? null : become(resting(trip.startAt));
 }
@@ -72,7 +72,7 @@ function confirmCandidate(candidate: Candidate): Transition {
   return become({ mode: 'detected', trip }, ...openingEvents({ ...candidate, trip, points }));
 }
 
-export function weighCandidate(before: Candidate, moment: Moment): Transition {
+export function followCandidate(before: Candidate, moment: Moment): Transition {
   const trip = extend(before.trip, moment.point, moment.activity);
   // A wild speed from a car that went nowhere must not become the start of the drive that follows.
   const falseAlarm = before.trip.travelledM === 0 && !before.trip.movement.underWay && trip.movement.underWay;

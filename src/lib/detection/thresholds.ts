@@ -82,7 +82,7 @@ export const STOPPING_AFTER = 3 * MINUTE;
 export const PARKED_AFTER = STOPPING_AFTER + 5 * MINUTE;
 export const LONGEST_GAP = 30 * MINUTE;
 /** Leaves time for late fixes and for the notification, which is due when the longest gap is over. */
-export const TUNNEL_PATIENCE = LONGEST_GAP - 2 * MINUTE;
+export const TUNNEL_TIMEOUT = LONGEST_GAP - 2 * MINUTE;
 export const SHORTEST_DRIVE = 5 * MINUTE;
 export const SHORTEST_DRIVE_M = 1000;
 /** Long enough to change drivers, and longer than most red lights. */

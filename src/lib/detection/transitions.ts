@@ -4,9 +4,9 @@ import { become, resting, type Journey, type Moment, type Transition } from './j
 import { endManual, followManual } from './manual';
 import { feelMovement } from './movement';
 import { onFoot } from './running';
-import { expireCandidate, watchForMovement, weighCandidate } from './starting';
+import { expireCandidate, watchForMovement, followCandidate } from './starting';
 import { LONGEST_GAP } from './thresholds';
-import { givenUpAt, movedAt, verdictOn } from './trip';
+import { getTimeoutAt, movedAt, verdictOn } from './trip';
 import type { Activity } from './types';
 
 /** What a new point does to the journey. Time has already passed up to it. */
@@ -15,7 +15,7 @@ export function onPoint(journey: Journey, moment: Moment): Transition {
     case 'resting':
       return watchForMovement(journey, moment);
     case 'candidate':
-      return weighCandidate(journey, moment);
+      return followCandidate(journey, moment);
     case 'detected':
       return followDetected(journey, moment);
     case 'interrupted':
@@ -48,7 +48,7 @@ function expire(journey: Journey, at: number): Transition | null {
     case 'candidate':
       return expireCandidate(journey, at);
     case 'detected':
-      return at >= givenUpAt(journey.trip)
+      return at >= getTimeoutAt(journey.trip)
         ? become({ mode: 'interrupted', trip: journey.trip }, verdictOn(journey.trip))
         : null;
     case 'manual':

@@ -10,7 +10,7 @@ import {
   SHORTEST_DRIVE,
   SHORTEST_DRIVE_M,
   TUNNEL_MPS,
-  TUNNEL_PATIENCE,
+  TUNNEL_TIMEOUT,
 } from './thresholds';
 import type { ActivityKind, DetectorEvent } from './types';
 
@@ -75,11 +75,15 @@ export function hasParked(before: Trip, after: Trip): boolean {
   return restBetween(before.movement, after.movement) >= PARKED_AFTER;
 }
 
-/** When the trip is given up if no point follows. Nobody parks at speed, so that silence is a tunnel. */
-export function givenUpAt(trip: Trip): number {
-  const { last, moved } = trip.movement;
-  const inTunnel = moved.t >= last.t && last.speedMps >= TUNNEL_MPS;
-  return Math.max(restedAt(trip) + PARKED_AFTER, inTunnel ? last.t + TUNNEL_PATIENCE : 0);
+/** Whether a lack of further fixes means a tunnel. A car does not park at `TUNNEL_MPS`. */
+export function isInTunnel({ movement: { last, moved } }: Trip): boolean {
+  return moved.t >= last.t && last.speedMps >= TUNNEL_MPS;
+}
+
+/** When the trip times out if no point follows. */
+export function getTimeoutAt(trip: Trip): number {
+  const tunnelTimeoutAt = isInTunnel(trip) ? trip.movement.last.t + TUNNEL_TIMEOUT : 0;
+  return Math.max(restedAt(trip) + PARKED_AFTER, tunnelTimeoutAt);
 }
 
 /** What becomes of a detected drive that ends at `endAt`. */

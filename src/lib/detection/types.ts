@@ -30,13 +30,15 @@ export type DetectorInput = { now: number } & (
   | { kind: 'stop' }
 );
 
+export type TrackDoubt = 'bicycle' | 'left-running';
+
 export type DetectorEvent =
   | { kind: 'started'; startAt: number }
   /** The drive that silence ended turns out to go on. */
   | { kind: 'resumed'; endedAt: number }
   /** More of the open drive's track: cleaned, in order, thinned, and each point given once. */
   | { kind: 'points'; points: TrackPoint[] }
-  | ({ kind: 'ended'; doubt: 'bicycle' | 'left-running' | null } & Span)
+  | ({ kind: 'ended'; doubt: TrackDoubt | null } & Span)
   /** The open drive was too short to keep. */
   | ({ kind: 'dropped'; reason: 'too-brief' | 'too-near' } & Span);
 
