@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '../../src/constants/time';
+import { DAY, HOUR, MINUTE } from '../../src/constants/time';
 import { startDrive, stopDrive } from '../../src/lib/tracking/commands';
 import { REOPEN_NOTICE, storageNotice } from '../../src/lib/tracking/notices';
 import { closedPhone, onboardedPhone } from '../phone/nodePhone';
@@ -39,24 +39,31 @@ describe.each(MANNERS)('on %s', (manner) => {
     });
   });
 
-  test('the warning that the database will not open is deferred until the car has parked', async () => {
-    let isLocked = false;
-    const phone = await closedPhone({
-      manner,
-      beforeCall(name) {
-        if (isLocked && name === 'exec') throw new Error('database is locked');
-      },
-    });
-    await phone.open();
-    phone.kill();
-    isLocked = true;
-    const route = script(phone.now);
-    await phone.feed(route.move(15, 15).still(3).move(12, 15).fixes());
-    expect(phone.shown).toEqual([]);
+  test.each([
+    ['before a drive', 0],
+    ['during a drive', 4],
+  ])(
+    'the warning for a database that locks %s is deferred until the car has parked',
+    async (_, unlockedMinutes) => {
+      let isLocked = false;
+      const phone = await closedPhone({
+        manner,
+        beforeCall(name) {
+          if (isLocked && name === 'exec') throw new Error('database is locked');
+        },
+      });
+      await phone.open();
+      const route = script(phone.now);
+      await phone.feed(route.move(unlockedMinutes, 15).fixes());
+      phone.kill();
+      isLocked = true;
+      await phone.feed(route.move(15, 15).still(3).move(12, 15).fixes());
+      expect(phone.shown).toEqual([]);
 
-    await phone.feed(route.still(20).fixes());
-    expect(countShown(phone, REOPEN_NOTICE)).toBe(1);
-  });
+      await phone.feed(route.still(20).fixes());
+      expect(countShown(phone, REOPEN_NOTICE)).toBe(1);
+    },
+  );
 });
 
 test('a warning is deferred while the car moves on after Stop', async () => {
@@ -88,4 +95,29 @@ test('the warning that Android lost its service is deferred until the sparse fix
 
   await phone.wait(HOUR);
   expect(countShown(phone, REOPEN_NOTICE)).toBe(1);
+});
+
+describe('opening the app before the warning that Android lost its service', () => {
+  async function visitAfterReboot() {
+    const phone = await closedPhone({ manner: 'android' });
+    await phone.feed(script(phone.now).fixes());
+    await phone.reboot();
+    await phone.feed(script(phone.now).fixes());
+    await phone.wait(MINUTE);
+    await phone.open();
+    await phone.background();
+    return phone;
+  }
+
+  test('cancels the warning', async () => {
+    const phone = await visitAfterReboot();
+    await phone.wait(HOUR);
+    expect(phone.shown).toEqual([]);
+  });
+
+  test('keeps the warning for days without a fix', async () => {
+    const phone = await visitAfterReboot();
+    await phone.wait(6 * DAY);
+    expect(countShown(phone, REOPEN_NOTICE)).toBe(1);
+  });
 });

@@ -37,9 +37,6 @@ export function createApp(device: Device): App {
       return storeOver(await openRepository(device.openDatabase));
     } catch (error) {
       publisher.fail(error instanceof OpenError ? error.failure : 'unreadable');
-      if (!device.lifecycle.isOnScreen()) {
-        await scheduleOpenFailureWarning(device, waitingFixes).catch(() => {});
-      }
       throw error;
     }
   }
@@ -67,9 +64,12 @@ export function createApp(device: Device): App {
 
   device.location.listen({
     onFixes: (fixes) =>
-      send(receiveFixes(fixes)).catch((error: unknown) => {
+      send(receiveFixes(fixes)).catch(async (error: unknown) => {
         if (!(error instanceof OpenError)) throw error;
         waitingFixes = waitingFixes.concat(fixes).slice(-MOST_WAITING_FIXES);
+        if (!device.lifecycle.isOnScreen()) {
+          await scheduleOpenFailureWarning(device, waitingFixes).catch(() => {});
+        }
       }),
     onActivity: (activity) => send(receiveActivity(activity)),
   });

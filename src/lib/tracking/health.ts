@@ -5,7 +5,7 @@ import type { Access } from '../device/permissions';
 import { updateTracker } from './coordinator';
 import type { Situation } from './situation';
 import type { Health } from './status';
-import type { Heartbeat } from './trackerState';
+import type { Heartbeat, TrackerState } from './trackerState';
 
 /** A parked Android phone sends nothing, so a weekend at home must not count as a fault. */
 export const LONG_SILENCE = 3 * DAY;
@@ -39,10 +39,16 @@ export async function recordHeartbeat(context: Context, position: Position): Pro
   updateTracker(context, { heartbeat, serviceLost });
 }
 
+/** Opening the app restarts Android's service, although only the next fix clears `serviceLost`. */
+export function needsServiceRestart({ serviceLost, heartbeat, openedAt }: TrackerState): boolean {
+  return serviceLost && heartbeat !== null && openedAt < heartbeat.at;
+}
+
 export function recordVisit(context: Context): void {
   const { draft, device, now } = context;
-  const recorded = Math.abs(now - draft.read('tracker').openedAt) < HOUR;
-  if (!recorded && device.lifecycle.isOnScreen()) updateTracker(context, { openedAt: now });
+  const tracker = draft.read('tracker');
+  const isOutdated = Math.abs(now - tracker.openedAt) >= HOUR || needsServiceRestart(tracker);
+  if (isOutdated && device.lifecycle.isOnScreen()) updateTracker(context, { openedAt: now });
 }
 
 function isSilent({ draft, now }: Context): boolean {

@@ -1,14 +1,17 @@
 import { MINUTE } from '../../constants/time';
 import { metresBetween } from '../conditions/geo';
-import { ELSEWHERE_M, PARKED_AFTER } from '../detection/thresholds';
+import { DRIVING_MPS, ELSEWHERE_M, PARKED_AFTER } from '../detection/thresholds';
 import type { Fix } from '../detection/types';
 import type { Device } from '../device/device';
 import { REOPEN_NOTICE } from './notices';
 import { getScheduledAt, roundUp } from './plannedNotice';
 
-function hasMovedInLastMinute(fixes: readonly Fix[], now: number): boolean {
-  const earlierFix = fixes.findLast(({ t }) => t <= now - MINUTE);
-  return earlierFix !== undefined && metresBetween(earlierFix, fixes[fixes.length - 1]) > ELSEWHERE_M;
+function showsMovement(fixes: readonly Fix[]): boolean {
+  const lastFix = fixes.at(-1);
+  if (!lastFix) return false;
+  if ((lastFix.speedMps ?? 0) > DRIVING_MPS) return true;
+  const earlierFix = fixes.findLast(({ t }) => t <= lastFix.t - MINUTE);
+  return earlierFix !== undefined && metresBetween(earlierFix, lastFix) > ELSEWHERE_M;
 }
 
 /**
@@ -25,6 +28,6 @@ export async function scheduleOpenFailureWarning(
   const parkedAt = roundUp(now + PARKED_AFTER, MINUTE);
   if (scheduledAt === null || scheduledAt === parkedAt) return;
   const isFirstFailure = scheduledAt > parkedAt;
-  const isMoving = hasMovedInLastMinute(waitingFixes, now) || (await location.reportsOnlyMovement());
+  const isMoving = showsMovement(waitingFixes) || (await location.reportsOnlyMovement());
   if (isFirstFailure || isMoving) await notifier.schedule(REOPEN_NOTICE, parkedAt);
 }

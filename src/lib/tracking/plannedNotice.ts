@@ -4,7 +4,7 @@ export interface PlannedNotice {
   notice: Notice;
   /** When it should show. */
   at: number;
-  /** This command gave rise to it. An older one that is not in the tray was seen, and is not repeated. */
+  /** It has not been shown yet. Otherwise, one that is missing from the tray was dismissed and is not repeated. */
   fresh?: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '../../constants/time';
 import { LONGEST_GAP } from '../detection/thresholds';
 import type { HeldNotice, Notice } from '../device/notifier';
-import { LONG_SILENCE } from './health';
+import { LONG_SILENCE, needsServiceRestart } from './health';
 import { REOPEN_NOTICE, storageNotice } from './notices';
 import { getScheduledAt, roundUp, type PlannedNotice } from './plannedNotice';
 import type { Situation } from './situation';
@@ -17,6 +17,10 @@ interface Warning {
   notBefore?: number;
 }
 
+function isHeld(held: HeldNotice[], notice: Notice): boolean {
+  return held.some(({ id }) => id === notice.id);
+}
+
 /**
  * A warning must not show while the car moves. It is scheduled for when the car counts as parked and is
  * postponed by each movement, so it also shows if the process dies.
@@ -25,13 +29,15 @@ function planWarning(situation: Situation, held: HeldNotice[], warning: Warning)
   const { device, now, outlook } = situation;
   const { notice, isNew, notBefore = 0 } = warning;
   const scheduledAt = getScheduledAt(held, notice);
-  const isShowing = scheduledAt === null && held.some(({ id }) => id === notice.id);
-  const latestAt = isNew ? Infinity : scheduledAt;
-  // A warning that is showing or was dismissed is not repeated.
-  if (isShowing || latestAt === null) return { notice, at: now };
+  const isShowing = scheduledAt === null && isHeld(held, notice);
+  const wasDismissed = !isNew && !isHeld(held, notice);
+  if (isShowing || wasDismissed) return { notice, at: now, fresh: false };
   if (outlook.parkedAt === null && device.lifecycle.isOnScreen()) return { notice, at: now, fresh: true };
-  const dueAt = Math.min(now + DETECTION_DELAY, latestAt);
-  return { notice, at: roundUp(Math.max(outlook.parkedAt ?? dueAt, notBefore), MINUTE), fresh: true };
+
+  // Between drives, a later command must not postpone the warning.
+  const deadline = isNew || scheduledAt === null ? Infinity : scheduledAt;
+  const dueAt = outlook.parkedAt ?? Math.min(now + DETECTION_DELAY, deadline);
+  return { notice, at: roundUp(Math.max(dueAt, notBefore), MINUTE), fresh: true };
 }
 
 export function planStorageWarning(situation: Situation, held: HeldNotice[]): PlannedNotice[] {
@@ -50,16 +56,17 @@ export function planReopenWarning(situation: Situation, held: HeldNotice[]): Pla
   const { onboarded, autoDetect } = draft.read('settings');
   if (!onboarded || !autoDetect) return [];
   // If access is revoked in the background, the warning stays until Home has shown the cause.
-  const isOutstanding = !device.lifecycle.isOnScreen() && held.some(({ id }) => id === REOPEN_NOTICE.id);
+  const isOutstanding = !device.lifecycle.isOnScreen() && isHeld(held, REOPEN_NOTICE);
   if (access.alwaysLocation !== 'granted' && !isOutstanding) return [];
 
-  const { heartbeat, openedAt, serviceLost } = draft.read('tracker');
-  if (!serviceLost) {
+  const tracker = draft.read('tracker');
+  const { heartbeat, openedAt } = tracker;
+  if (!needsServiceRestart(tracker)) {
     const lastActiveAt = Math.max(heartbeat?.at ?? 0, openedAt);
     return [{ notice: REOPEN_NOTICE, at: roundUp(lastActiveAt + LONG_SILENCE, HOUR) }];
   }
   // Without the service, fixes are too sparse for the detector to follow the car.
   const notBefore = (heartbeat?.movedAt ?? 0) + LONGEST_GAP;
-  const isNew = !before.tracker.serviceLost;
+  const isNew = !needsServiceRestart(before.tracker);
   return [planWarning(situation, held, { notice: REOPEN_NOTICE, isNew, notBefore })];
 }
