@@ -4,7 +4,7 @@ export interface Clock {
   utcOffsetMin(at: number): number;
   /** Milliseconds since the phone started, sleep included. Setting the clock leaves it alone. */
   uptime(): number;
-  /** Equal values mean that the phone has not restarted. Different values prove nothing, and nor does null. */
+  /** Equal non-null values mean that the phone has not restarted. On iOS it may differ per process. */
   getBootId(): string | null;
 }
 
@@ -16,10 +16,12 @@ interface NativeUptimeModule {
 
 /** A build without our native modules still logs drives, but notices neither reboots nor clock jumps. */
 export function systemClock(UptimeModule: NativeUptimeModule | null): Clock {
+  // A process never outlives a boot, so one native call is enough.
+  const bootId = UptimeModule?.readBootId() ?? null;
   return {
     now: () => Date.now(),
     utcOffsetMin: (at) => 0 - new Date(at).getTimezoneOffset(),
     uptime: () => UptimeModule?.read() ?? Date.now(),
-    getBootId: () => UptimeModule?.readBootId() ?? null,
+    getBootId: () => bootId,
   };
 }

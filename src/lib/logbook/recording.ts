@@ -4,13 +4,13 @@ import { measureIn } from './measure';
 import { findClash } from './overlap';
 import { isRegularTrip } from './regularTrips';
 import { newSession } from './session';
-import type { Doubt, Session, Source } from './types';
+import type { Doubt, Session } from './types';
 import { autoSaveEndedBy } from './upkeep';
 
-/** Opens a session, and returns its id. */
-export async function beginRecording(context: Context, source: Source, startAt: number): Promise<string> {
+/** Opens a session with source `auto`, and returns its id. */
+export async function beginRecording(context: Context, startAt: number): Promise<string> {
   await autoSaveEndedBy(context, Infinity);
-  const session = newSession(context, source, startAt);
+  const session = newSession(context, 'auto', startAt);
   context.draft.putSession(session);
   return session.id;
 }

@@ -16,7 +16,7 @@ export function updateTracker({ draft }: Context, change: Partial<TrackerState>)
 }
 
 async function openRecording(context: Context, startAt: number): Promise<void> {
-  const sessionId = await beginRecording(context, 'auto', startAt);
+  const sessionId = await beginRecording(context, startAt);
   updateTracker(context, { recording: { sessionId, source: 'auto', startAt, startPlace: null } });
 }
 
@@ -91,7 +91,7 @@ async function applyEvent(context: Context, event: DetectorEvent, input: Detecto
   }
 }
 
-/** Gives the detector one input, and carries what it decides into the logbook. */
+/** Passes `input` to the detector, and applies the resulting events to the logbook. */
 export async function advance(context: Context, input: DetectorInput): Promise<void> {
   const before = context.draft.read('tracker').detector;
   const monotonic = { uptime: context.uptime, bootId: context.device.clock.getBootId() };
