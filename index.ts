@@ -14,7 +14,7 @@ import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 import { lazyRootFor } from './src/components/root/lazyRootFor';
 import { createApp } from './src/lib/app/createApp';
-import { systemClock } from './src/lib/device/clock';
+import { createSystemClock } from './src/lib/device/clock';
 import { expoDevice } from './src/lib/device/expo/device';
 import type { ExpoModules } from './src/lib/device/expo/modules';
 import { openExpoDatabase } from './src/lib/device/expo/sqlite';
@@ -38,7 +38,7 @@ const modules: ExpoModules = {
 // This defines the location tasks. It comes first, since a background wake may render nothing.
 const app = createApp({
   ...expoDevice(modules, Platform.OS === 'ios' ? 'ios' : 'android'),
-  clock: systemClock(requireOptionalNativeModule('UptimeModule')),
+  clock: createSystemClock(requireOptionalNativeModule('UptimeModule')),
   openDatabase: () => openExpoDatabase(SQLite),
 });
 

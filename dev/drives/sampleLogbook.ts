@@ -3,7 +3,7 @@ import type { Command, Send } from '../../src/lib/app/command';
 import { findClash } from '../../src/lib/logbook/overlap';
 import { finishRecording } from '../../src/lib/logbook/recording';
 import { saveSession } from '../../src/lib/logbook/saving';
-import { newSession } from '../../src/lib/logbook/session';
+import { createSession } from '../../src/lib/logbook/session';
 import { autoSaveEndedBy } from '../../src/lib/logbook/upkeep';
 import { dayOf } from '../../src/utils/localTime';
 import { homeIn, instantOn, nextSunset } from './localSky';
@@ -55,7 +55,7 @@ function recordDrive(at: number, reviewed: boolean, random: Random): Command {
     const track = travel(route, { from, at, heading: random.between(0, 360) }, random);
     const span = { startAt: at, endAt: track[track.length - 1].t };
     const then = { draft, device, uptime, now: span.endAt };
-    const session = newSession(then, 'auto', at);
+    const session = createSession(then, 'auto', at);
     if (await findClash(draft, { ...session, ...span })) return;
 
     draft.putSession(session);

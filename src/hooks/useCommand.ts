@@ -27,7 +27,7 @@ export function useCommand(): Run {
 
   return useCallback(
     async (command, feedback = {}) => {
-      function fail(text: string, undo?: ToastMessage['undo']): void {
+      function showFailure(text: string, undo?: ToastMessage['undo']): void {
         // It would cover the toast.
         Keyboard.dismiss();
         device.haptics.refused();
@@ -38,7 +38,8 @@ export function useCommand(): Run {
         const result = await send(command);
         const message = typeof feedback.toast === 'function' ? feedback.toast(result) : feedback.toast;
         // The change is safe in memory, so the screen carries on.
-        if (published.getState().snapshot?.storage === 'full') fail(STORAGE_FULL_MESSAGE, message?.undo);
+        if (published.getState().snapshot?.storage === 'full')
+          showFailure(STORAGE_FULL_MESSAGE, message?.undo);
         else {
           if (feedback.haptic) device.haptics[feedback.haptic]();
           if (message) toast(message);
@@ -48,7 +49,7 @@ export function useCommand(): Run {
         if (error instanceof Refusal && error.field && feedback.onFieldError) {
           device.haptics.refused();
           feedback.onFieldError(error.field, error.message);
-        } else fail(messageOf(error, UNEXPECTED));
+        } else showFailure(messageOf(error, UNEXPECTED));
         return null;
       }
     },

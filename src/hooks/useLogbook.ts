@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { goalsOf, type Goals } from '../lib/logbook/goals';
 import { requirementOf, type Requirement } from '../lib/logbook/requirement';
-import { tally, type Totals } from '../lib/logbook/totals';
+import { computeTotals, type Totals } from '../lib/logbook/totals';
 import type { Logbook, Session, Settings } from '../lib/logbook/types';
 import { useSnapshot } from './useSnapshot';
 
@@ -25,7 +25,7 @@ export function useRequirement(): Requirement {
 export function useProgress(): { totals: Totals; goals: Goals } {
   const logbook = useLogbook();
   return useMemo(() => {
-    const totals = tally(logbook);
+    const totals = computeTotals(logbook);
     return { totals, goals: goalsOf(totals, requirementOf(logbook)) };
   }, [logbook]);
 }

@@ -22,7 +22,7 @@ function formatCountsAs(drivenMin: number, countedMin: number): string | null {
 }
 
 /** The counted time for a list row, such as "Capped, counts as 2 h". */
-export function summariseAdjustment(durationMin: number, { counted, overCap }: Adjustment): string | null {
+export function summarizeAdjustment(durationMin: number, { counted, overCap }: Adjustment): string | null {
   const countsAs = formatCountsAs(durationMin, counted.total);
   const reason = overCap.total > 0 ? 'Capped' : 'Lesson';
   return countsAs && `${reason}, ${countsAs}`;

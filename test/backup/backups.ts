@@ -1,5 +1,5 @@
 import { MINUTE } from '../../src/constants/time';
-import { backupFile } from '../../src/lib/backup/backupFile';
+import { createBackupFile } from '../../src/lib/backup/backupFile';
 import { readHoldings } from '../../src/lib/backup/holdings';
 import { readBackup } from '../../src/lib/backup/readBackup';
 import { previewRestore, restoreBackup } from '../../src/lib/backup/restore';
@@ -9,7 +9,7 @@ import type { Phone } from '../phone/types';
 
 /** Resolves to the file's text. */
 export async function backUp(phone: Phone) {
-  const { text } = await backupFile(phone.send);
+  const { text } = await createBackupFile(phone.send);
   await phone.send(settleBackupReminder());
   return text;
 }

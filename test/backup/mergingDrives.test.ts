@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '../../src/constants/time';
 import { restoreBackup } from '../../src/lib/backup/restore';
 import { removeSessions } from '../../src/lib/logbook/removal';
 import { saveParts, saveSession } from '../../src/lib/logbook/saving';
-import { tally } from '../../src/lib/logbook/totals';
+import { computeTotals } from '../../src/lib/logbook/totals';
 import { StorageError } from '../../src/lib/storage/errors';
 import { startDrive, stopDrive, tick } from '../../src/lib/tracking/commands';
 import { madeUpBackup } from '../export/madeUp';
@@ -10,7 +10,7 @@ import { pendingDrive, typeIn } from '../logbook';
 import { onboardedPhone } from '../phone/nodePhone';
 import { backUp, readStoredLogbook, restore } from './backups';
 
-const minutesOn = (phone) => tally(phone.snapshot()).driven.total;
+const minutesOn = (phone) => computeTotals(phone.snapshot()).driven.total;
 
 /** Two phones that hold the same pending drive. */
 async function twins() {

@@ -1,7 +1,7 @@
 import { MINUTE } from '../../src/constants/time';
 import { bringForward, defineNight, setPreferences } from '../../src/lib/logbook/settings';
 import { deleteSupervisor, editSupervisor } from '../../src/lib/logbook/supervisors';
-import { tally } from '../../src/lib/logbook/totals';
+import { computeTotals } from '../../src/lib/logbook/totals';
 import { deleteAllData } from '../../src/lib/tracking/commands';
 import { PAPER_HOURS } from '../export/madeUp';
 import { phoneIn, typeIn } from '../logbook';
@@ -24,7 +24,7 @@ test('a new phone that went through onboarding first gets the same totals', asyn
   const { old, file } = await oldPhone();
   const phone = await phoneIn('AU-NSW');
   await restore(phone, file);
-  expect(tally(phone.snapshot())).toEqual(tally(old.snapshot()));
+  expect(computeTotals(phone.snapshot())).toEqual(computeTotals(old.snapshot()));
   expect(phone.snapshot().settings).toEqual(old.snapshot().settings);
 });
 
@@ -84,7 +84,7 @@ test('a backup of only hours brought forward restores, and later changes nothing
   const file = await backUp(phone);
   await phone.send(deleteAllData());
   await restore(phone, file);
-  expect(tally(phone.snapshot()).counted.total).toBe(1320);
+  expect(computeTotals(phone.snapshot()).counted.total).toBe(1320);
 
   await typeIn(phone, '2027-03-01 10:00-14:00');
   await backUp(phone);

@@ -1,4 +1,4 @@
-import { backupFile } from '../../src/lib/backup/backupFile';
+import { createBackupFile } from '../../src/lib/backup/backupFile';
 import { restoreBackup } from '../../src/lib/backup/restore';
 import { startDrive } from '../../src/lib/tracking/commands';
 import { madeUpBackup } from '../export/madeUp';
@@ -16,7 +16,7 @@ test('a drive can start while a long backup is being made', async () => {
   const phone = await onboardedPhone();
   await phone.send(restoreBackup(madeUpBackup({ drives: 100 })));
   const heard = [];
-  await backupFile(phone.send, (fraction) => {
+  await createBackupFile(phone.send, (fraction) => {
     heard.push([fraction, phone.snapshot().tracking.live !== null]);
     void phone.send(startDrive('manual'));
   });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { logbookOf } from '../../src/lib/backup/holdings';
 import type { Holdings } from '../../src/lib/backup/types';
-import { tally } from '../../src/lib/logbook/totals';
+import { computeTotals } from '../../src/lib/logbook/totals';
 import { formatHours } from '../../src/utils/format';
 import { exported, madeUpLogbook, PAPER_HOURS } from '../export/madeUp';
 import { printedPages } from './files';
@@ -44,7 +44,7 @@ for (const drives of [1, 300, 3000]) {
       expect(numbersIn(words, /from(\d+)/g)).toEqual(numbersIn(words, ROW));
       expect(numbersIn(words, /till(\d+)/g)).toEqual(numbersIn(words, ROW));
     }
-    const { driven, counted } = tally(logbookOf(holdings));
+    const { driven, counted } = computeTotals(logbookOf(holdings));
     expect(numbersIn(pages.join(' '), ROW, 2).reduce((sum, minutes) => sum + minutes)).toBeCloseTo(
       driven.total,
     );

@@ -4,7 +4,7 @@ import { logbookOf } from '../../lib/backup/holdings';
 import type { Outcome } from '../../lib/backup/outcome';
 import type { Backup } from '../../lib/backup/types';
 import { requirementOf } from '../../lib/logbook/requirement';
-import { tally } from '../../lib/logbook/totals';
+import { computeTotals } from '../../lib/logbook/totals';
 import { counted, formatDuration } from '../../utils/format';
 import { dayOf } from '../../utils/localTime';
 import { describeDifference } from '../../utils/progressSentences';
@@ -22,9 +22,11 @@ export interface Preview {
 /** What the file holds, and what restoring it will do. It is not worked out again as progress moves. */
 export const RestorePreview = memo(function RestorePreview({ backup, outcome }: Preview): ReactNode {
   const { device, formats } = useApp();
-  const totals = tally(logbookOf(backup));
+  const totals = computeTotals(logbookOf(backup));
   const made = formats.date(dayOf(backup.madeAt, device.clock.utcOffsetMin(backup.madeAt)));
-  const [was, willBe] = [outcome.before, outcome.after].map((logbook) => tally(logbook).counted.total);
+  const [was, willBe] = [outcome.before, outcome.after].map(
+    (logbook) => computeTotals(logbook).counted.total,
+  );
   const pending = backup.sessions.filter(({ status }) => status === 'pending').length;
   const contents = [
     backup.settings.learnerName,

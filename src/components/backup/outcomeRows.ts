@@ -2,7 +2,7 @@ import type { Outcome } from '../../lib/backup/outcome';
 import type { Backup } from '../../lib/backup/types';
 import { requirementOf } from '../../lib/logbook/requirement';
 import { isSameNight } from '../../lib/logbook/settings';
-import { tally } from '../../lib/logbook/totals';
+import { computeTotals } from '../../lib/logbook/totals';
 import type { Setup } from '../../lib/logbook/types';
 import { counted, formatDuration } from '../../utils/format';
 import { dayFromIso } from '../../utils/localTime';
@@ -85,7 +85,7 @@ function doubleCountRow({ before, after }: Outcome, backup: Setup): RowProps | f
   const typed = before.settings.broughtForward;
   if (!typed || typed.totalMin <= earlierMin(backup)) return false;
   const [held, willHold] = [before, after].map(
-    (logbook) => tally(logbook, { from: 0, to: dayFromIso(typed.asOf) }).drives,
+    (logbook) => computeTotals(logbook, { from: 0, to: dayFromIso(typed.asOf) }).drives,
   );
   return (
     willHold > held && {

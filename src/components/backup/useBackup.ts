@@ -1,5 +1,5 @@
 import { useApp } from '../../hooks/useApp';
-import { backupFile } from '../../lib/backup/backupFile';
+import { createBackupFile } from '../../lib/backup/backupFile';
 import { NOT_MADE, shareFile } from '../../lib/export/shareFile';
 import { settleBackupReminder } from '../../lib/logbook/backupReminder';
 import { useJob, type Job } from '../export/useJob';
@@ -10,7 +10,7 @@ export function useBackup(): { job: Job; backUp(): Promise<void> } {
   const job = useJob();
   const backUp = (): Promise<void> =>
     job.start(async (onProgress) => {
-      await shareFile(device.files, await backupFile(send, onProgress));
+      await shareFile(device.files, await createBackupFile(send, onProgress));
       await send(settleBackupReminder());
     }, NOT_MADE);
   return { job, backUp };

@@ -8,7 +8,7 @@ import { useSettings } from '../../hooks/useLogbook';
 import { useToday } from '../../hooks/useSnapshot';
 import type { Adjustment } from '../../lib/logbook/totals';
 import type { Session } from '../../lib/logbook/types';
-import { summariseAdjustment } from '../../utils/countedTimeSentences';
+import { summarizeAdjustment } from '../../utils/countedTimeSentences';
 import { DOUBT_WORDS } from '../../utils/driveSentences';
 import { formatDistance, formatDuration, unbroken } from '../../utils/format';
 import { dayOfDrive } from '../../utils/localTime';
@@ -61,7 +61,7 @@ export function DriveRow({
   const details = [formats.time(session.startAt, session.startOffsetMin), session.supervisorName || distance];
   const duration = formatDuration(session.durationMin);
   const badge = badgeOf(session, highlight);
-  const countedTime = adjustment && summariseAdjustment(session.durationMin, adjustment);
+  const countedTime = adjustment && summarizeAdjustment(session.durationMin, adjustment);
   const spokenParts = [date, ...details, duration, countedTime, badge?.spoken ?? badge?.label];
 
   return (

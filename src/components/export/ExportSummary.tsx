@@ -17,7 +17,10 @@ interface Props extends Pick<ExportChoices, 'format'> {
 }
 
 /** Why the figure is not the hours driven, or not the one on Home. */
-function noteOn({ totals, settings, requirement }: Extract, format: Props['format']): string | null {
+function describeExportedTotal(
+  { totals, settings, requirement }: Extract,
+  format: Props['format'],
+): string | null {
   const difference = describeDifference(totals, requirement);
   if (format === 'csv') {
     return (
@@ -58,7 +61,7 @@ export function ExportSummary({ extract, format, allDates }: Props): ReactNode {
     <HoursCard
       heading="In this export"
       minutes={format === 'pdf' ? totals.counted : totals.driven}
-      note={noteOn(extract, format)}
+      note={describeExportedTotal(extract, format)}
       detail={`${counted(totals.drives, 'drive')} · ${rangeWords(days, formats)}`}
     />
   );

@@ -6,7 +6,7 @@ import { useApp } from '../../hooks/useApp';
 import { useLogbook } from '../../hooks/useLogbook';
 import { useToday } from '../../hooks/useSnapshot';
 import type { Goals } from '../../lib/logbook/goals';
-import { paceOf } from '../../lib/logbook/pace';
+import { computePace } from '../../lib/logbook/pace';
 import { counted, formatDuration, formatHours, formatHoursLeft } from '../../utils/format';
 import { paceSentence } from '../../utils/progressSentences';
 import { Card } from '../common/Card';
@@ -20,7 +20,7 @@ export function StillToDrive({ goals }: { goals: Goals }): ReactNode {
   const { formats } = useApp();
   const logbook = useLogbook();
   const today = useToday();
-  const pace = useMemo(() => paceOf(logbook, goals.leftMin, today), [logbook, goals.leftMin, today]);
+  const pace = useMemo(() => computePace(logbook, goals.leftMin, today), [logbook, goals.leftMin, today]);
   const left = formatHoursLeft(goals.leftMin);
   const parts = goals.all.filter(({ kind, leftMin }) => kind !== 'total' && leftMin > 0);
 

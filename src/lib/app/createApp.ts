@@ -32,7 +32,7 @@ export function createApp(device: Device): App {
   let waitingFixes: Fix[] = [];
   let queue: Promise<unknown> = Promise.resolve();
 
-  async function open(): Promise<Store> {
+  async function openStore(): Promise<Store> {
     try {
       return storeOver(await openRepository(device.openDatabase));
     } catch (error) {
@@ -42,7 +42,7 @@ export function createApp(device: Device): App {
   }
 
   async function run<Result>(command: Command<Result>): Promise<Result> {
-    store ??= await open();
+    store ??= await openStore();
     if (waitingFixes.length > 0) await run(receiveFixes(waitingFixes.splice(0)));
     const draft = beginDraft(store);
     const context = { draft, device, now: device.clock.now(), uptime: device.clock.uptime() };

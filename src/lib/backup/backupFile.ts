@@ -17,7 +17,7 @@ function driveLines(sessions: readonly Session[]): Command<string[]> {
 }
 
 /** The figures are read in one command, so they agree. Routes follow in many, so fixes never wait long. */
-export async function backupFile(
+export async function createBackupFile(
   send: Send,
   onProgress?: OnProgress,
 ): Promise<OutgoingFile & { text: string }> {

@@ -1,5 +1,5 @@
 import { suggestedNight } from '../logbook/settings';
-import { tally } from '../logbook/totals';
+import { computeTotals } from '../logbook/totals';
 import type { Settings, Setup } from '../logbook/types';
 import { byId, logbookOf } from './holdings';
 import type { Holdings } from './types';
@@ -40,7 +40,7 @@ export function mergeSetup(phone: Holdings, backup: Holdings, relation: LogbookR
   if (relation === 'same') return { settings: phone.settings, requirementSet: phone.requirementSet };
   const backupOfferedAtMin = Math.max(
     phone.settings.backupOfferedAtMin,
-    tally(logbookOf(backup)).driven.total,
+    computeTotals(logbookOf(backup)).driven.total,
   );
   return relation === 'blank'
     ? { settings: { ...backup.settings, backupOfferedAtMin }, requirementSet: backup.requirementSet }

@@ -1,6 +1,6 @@
 import { at, deliveries, feed, minutesOf, play, press, tick } from '../../../test/detection/play';
 import { road } from '../../../test/detection/road';
-import { outlook } from './detector';
+import { getOutlook } from './detector';
 
 describe('a drive that the user started', () => {
   it('is kept however short, with no fixes at all', () => {
@@ -30,9 +30,9 @@ describe('a drive that the user started', () => {
 
   it('is due a reminder after twenty minutes at rest, or three hours without location', () => {
     const { state } = feed([press('start', 0)]);
-    expect(outlook(state).drive.remindAt).toBe(at(180));
+    expect(getOutlook(state).drive.remindAt).toBe(at(180));
     const parked = feed(deliveries(road().go(10, 14).stand(5).fixes), state);
-    expect(minutesOf(outlook(parked.state).drive.remindAt)).toBeCloseTo(30, 0);
+    expect(minutesOf(getOutlook(parked.state).drive.remindAt)).toBeCloseTo(30, 0);
   });
 
   it('ends by itself at twelve hours', () => {

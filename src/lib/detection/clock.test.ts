@@ -1,7 +1,7 @@
 import { at, deliveries, feed, play, press, tick } from '../../../test/detection/play';
 import { road } from '../../../test/detection/road';
 import { MINUTE } from '../../constants/time';
-import { outlook } from './detector';
+import { getOutlook } from './detector';
 
 /** The deliveries of a phone whose clock is moved by `minutes` at `atMinute`. */
 const withJump = ({ fixes }, atMinute, minutes) =>
@@ -29,7 +29,7 @@ describe.each([-1440, -60, -3, 3, 60, 1440])('a clock jump of %s minutes', (jump
 
   it('moves the deadline with the clock', () => {
     const { state } = feed(withJump(road().go(20, 14), 10, jump));
-    expect(Math.abs(outlook(state).drive.endsBySilenceAt - at(29 + jump))).toBeLessThan(10_000);
+    expect(Math.abs(getOutlook(state).drive.endsBySilenceAt - at(29 + jump))).toBeLessThan(10_000);
   });
 
   it('does not deafen a detector at rest', () => {

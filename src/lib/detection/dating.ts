@@ -61,7 +61,7 @@ function isDrivenStep(trail: readonly TrackPoint[], index: number): boolean {
 }
 
 /** The end of the trail, from the moment the car moved off. It leaves out the walk to the car. */
-export function sinceMovingOff(trail: readonly TrackPoint[]): TrackPoint[] {
+export function getPointsSinceStart(trail: readonly TrackPoint[]): TrackPoint[] {
   let first = trail.length - 1;
   for (let i = first; i >= 0 && trail[first].t - trail[i].t <= MANOEUVRE_PAUSE; i--) {
     if (trail[i].speedMps < MOVING_MPS && cameOnFoot(trail, trail[i].t)) break;

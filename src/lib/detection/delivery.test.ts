@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { deliveries, feed, play, tick } from '../../../test/detection/play';
 import { road } from '../../../test/detection/road';
 import { HOUR, LONGEST_DRIVE } from '../../constants/time';
-import { detect, IDLE_DETECTOR, outlook } from './detector';
+import { detect, IDLE_DETECTOR, getOutlook } from './detector';
 
 const RUNS = { seed: 7, numRuns: 30 };
 
@@ -78,7 +78,7 @@ it('tells a consistent story through any taps and clock jumps, from a state that
           expect(open).toBe(!opens);
           open = opens || event.kind === 'points';
         }
-        expect(outlook(state).drive !== null).toBe(open);
+        expect(getOutlook(state).drive !== null).toBe(open);
         told.push(...events);
         stored = JSON.stringify(state);
       }

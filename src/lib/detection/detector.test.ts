@@ -1,9 +1,9 @@
 import { at, deliveries, feed, play, report, tick } from '../../../test/detection/play';
 import { road } from '../../../test/detection/road';
-import { outlook } from './detector';
+import { getOutlook } from './detector';
 
 const setOff = (options = {}) => road(options).stand(3);
-const phaseAfter = (way) => outlook(feed(deliveries(way.fixes)).state).phase;
+const phaseAfter = (way) => getOutlook(feed(deliveries(way.fixes)).state).phase;
 
 describe('phases', () => {
   it('go from idle to candidate, driving, stopping and idle again', () => {
@@ -19,9 +19,9 @@ describe('phases', () => {
 
   it('make a candidate of an automotive report, and let it go if the car never moves', () => {
     const felt = feed([report('automotive', 0)]);
-    expect(outlook(felt.state)).toMatchObject({ phase: 'candidate', wantsDenseFixes: true });
+    expect(getOutlook(felt.state)).toMatchObject({ phase: 'candidate', wantsDenseFixes: true });
     const later = feed(deliveries(road().stand(4).fixes), felt.state);
-    expect(outlook(later.state).wantsDenseFixes).toBe(false);
+    expect(getOutlook(later.state).wantsDenseFixes).toBe(false);
     expect(later.events).toEqual([]);
   });
 
@@ -58,7 +58,7 @@ describe('silence', () => {
   ])('from %s m/s ends the drive after %s minutes, as announced', (speedMps, minutes) => {
     const { state } = feed(deliveries(setOff().go(10, speedMps).fixes));
     const due = at(13 + minutes);
-    expect(outlook(state).drive.endsBySilenceAt).toBe(due);
+    expect(getOutlook(state).drive.endsBySilenceAt).toBe(due);
     expect(feed([tick(due - 1)], state).drives).toEqual([]);
     expect(feed([tick(due)], state).drives).toEqual([{ from: 3, to: 13 }]);
   });

@@ -32,7 +32,7 @@ export const IDLE_DETECTOR: DetectorState = {
   ...EMPTY_PIPELINE,
 };
 
-export function outlook({ phase, wantsDenseFixes, parkedAt, drive }: DetectorState): Outlook {
+export function getOutlook({ phase, wantsDenseFixes, parkedAt, drive }: DetectorState): Outlook {
   return { phase, wantsDenseFixes, parkedAt, drive };
 }
 

@@ -1,9 +1,9 @@
 import { at, deliveries, feed, minutesOf, play, report } from '../../../test/detection/play';
 import { road } from '../../../test/detection/road';
-import { outlook } from './detector';
+import { getOutlook } from './detector';
 
 const setOff = (options = {}) => road(options).stand(3);
-const phaseAfter = (way) => outlook(feed(deliveries(way.fixes)).state).phase;
+const phaseAfter = (way) => getOutlook(feed(deliveries(way.fixes)).state).phase;
 
 /** Each turn is half a minute of creeping and a minute of standing. */
 function queue(way, turns) {

@@ -1,5 +1,5 @@
 import { metresBetween, pointsIn, type Span, type TrackPoint } from '../conditions/geo';
-import { follow, movementFrom, restBetween } from './movement';
+import { updateMovement, movementFrom, restBetween } from './movement';
 import { ELSEWHERE_M, SEAT_SWAP } from './thresholds';
 
 interface Stretch extends Span {
@@ -10,7 +10,7 @@ function movingStretches([first, ...points]: readonly TrackPoint[]): Stretch[] {
   const stretches: Stretch[] = [];
   let before = movementFrom(first);
   for (const point of points) {
-    const after = follow(before, point, null);
+    const after = updateMovement(before, point, null);
     if (after.moved !== before.moved) {
       const rest = restBetween(before, after);
       const continued = rest < SEAT_SWAP ? stretches.pop() : undefined;

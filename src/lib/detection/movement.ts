@@ -89,7 +89,11 @@ function leadsSomewhere(moved: TrackPoint, point: TrackPoint, activity: Activity
   return metresBetween(moved, point) > (mayBeParked ? driftM : point.accuracyM);
 }
 
-export function follow(movement: Movement, point: TrackPoint, activity: ActivityKind | null): Movement {
+export function updateMovement(
+  movement: Movement,
+  point: TrackPoint,
+  activity: ActivityKind | null,
+): Movement {
   const { last, moved } = movement;
   const underWay = point.speedMps >= slowestCarMps(movement, activity);
   const next = { ...movement, last: point, underWay };

@@ -1,4 +1,4 @@
-import { feltMovingOffAt, refineStartTime, sinceMovingOff } from './dating';
+import { feltMovingOffAt, refineStartTime, getPointsSinceStart } from './dating';
 import { become, resting, type Candidate, type Moment, type Resting, type Transition } from './journey';
 import { cameOnFoot, hasKeptMoving } from './running';
 import {
@@ -16,7 +16,7 @@ import type { DetectorEvent } from './types';
 
 function createCandidate({ notBefore }: Resting, moment: Moment): Candidate {
   const { point, trail, activity, activitySince } = moment;
-  const points = sinceMovingOff(trail).filter(({ t }) => t >= notBefore);
+  const points = getPointsSinceStart(trail).filter(({ t }) => t >= notBefore);
   const trip = points.slice(1).reduce((sum, next) => extend(sum, next, null), tripFrom(points[0]));
   const movedOffAt =
     activity === 'automotive' ? feltMovingOffAt(trail, trip.startAt, activitySince) : trip.startAt;

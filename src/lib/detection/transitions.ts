@@ -35,13 +35,13 @@ export function onReport(journey: Journey, report: Activity): Transition {
 
 /** What the passing of time does to the journey. One long wait has the same effect as many short ones. */
 export function onTime(journey: Journey, at: number): Transition {
-  const next = expire(journey, at);
+  const next = expireJourney(journey, at);
   if (!next) return become(journey);
   const later = onTime(next.journey, at);
   return become(later.journey, ...next.events, ...later.events);
 }
 
-function expire(journey: Journey, at: number): Transition | null {
+function expireJourney(journey: Journey, at: number): Transition | null {
   switch (journey.mode) {
     case 'resting':
       return null;

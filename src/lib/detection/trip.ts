@@ -1,7 +1,7 @@
 import { measureTo, ZERO_ODOMETER, type Odometer } from '../conditions/distance';
 import { metresBetween, type TrackPoint } from '../conditions/geo';
 import { addSigns, looksPedalled, signsFrom, type Signs } from './bicycle';
-import { follow, movementFrom, restBetween, type Movement } from './movement';
+import { updateMovement, movementFrom, restBetween, type Movement } from './movement';
 import { followCrawl, onFoot, type Crawl } from './running';
 import {
   DRIVING_MPS,
@@ -47,7 +47,7 @@ export function isDriving(point: TrackPoint, activity: ActivityKind | null): boo
 }
 
 export function extend(trip: Trip, point: TrackPoint, activity: ActivityKind | null): Trip {
-  const movement = follow(trip.movement, point, activity);
+  const movement = updateMovement(trip.movement, point, activity);
   const metres = metresBetween(trip.movement.moved, movement.moved);
   const driven = metres > 0 && isDriving(point, activity);
   return {

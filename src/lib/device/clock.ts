@@ -15,7 +15,7 @@ interface NativeUptimeModule {
 }
 
 /** A build without our native modules still logs drives, but notices neither reboots nor clock jumps. */
-export function systemClock(UptimeModule: NativeUptimeModule | null): Clock {
+export function createSystemClock(UptimeModule: NativeUptimeModule | null): Clock {
   // A process never outlives a boot, so one native call is enough.
   const bootId = UptimeModule?.readBootId() ?? null;
   return {

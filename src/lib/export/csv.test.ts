@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { exported, madeUpLogbook } from '../../../test/export/madeUp';
 import { dayFromIso } from '../../utils/localTime';
 import { logbookOf } from '../backup/holdings';
-import { tally } from '../logbook/totals';
+import { computeTotals } from '../logbook/totals';
 
 async function csv(recipe, options = {}) {
   const file = await exported(madeUpLogbook(recipe), { format: 'csv', ...options });
@@ -60,7 +60,7 @@ test.each(['de-DE', 'ar-EG', 'th-TH', 'en-US'])(
 );
 
 test('a year of hours adds up to no more than was driven, and to within a second of it', async () => {
-  const { driven } = tally(logbookOf(madeUpLogbook({ drives: 300 })));
+  const { driven } = computeTotals(logbookOf(madeUpLogbook({ drives: 300 })));
   const { rows } = await csv({ drives: 300 });
   const columns = { duration_h: driven.total, night_h: driven.night, highway_h: driven.highway };
   for (const [column, minutes] of Object.entries(columns)) {

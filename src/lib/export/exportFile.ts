@@ -5,7 +5,7 @@ import type { OutgoingFile } from '../device/files';
 import type { Locale } from '../device/locale';
 import { csvOf } from './csv';
 import type { Extract } from './extract';
-import { logHtml } from './pdf/logHtml';
+import { renderLogHtml } from './pdf/logHtml';
 import { localeOnPaper, paperNameFor, PAPERS } from './pdf/paper';
 
 export interface ExportChoices {
@@ -32,6 +32,6 @@ export async function exportFile(
   }
   const paper = PAPERS[paperNameFor(extract.requirement, locale)];
   const formats = dateFormats(localeOnPaper(extract.requirement, locale));
-  const html = await logHtml({ ...extract, paper, formats, today }, onProgress);
+  const html = await renderLogHtml({ ...extract, paper, formats, today }, onProgress);
   return { kind: 'pdf', name: `${stem}.pdf`, html, paper };
 }

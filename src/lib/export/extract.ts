@@ -1,6 +1,6 @@
 import { dayOfDrive, type DayRange } from '../../utils/localTime';
 import { requirementOf, type Requirement } from '../logbook/requirement';
-import { tally, type Totals } from '../logbook/totals';
+import { computeTotals, type Totals } from '../logbook/totals';
 import type { Logbook, Session, Setup, Supervisor } from '../logbook/types';
 
 /** The part of the logbook that goes out. */
@@ -25,7 +25,7 @@ export function extractOf(logbook: Logbook, range?: DayRange): Extract | null {
   const { saved, ...setup } = logbook;
   const sessions = sessionsIn(range, saved).reverse();
   if (sessions.length === 0) return null;
-  const totals = tally(logbook, range);
+  const totals = computeTotals(logbook, range);
   const earlierMin = setup.settings.broughtForward?.totalMin ?? 0;
   return {
     ...setup,

@@ -1,6 +1,6 @@
 import { groupBy } from '../../utils/groupBy';
 import { dayOfDrive, startOfMonth, startOfWeek, type Day } from '../../utils/localTime';
-import { minutesDriven, type Minutes } from './minutes';
+import { sumDrivenMinutes, type Minutes } from './minutes';
 import { nameKey } from './supervisors';
 import type { Session } from './types';
 
@@ -19,7 +19,7 @@ export function recentWeeks(
   const weeks = groupBy(saved, (session) => startOfWeek(dayOfDrive(session), firstWeekday));
   return Array.from({ length: count }, (_, index) => {
     const firstDay = startOfWeek(today, firstWeekday) - 7 * (count - 1 - index);
-    return { firstDay, driven: minutesDriven(weeks.get(firstDay) ?? []) };
+    return { firstDay, driven: sumDrivenMinutes(weeks.get(firstDay) ?? []) };
   });
 }
 
@@ -33,7 +33,7 @@ export function byMonth(sessions: readonly Session[]): Month[] {
   return [...months].map(([firstDay, inMonth]) => ({
     firstDay,
     sessions: inMonth,
-    driven: minutesDriven(inMonth.filter(({ status }) => status === 'saved')),
+    driven: sumDrivenMinutes(inMonth.filter(({ status }) => status === 'saved')),
   }));
 }
 
@@ -52,7 +52,7 @@ export function bySupervisor(saved: readonly Session[]): SupervisorShare[] {
     name: sessions[0].supervisorName,
     licence: sessions.find((session) => session.supervisorLicence)?.supervisorLicence ?? '',
     drives: sessions.length,
-    driven: minutesDriven(sessions),
+    driven: sumDrivenMinutes(sessions),
   }));
   return shares.sort((a, b) => b.driven.total - a.driven.total);
 }

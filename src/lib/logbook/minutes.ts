@@ -40,7 +40,7 @@ export type DriveMinutes = Pick<
   'durationMin' | 'nightMin' | 'highwayMin' | 'badWeather' | 'lesson' | 'unchecked'
 >;
 
-export function minutesDriven(sessions: readonly DriveMinutes[]): Minutes {
+export function sumDrivenMinutes(sessions: readonly DriveMinutes[]): Minutes {
   const sum = { ...NO_MINUTES };
   for (const { durationMin, nightMin, highwayMin, badWeather, lesson, unchecked } of sessions) {
     sum.total += durationMin;

@@ -3,14 +3,14 @@ import type { Span } from '../conditions/geo';
 import { measureIn } from './measure';
 import { findClash } from './overlap';
 import { isRegularTrip } from './regularTrips';
-import { newSession } from './session';
+import { createSession } from './session';
 import type { Doubt, Session } from './types';
 import { autoSaveEndedBy } from './upkeep';
 
 /** Opens a session with source `auto`, and returns its id. */
 export async function beginRecording(context: Context, startAt: number): Promise<string> {
   await autoSaveEndedBy(context, Infinity);
-  const session = newSession(context, 'auto', startAt);
+  const session = createSession(context, 'auto', startAt);
   context.draft.putSession(session);
   return session.id;
 }

@@ -15,7 +15,13 @@ type TripFields = Pick<Session, 'id' | 'source' | 'startAt' | 'startOffsetMin' |
 const samePlace = (a: Position, b: Position): boolean => metresBetween(a, b) <= SAME_PLACE_M;
 
 /** Null for a round trip, which is what practice drives usually are. */
-function tripOf({ id, startPlace, endPlace, startAt, startOffsetMin }: TripFields): RejectedTrip | null {
+function toRejectedTrip({
+  id,
+  startPlace,
+  endPlace,
+  startAt,
+  startOffsetMin,
+}: TripFields): RejectedTrip | null {
   if (!startPlace || !endPlace || samePlace(startPlace, endPlace)) return null;
   return { sessionId: id, from: startPlace, to: endPlace, minuteOfDay: minuteOfDay(startAt, startOffsetMin) };
 }
@@ -28,7 +34,7 @@ function alike(a: RejectedTrip | null, b: RejectedTrip | null): boolean {
 }
 
 export function matchesRejections(rejections: readonly RejectedTrip[], session: TripFields): boolean {
-  const trip = session.source === 'auto' ? tripOf(session) : null;
+  const trip = session.source === 'auto' ? toRejectedTrip(session) : null;
   return rejections.filter((rejected) => alike(rejected, trip)).length >= REJECTIONS_TO_DOUBT;
 }
 
@@ -38,10 +44,10 @@ export function isRegularTrip(draft: Draft, session: Session): boolean {
 
 /** Remembers a rejected trip, unless it is known already or the learner has also driven it. */
 export async function rememberRejection(draft: Draft, session: Session): Promise<void> {
-  const trip = tripOf(session);
+  const trip = toRejectedTrip(session);
   if (!trip || session.source !== 'auto' || isRegularTrip(draft, session)) return;
   const saved = await draft.sessions({ status: 'saved' });
-  if (saved.some((kept) => !kept.unchecked && alike(tripOf(kept), trip))) return;
+  if (saved.some((kept) => !kept.unchecked && alike(toRejectedTrip(kept), trip))) return;
   draft.write('rejectedTrips', [...draft.read('rejectedTrips'), trip].slice(-MOST_REMEMBERED));
 }
 
@@ -60,6 +66,6 @@ export function takeBackRejection(draft: Draft, session: Session): void {
 
 /** Once the learner has driven a route, it is no longer doubted. */
 export function trustTrip(draft: Draft, session: Session): void {
-  const trip = tripOf(session);
+  const trip = toRejectedTrip(session);
   forget(draft, (rejected) => alike(rejected, trip));
 }

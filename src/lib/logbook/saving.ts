@@ -8,7 +8,7 @@ import { measureIn } from './measure';
 import { reconsiderOverlaps, refuseClash } from './overlap';
 import { timeParts } from './parts';
 import { trustTrip } from './regularTrips';
-import { newSession, sessionInLog } from './session';
+import { createSession, sessionInLog } from './session';
 import { assignSupervisor } from './supervisors';
 import { getNextTimestamp } from './timestamps';
 import { readTimes, type TypedTimes } from './typedTimes';
@@ -136,7 +136,7 @@ export function saveParts(id: string, chosen: readonly Span[], edit: Omit<Edit, 
 /** Adds a drive that was not recorded, and returns its id. */
 export function addSession(entry: Edit & { times: TypedTimes }): Command<string> {
   return async (context) => {
-    const blank = newSession(context, 'manual', context.now);
+    const blank = createSession(context, 'manual', context.now);
     const span = await spanOf(context, entry.times, blank.id, null);
     const figures = await measureIn(context.draft, span, []);
     const measured: Session = { ...blank, ...span, ...figures, status: 'saved', typedIn: true };

@@ -2,7 +2,7 @@ import { Refusal, type Context } from '../app/command';
 import type { Draft } from '../storage/draft';
 import type { RecordingSession, Session, Source } from './types';
 
-export function newSession({ device, now }: Context, source: Source, startAt: number): RecordingSession {
+export function createSession({ device, now }: Context, source: Source, startAt: number): RecordingSession {
   const offsetMin = device.clock.utcOffsetMin(startAt);
   return {
     id: device.newId(),

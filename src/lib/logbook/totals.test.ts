@@ -7,11 +7,11 @@ import { logbookOf } from '../backup/holdings';
 import { goalsOf } from './goals';
 import { requirementOf } from './requirement';
 import { bringForward } from './settings';
-import { tally } from './totals';
+import { computeTotals } from './totals';
 
 const NONE = { totalMin: 0, nightMin: 0, highwayMin: 0, lessonMin: 0, badWeatherMin: 0, asOf: '2027-01-01' };
-const hours = (phone, range?) => tally(phone.snapshot(), range).counted.total / 60;
-const goals = (phone) => goalsOf(tally(phone.snapshot()), requirementOf(phone.snapshot()));
+const hours = (phone, range?) => computeTotals(phone.snapshot(), range).counted.total / 60;
+const goals = (phone) => goalsOf(computeTotals(phone.snapshot()), requirementOf(phone.snapshot()));
 const nightOf = (nightMin) => ({ overrides: { nightMin, highwayMin: null } });
 
 test('in New South Wales, 12 lesson hours count as 32', async () => {
@@ -34,7 +34,7 @@ test('in Texas, a day of 3 hours counts as 2, and keeps its night hour', async (
   const phone = await phoneIn('US-TX', { timeZone: 'America/Chicago' });
   await typeIn(phone, '2027-02-01 09:00-11:00');
   await typeIn(phone, '2027-02-01 21:00-22:00');
-  expect(tally(phone.snapshot())).toMatchObject({
+  expect(computeTotals(phone.snapshot())).toMatchObject({
     counted: { total: 120, night: 60 },
     overCap: { total: 60 },
   });
@@ -66,7 +66,7 @@ test('progress never rounds up, and tenths add up exactly', async () => {
   await typeIn(phone, '2027-02-01 09:00-10:00');
   const { saved, ...setup } = phone.snapshot();
   const total = (count) =>
-    tally({ ...setup, saved: Array(count).fill({ ...saved[0], durationMin: 2.4 }) }).counted.total;
+    computeTotals({ ...setup, saved: Array(count).fill({ ...saved[0], durationMin: 2.4 }) }).counted.total;
   expect([formatHours(total(2999)), formatHoursLeft(7200 - total(2999))]).toEqual(['119.9', '0.1']);
   expect(formatHours(total(3000))).toBe('120');
 });
@@ -83,9 +83,9 @@ test.each(['US-TX', 'US-NC', 'AU-NSW'])(
         const logbook = logbookOf(
           madeUpLogbook({ drives: drives.length, preset, each: (index) => drives[index] }),
         );
-        const { adjustments } = tally(logbook);
+        const { adjustments } = computeTotals(logbook);
         const getRunningTotal = (index) =>
-          tally({ ...logbook, saved: logbook.saved.slice(index) }).counted.total;
+          computeTotals({ ...logbook, saved: logbook.saved.slice(index) }).counted.total;
         for (const [index, { id, durationMin }] of logbook.saved.entries()) {
           const countedMin = adjustments.get(id)?.counted.total ?? durationMin;
           expect(countedMin).toBeCloseTo(getRunningTotal(index) - getRunningTotal(index + 1));

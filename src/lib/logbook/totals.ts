@@ -1,15 +1,22 @@
 import { dayFromIso, dayOfDrive, startOfWeek, type Day, type DayRange } from '../../utils/localTime';
 import type { Draft } from '../storage/draft';
-import { byCategory, minutesDriven, NO_MINUTES, toTenth, type DriveMinutes, type Minutes } from './minutes';
+import {
+  byCategory,
+  sumDrivenMinutes,
+  NO_MINUTES,
+  toTenth,
+  type DriveMinutes,
+  type Minutes,
+} from './minutes';
 import { requirementOf, setupOf, type Requirement } from './requirement';
 import type { BroughtForward, Session, Setup } from './types';
 
-/** The fields of a session that `tally` reads. */
-export type TallyDrive = DriveMinutes & Pick<Session, 'id' | 'startAt' | 'startOffsetMin'>;
+/** The fields of a session that `computeTotals` reads. */
+export type TotalsDrive = DriveMinutes & Pick<Session, 'id' | 'startAt' | 'startOffsetMin'>;
 
-interface TallyInput extends Setup {
+interface TotalsInput extends Setup {
   /** Newest first. */
-  saved: readonly TallyDrive[];
+  saved: readonly TotalsDrive[];
 }
 
 /** The effect of the region's rules on one drive, or on several. */
@@ -34,11 +41,11 @@ const ALL_DAYS: DayRange = { from: -Infinity, to: Infinity };
  * The one source of totals for screens, speech and exports. Caps and the lesson allowance are consumed in
  * chronological order over the whole logbook, so drives before `range` reduce what is available to it.
  */
-export function tally(logbook: TallyInput, range: DayRange = ALL_DAYS): Totals {
+export function computeTotals(logbook: TotalsInput, range: DayRange = ALL_DAYS): Totals {
   const drives = logbook.saved.filter((drive) => isInRange(dayOfDrive(drive), range));
   const adjusted = adjustDrives(logbook).filter(({ day }) => isInRange(day, range));
 
-  const driven = minutesDriven(drives);
+  const driven = sumDrivenMinutes(drives);
   const overCap = byCategory((category) => adjusted.reduce((sum, drive) => sum + drive.overCap[category], 0));
   const lessonCreditMin = toTenth(adjusted.reduce((sum, drive) => sum + drive.lessonCreditMin, 0));
   const broughtForward = getBroughtForwardMinutes(logbook.settings.broughtForward, range);
@@ -55,7 +62,7 @@ export function tally(logbook: TallyInput, range: DayRange = ALL_DAYS): Totals {
 }
 
 export async function readTotals(draft: Draft): Promise<Totals> {
-  return tally({ ...setupOf(draft), saved: await draft.sessions({ status: 'saved' }) });
+  return computeTotals({ ...setupOf(draft), saved: await draft.sessions({ status: 'saved' }) });
 }
 
 function isInRange(day: Day, { from, to }: DayRange): boolean {
@@ -89,7 +96,7 @@ interface AdjustedDrive extends Adjustment {
 }
 
 /** Applies the region's rules to each drive, oldest first, and returns the drives that they change. */
-function adjustDrives(logbook: TallyInput): AdjustedDrive[] {
+function adjustDrives(logbook: TotalsInput): AdjustedDrive[] {
   const requirement = requirementOf(logbook);
   const { dailyCapHours, weeklyCapHours, firstWeekday } = requirement;
   const applyDailyCap = createCap(dailyCapHours);
@@ -101,7 +108,7 @@ function adjustDrives(logbook: TallyInput): AdjustedDrive[] {
   const adjusted: AdjustedDrive[] = [];
   for (const drive of adjustableDrives) {
     const day = dayOfDrive(drive);
-    const driven = minutesDriven([drive]);
+    const driven = sumDrivenMinutes([drive]);
     const allowed = applyWeeklyCap(startOfWeek(day, firstWeekday), applyDailyCap(day, driven));
     const lessonCreditMin = grantLessonCredit(allowed.lesson);
     if (allowed.total === driven.total && lessonCreditMin === 0) continue;

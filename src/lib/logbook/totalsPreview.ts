@@ -1,8 +1,8 @@
 import { dayOfDrive, startOfWeek, type Day, type LocalSpan } from '../../utils/localTime';
 import type { Figures } from './measure';
-import { byCategory, minutesDriven, toTenth, type Minutes } from './minutes';
+import { byCategory, sumDrivenMinutes, toTenth, type Minutes } from './minutes';
 import { requirementOf } from './requirement';
-import { tally, type TallyDrive, type Totals } from './totals';
+import { computeTotals, type TotalsDrive, type Totals } from './totals';
 import type { Logbook } from './types';
 
 /** A drive as its form would save it. */
@@ -21,7 +21,7 @@ export interface TotalsPreview {
   displacedMin: number;
 }
 
-/** Returns what `tally` will count for a drive once it is saved. */
+/** Returns what `computeTotals` will count for a drive once it is saved. */
 export function previewTotals(logbook: Logbook, { id, parts, lesson }: UnsavedDrive): TotalsPreview {
   const { firstWeekday } = requirementOf(logbook);
   const getWeek = (span: LocalSpan): Day => startOfWeek(dayOfDrive(span), firstWeekday);
@@ -29,7 +29,7 @@ export function previewTotals(logbook: Logbook, { id, parts, lesson }: UnsavedDr
   // Only these can share a cap or the lesson allowance with `parts`, so the rest need not be tallied.
   const related = logbook.saved.filter((session) => session.lesson || weeks.includes(getWeek(session)));
   const others = related.filter((session) => session.id !== id);
-  const unsaved = parts.map((part, index): TallyDrive => ({
+  const unsaved = parts.map((part, index): TotalsDrive => ({
     ...part,
     id: `unsaved-${index}`,
     lesson,
@@ -37,16 +37,19 @@ export function previewTotals(logbook: Logbook, { id, parts, lesson }: UnsavedDr
     unchecked: false,
   }));
 
-  const before = tally({ ...logbook, saved: related });
-  const after = tally({ ...logbook, saved: [...unsaved, ...others].sort((a, b) => b.startAt - a.startAt) });
+  const before = computeTotals({ ...logbook, saved: related });
+  const after = computeTotals({
+    ...logbook,
+    saved: [...unsaved, ...others].sort((a, b) => b.startAt - a.startAt),
+  });
   return {
-    driven: minutesDriven(unsaved),
+    driven: sumDrivenMinutes(unsaved),
     counted: sumCounted(unsaved, after),
     displacedMin: Math.max(0, toTenth(sumCounted(others, before).total - sumCounted(others, after).total)),
   };
 }
 
-function sumCounted(drives: readonly TallyDrive[], { adjustments }: Totals): Minutes {
-  const counted = drives.map((drive) => adjustments.get(drive.id)?.counted ?? minutesDriven([drive]));
+function sumCounted(drives: readonly TotalsDrive[], { adjustments }: Totals): Minutes {
+  const counted = drives.map((drive) => adjustments.get(drive.id)?.counted ?? sumDrivenMinutes([drive]));
   return byCategory((category) => counted.reduce((sum, minutes) => sum + minutes[category], 0));
 }

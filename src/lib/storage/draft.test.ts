@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { openNodeDatabase } from '../../../test/phone/nodeSqlite';
 import { markRemoved } from '../logbook/removal';
-import { newSession } from '../logbook/session';
+import { createSession } from '../logbook/session';
 import { beginDraft } from './draft';
 import { StorageError } from './errors';
 import { openRepository } from './sqlRepository';
@@ -11,7 +11,7 @@ const draftOver = async (database) => beginDraft(storeOver(await openRepository(
 
 function session(id, fields = {}) {
   const context = { now: 0, device: { newId: () => id, clock: { utcOffsetMin: () => -210 } } };
-  return { ...newSession(context, 'auto', 1000), status: 'saved', endAt: 2000, ...fields };
+  return { ...createSession(context, 'auto', 1000), status: 'saved', endAt: 2000, ...fields };
 }
 
 const point = (t) => ({ t, lat: -33.868812, lon: 151.209345, speedMps: 12.34, accuracyM: 5 });

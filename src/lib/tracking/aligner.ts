@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { MINUTE } from '../../constants/time';
 import type { Context } from '../app/command';
-import { outlook } from '../detection/detector';
+import { getOutlook } from '../detection/detector';
 import type { Device } from '../device/device';
 import type { Access } from '../device/permissions';
 import { healthOf } from './health';
@@ -74,7 +74,7 @@ export function createAligner(device: Device): Aligner {
       let running = true;
       await refreshAccess(context.now).catch(() => {});
       const tracker = context.draft.read('tracker');
-      const situation = { ...context, before, access, outlook: outlook(tracker.detector) };
+      const situation = { ...context, before, access, outlook: getOutlook(tracker.detector) };
       // Notices go first: once location stops, the system is free to suspend the app.
       await notices.align(situation).catch(notices.forget);
       await alignSampling(situation).catch(() => {

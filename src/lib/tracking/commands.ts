@@ -2,7 +2,7 @@ import { MINUTE } from '../../constants/time';
 import type { Command } from '../app/command';
 import type { Activity, Fix } from '../detection/types';
 import { autoSaveDue, purgeExpired } from '../logbook/upkeep';
-import { advance, setRecordingSource } from './coordinator';
+import { advanceDetector, setRecordingSource } from './coordinator';
 import { excuseSilence, recordHeartbeat, recordVisit } from './health';
 import { wantsLocation } from './sampling';
 
@@ -14,7 +14,7 @@ export function receiveFixes(fixes: readonly Fix[]): Command {
     const { draft, now } = context;
     if (!wantsLocation(draft) || fixes.length === 0) return;
     const before = draft.read('tracker');
-    await advance(context, { kind: 'fixes', fixes, now });
+    await advanceDetector(context, { kind: 'fixes', fixes, now });
     // iOS sends a fix a second and the detector takes one in five. The rest need no SQL at all.
     const heardLately = before.heartbeat && Math.abs(now - before.heartbeat.at) < HEARTBEAT_EVERY;
     if (heardLately && draft.read('tracker') === before) return;
@@ -26,7 +26,7 @@ export function receiveFixes(fixes: readonly Fix[]): Command {
 export function receiveActivity(activity: Activity): Command {
   return async (context) => {
     if (wantsLocation(context.draft))
-      await advance(context, { kind: 'activity', activity, now: context.now });
+      await advanceDetector(context, { kind: 'activity', activity, now: context.now });
   };
 }
 
@@ -35,7 +35,7 @@ export function tick(): Command {
   return async (context) => {
     if (!context.draft.read('settings').onboarded) return;
     recordVisit(context);
-    await advance(context, { kind: 'tick', now: context.now });
+    await advanceDetector(context, { kind: 'tick', now: context.now });
     await autoSaveDue(context);
   };
 }
@@ -47,7 +47,7 @@ export function startDrive(source: 'manual' | 'voice'): Command<{ alreadyRunning
     await tick()(context);
     const { recording } = context.draft.read('tracker');
     if (recording && recording.source !== 'auto') return { alreadyRunning: true };
-    await advance(context, { kind: 'start', now: context.now });
+    await advanceDetector(context, { kind: 'start', now: context.now });
     await setRecordingSource(context, source);
     return { alreadyRunning: false };
   };
@@ -58,7 +58,7 @@ export function stopDrive(): Command<string | null> {
   return async (context) => {
     const { recording } = context.draft.read('tracker');
     if (!recording) return null;
-    await advance(context, { kind: 'stop', now: context.now });
+    await advanceDetector(context, { kind: 'stop', now: context.now });
     return (await context.draft.session(recording.sessionId))?.id ?? null;
   };
 }

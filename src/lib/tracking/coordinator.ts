@@ -92,7 +92,7 @@ async function applyEvent(context: Context, event: DetectorEvent, input: Detecto
 }
 
 /** Passes `input` to the detector, and applies the resulting events to the logbook. */
-export async function advance(context: Context, input: DetectorInput): Promise<void> {
+export async function advanceDetector(context: Context, input: DetectorInput): Promise<void> {
   const before = context.draft.read('tracker').detector;
   const monotonic = { uptime: context.uptime, bootId: context.device.clock.getBootId() };
   const { state, events } = detect(before, input, monotonic);

@@ -1,5 +1,5 @@
 import { MINUTE } from '../../constants/time';
-import { outlook } from '../detection/detector';
+import { getOutlook } from '../detection/detector';
 import type { OpenDrive } from '../detection/types';
 import type { HeldNotice } from '../device/notifier';
 import { matchesRejections } from '../logbook/regularTrips';
@@ -21,7 +21,7 @@ function wouldBeRegularTrip({ draft, device }: Situation, recording: Recording, 
 
 /** What must show even if no more fixes come, and so no code runs. */
 function planOpenDriveNotices(situation: Situation, { recording, detector }: TrackerState): PlannedNotice[] {
-  const { drive, phase } = outlook(detector);
+  const { drive, phase } = getOutlook(detector);
   if (!drive || !recording) return [];
   const { endsBySilenceAt: endsAt, remindAt } = drive;
   const planned: PlannedNotice[] = [];
@@ -39,7 +39,7 @@ function wasFallbackDue(situation: Situation, sessionId: string): boolean {
   return scheduled.some(({ notice, at }) => notice.sessionId === sessionId && at <= situation.now);
 }
 
-async function reviewNotices(situation: Situation, held: HeldNotice[]): Promise<PlannedNotice[]> {
+async function planReviewNotices(situation: Situation, held: HeldNotice[]): Promise<PlannedNotice[]> {
   const { draft, device, now, before } = situation;
   const { decisions, recording } = draft.read('tracker');
   const justEnded = decisions.filter((decision) => !before.tracker.decisions.includes(decision));
@@ -60,7 +60,7 @@ async function reviewNotices(situation: Situation, held: HeldNotice[]): Promise<
 /** Every notification that should be showing or scheduled. Any other is to be withdrawn. */
 export async function planNotices(situation: Situation, held: HeldNotice[]): Promise<PlannedNotice[]> {
   return [
-    ...(await reviewNotices(situation, held)),
+    ...(await planReviewNotices(situation, held)),
     ...planOpenDriveNotices(situation, situation.draft.read('tracker')),
     ...planStorageWarning(situation, held),
     ...planReopenWarning(situation, held),

@@ -2,7 +2,7 @@ import { formatHours } from '../../utils/format';
 import { exactHours } from '../../utils/requirementSentences';
 import type { Context } from '../app/command';
 import { requirementOf, setupOf } from '../logbook/requirement';
-import { readTotals, tally, type Totals } from '../logbook/totals';
+import { readTotals, computeTotals, type Totals } from '../logbook/totals';
 import type { Logbook, Setup } from '../logbook/types';
 import type { Draft } from '../storage/draft';
 
@@ -36,7 +36,7 @@ export function createProgressKeeper(): ProgressKeeper {
       followed = published;
 
       const setup = setupOf(draft);
-      const totals = published ? tally(published) : await readTotals(draft);
+      const totals = published ? computeTotals(published) : await readTotals(draft);
       // The change itself has succeeded. A failed write leaves no reply, and Siri says to open the app.
       await device.voice
         .keepProgress(setup.settings.onboarded ? progressReply(totals, setup) : null)

@@ -3,7 +3,7 @@ import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoLifecycle } from './lifecycle';
 import { readLocale } from './locale';
-import { expoLocation } from './location';
+import { createExpoLocation } from './location';
 import type { ExpoModules } from './modules';
 import { expoNotifier } from './notifier';
 import { expoPermissions } from './permissions';
@@ -35,7 +35,7 @@ export function expoDevice(modules: ExpoModules, system: Device['system']): Serv
     async openUrl(url) {
       await modules.Linking.openURL(url);
     },
-    location: expoLocation(modules, system, lifecycle),
+    location: createExpoLocation(modules, system, lifecycle),
     permissions: expoPermissions(modules, system),
     notifier: expoNotifier(modules, system),
     haptics: expoHaptics(modules),

@@ -26,7 +26,7 @@ function toFix({ timestamp, coords }: LocationObject): Fix {
   };
 }
 
-export function expoLocation(
+export function createExpoLocation(
   modules: ExpoModules,
   system: Device['system'],
   lifecycle: Lifecycle,

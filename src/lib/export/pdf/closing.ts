@@ -42,7 +42,7 @@ function supervisorTotals({ sessions, totals }: Log): Content[] {
   ];
 }
 
-function reckoning(log: Log): Content {
+function buildTotalsBreakdown(log: Log): Content {
   const steps = buildReckoning(log.totals, log, log.formats);
   const lines = steps.map(({ title, detail = '', value }, index) =>
     index < steps.length - 1
@@ -73,5 +73,5 @@ function declaration({ totals }: Log): Content {
 
 /** What follows the drives, in the pieces that a page may break between. */
 export function closing(log: Log): Content[] {
-  return [...supervisorTotals(log), flow(reckoning(log), declaration(log))];
+  return [...supervisorTotals(log), flow(buildTotalsBreakdown(log), declaration(log))];
 }

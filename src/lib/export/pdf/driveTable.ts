@@ -1,7 +1,7 @@
 import { counted, METRES_PER_UNIT } from '../../../utils/format';
 import { dayFromIso, dayOfDrive } from '../../../utils/localTime';
 import { getCapName } from '../../../utils/progressSentences';
-import { minutesDriven, NO_MINUTES, type Minutes } from '../../logbook/minutes';
+import { sumDrivenMinutes, NO_MINUTES, type Minutes } from '../../logbook/minutes';
 import type { Requirement } from '../../logbook/requirement';
 import type { Adjustment } from '../../logbook/totals';
 import type { Session } from '../../logbook/types';
@@ -63,7 +63,8 @@ export function buildDriveTable(log: Log): DriveTable {
   const widths = columns.map(({ width }) => width);
   const heads = columns.map(({ head, look }) => ({ content: text('label', head), look }));
   const head = within('thead', row(widths, 'heavy', heads, 'th'));
-  const distance = (metres: number): string => formatDecimal(metres / METRES_PER_UNIT[settings.units]);
+  const formatDistanceCell = (metres: number): string =>
+    formatDecimal(metres / METRES_PER_UNIT[settings.units]);
 
   const cellsOf = (entry: Entry, style: TypeStyle): Cell[] =>
     columns.map(({ field, look }) => ({
@@ -95,7 +96,7 @@ export function buildDriveTable(log: Log): DriveTable {
   const first: Block[] = [];
   const drives = {
     ...formatMinutes(driven),
-    distance: distance(sum(log.sessions.map(({ distanceM }) => distanceM))),
+    distance: formatDistanceCell(sum(log.sessions.map(({ distanceM }) => distanceM))),
   };
   const last = [buildSumRow('heavy', `Total of ${counted(totals.drives, 'drive')}`, drives)];
   if (overCap.total > 0) {
@@ -119,11 +120,11 @@ export function buildDriveTable(log: Log): DriveTable {
     around: (rows) => table(widths, [head, ...rows]),
     drive(session, number) {
       const entry: Entry = {
-        ...formatMinutes(minutesDriven([session])),
+        ...formatMinutes(sumDrivenMinutes([session])),
         number: String(number),
         date: formats.date(dayOfDrive(session)),
         times: formats.times(session),
-        distance: (isPartlyMeasured(session) ? '>' : '') + distance(session.distanceM),
+        distance: (isPartlyMeasured(session) ? '>' : '') + formatDistanceCell(session.distanceM),
         marks: formatMarks(session, log),
         supervisor: session.supervisorName,
         licence: session.supervisorLicence,

@@ -3,7 +3,7 @@ import { flow, gap, grid, text, type Cell, type Content } from './blocks';
 import { closing } from './closing';
 import { buildDriveTable } from './driveTable';
 import { formatLegend } from './marks';
-import { opening, runningHead, TITLE } from './opening';
+import { buildFirstPageHeader, runningHead, TITLE } from './opening';
 import { paginate } from './pages';
 import { contentSize, styleSheet } from './styles';
 import type { Log } from './types';
@@ -18,7 +18,7 @@ function createFooterBuilder(log: Log): (page: number, pages: number) => Content
 }
 
 /** The whole log as HTML to print. It loads nothing and holds no place. */
-export async function logHtml(log: Log, onProgress?: OnProgress): Promise<string> {
+export async function renderLogHtml(log: Log, onProgress?: OnProgress): Promise<string> {
   const { width, height } = contentSize(log.paper);
   const table = buildDriveTable(log);
   const drives = await inBatches(
@@ -27,7 +27,7 @@ export async function logHtml(log: Log, onProgress?: OnProgress): Promise<string
     onProgress,
   );
   const parts = {
-    opening: opening(log)(width),
+    opening: buildFirstPageHeader(log)(width),
     runningHead: runningHead(log)(width),
     rows: [table.first, ...drives, table.last],
     tableOf: table.around,

@@ -53,7 +53,7 @@ function buildRemarks({ totals, settings, requirement, formats }: Log): Content 
 }
 
 /** The top of the first page: all that a clerk needs at a glance. */
-export function opening(log: Log): Content {
+export function buildFirstPageHeader(log: Log): Content {
   return flow(text('title', TITLE), gap(9), particulars(log), figures(log), buildRemarks(log), gap(15));
 }
 
