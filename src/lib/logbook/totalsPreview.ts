@@ -26,7 +26,7 @@ export function previewTotals(logbook: Logbook, { id, parts, lesson }: UnsavedDr
   const { firstWeekday } = requirementOf(logbook);
   const getWeek = (span: LocalSpan): Day => startOfWeek(dayOfDrive(span), firstWeekday);
   const weeks = parts.map(getWeek);
-  // Only these can share a cap or the lesson allowance with `parts`, so the rest need not be tallied.
+  // Only these can share a cap or the lesson allowance with `parts`, so the rest are skipped.
   const related = logbook.saved.filter((session) => session.lesson || weeks.includes(getWeek(session)));
   const others = related.filter((session) => session.id !== id);
   const unsaved = parts.map((part, index): TotalsDrive => ({

@@ -1,7 +1,6 @@
 import { DAY } from '../../constants/time';
 import type { Context } from '../app/command';
 import { findClash, reconsiderOverlaps } from './overlap';
-import { dropsRoute } from './removal';
 import type { Removal, Session, Tombstone } from './types';
 
 const AUTO_SAVE_AFTER = DAY;
@@ -40,14 +39,11 @@ export function createTombstones(sessions: readonly Session[]): Tombstone[] {
   );
 }
 
-/** Replaces expired sessions with tombstones, and finishes any interrupted deletion of a passenger's route. */
+/** Replaces expired sessions with tombstones. */
 export async function purgeExpired({ draft, now }: Context): Promise<void> {
   const removed = await draft.sessions({ status: 'discarded' });
   for (const tombstone of createTombstones(removed.filter((session) => isExpired(session, now)))) {
     draft.purgeSession(tombstone.id);
     draft.putTombstone(tombstone);
-  }
-  for (const { id } of removed.filter(({ removal }) => removal && dropsRoute(removal.reason))) {
-    if ((await draft.points(id)).length > 0) draft.dropPoints(id);
   }
 }

@@ -1,3 +1,4 @@
+import { dropsRoute } from '../logbook/removal';
 import type { Changes, Repository } from './repository';
 
 /** The ids of the sessions whose whole track is deleted and not replaced. */
@@ -24,8 +25,16 @@ export async function writeWithBatchFallback(repository: Repository, changes: Ch
     const tracks = new Map([...changes.tracks].filter(([id]) => !droppedIds.includes(id)));
     await repository.write({ ...changes, tracks });
 
-    // A removed session keeps its track until the removal is stored. `purgeExpired` resumes after a kill.
+    // A removed session keeps its track until the removal is stored.
     const removedIds = droppedIds.filter((id) => !purgedIds.includes(id));
     for (const id of removedIds) await repository.deleteTrack(id);
+  }
+}
+
+/** Completes a batched deletion that a kill interrupted. Batches run only after the reserve is released. */
+export async function resumeTrackDeletion(repository: Repository): Promise<void> {
+  if (repository.holdsReserve()) return;
+  for (const { id, removal } of await repository.sessions({ status: 'discarded' })) {
+    if (removal && dropsRoute(removal.reason)) await repository.deleteTrack(id);
   }
 }

@@ -1,5 +1,6 @@
 import type { OnProgress } from '../../utils/inBatches';
 import type { Session } from '../logbook/types';
+import { resumeTrackDeletion } from './batchedWrite';
 import { inTransaction, type SqlDriver } from './driver';
 import { eraseDatabase } from './erase';
 import { OpenError, StorageError } from './errors';
@@ -21,7 +22,10 @@ export async function openRepository(connect: () => Promise<SqlDriver>): Promise
     db = await connect();
     await db.exec(CONNECTION_SETTINGS);
     await migrate(db, await schemaVersion(db));
-    return await createSqlRepository(db);
+    const repository = await createSqlRepository(db);
+    // An unwritable database must still open for reading.
+    await resumeTrackDeletion(repository).catch(() => {});
+    return repository;
   } catch (error) {
     await db?.close().catch(() => {});
     throw error instanceof OpenError ? error : new OpenError('unreadable', error);
