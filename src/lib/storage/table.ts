@@ -17,10 +17,7 @@ export function defineTable<Row>(name: string, columns: Record<keyof Row, Column
   const list = (each: (column: string, kind: ColumnKind) => string): string =>
     entries.map(([column, kind]) => each(column, kind)).join(', ');
 
-  const object = list((column, kind) => {
-    if (kind === 'boolean') return `'${column}', json(iif(${column}, 'true', 'false'))`;
-    return `'${column}', ${kind === 'json' ? `json(${column})` : column}`;
-  });
+  const selectList = list((column, kind) => (kind === 'json' ? `json(${column})` : column));
   // iOS gives fractions of a millisecond, which a strict integer column would refuse.
   const values = list((column, kind) =>
     kind === 'integer' ? `round(value ->> '${column}')` : `value ->> '${column}'`,
@@ -29,11 +26,23 @@ export function defineTable<Row>(name: string, columns: Record<keyof Row, Column
     SELECT ${values} FROM json_each(?) WHERE true
     ON CONFLICT (id) DO UPDATE SET ${list((column) => `${column} = excluded.${column}`)}`;
 
+  const columnNames = Object.keys(columns);
+  const booleanColumns = entries.filter(([, kind]) => kind === 'boolean').map(([column]) => column);
+
+  function createRow(columnValues: unknown[]): Row {
+    // Copying `columns` allocates every field at once, so all rows share one hidden class.
+    const row: Record<string, unknown> = { ...columns };
+    for (let index = 0; index < columnNames.length; index++) row[columnNames[index]] = columnValues[index];
+    for (const column of booleanColumns) row[column] = row[column] === 1;
+    return row as Row;
+  }
+
   return {
     async select(db, where, params) {
-      const sql = `SELECT json_group_array(json_object(${object})) AS json FROM ${name} WHERE ${where}`;
+      // Rows are selected as arrays, because repeating the column names would double the JSON text.
+      const sql = `SELECT json_group_array(json_array(${selectList})) AS json FROM ${name} WHERE ${where}`;
       const [{ json }] = await db.all<{ json: string }>(sql, params);
-      return JSON.parse(json) as Row[];
+      return (JSON.parse(json) as unknown[][]).map(createRow);
     },
     async write(db, rows) {
       const kept = [...rows.values()].filter((row) => row !== null);
