@@ -7,7 +7,7 @@ import type { Adjustment } from '../../logbook/totals';
 import type { Session } from '../../logbook/types';
 import { gap, row, stack, sum, table, text, within, type Cell, type Content, type Edge } from './blocks';
 import { buildColumns, type Entry } from './columns';
-import { formatMarks, isPartlyMeasured } from './marks';
+import { formatMarks, isPartlyMeasured, listMarks } from './marks';
 import type { TypeStyle } from './styles';
 import type { Block, Log } from './types';
 
@@ -59,6 +59,7 @@ function describeAdjustment(adjustment: Adjustment, requirement: Requirement): s
 
 export function buildDriveTable(log: Log): DriveTable {
   const { formats, settings, requirement, totals } = log;
+  const marks = listMarks(log);
   const columns = buildColumns(log);
   const widths = columns.map(({ width }) => width);
   const heads = columns.map(({ head, look }) => ({ content: text('label', head), look }));
@@ -125,7 +126,7 @@ export function buildDriveTable(log: Log): DriveTable {
         date: formats.date(dayOfDrive(session)),
         times: formats.times(session),
         distance: (isPartlyMeasured(session) ? '>' : '') + formatDistanceCell(session.distanceM),
-        marks: formatMarks(session, log),
+        marks: formatMarks(session, marks),
         supervisor: session.supervisorName,
         licence: session.supervisorLicence,
       };

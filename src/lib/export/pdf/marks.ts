@@ -9,7 +9,7 @@ interface Mark {
   appliesTo(session: Session): boolean;
 }
 
-function listMarks({ requirement, totals }: Log): Mark[] {
+export function listMarks({ requirement, totals }: Log): Mark[] {
   return [
     {
       letter: 'U',
@@ -42,8 +42,8 @@ function listMarks({ requirement, totals }: Log): Mark[] {
   ];
 }
 
-export function formatMarks(session: Session, log: Log): string {
-  return listMarks(log)
+export function formatMarks(session: Session, marks: readonly Mark[]): string {
+  return marks
     .filter(({ appliesTo }) => appliesTo(session))
     .map(({ letter }) => letter)
     .join(' ');
