@@ -1,4 +1,5 @@
 import { dayOfDrive, startOfWeek, type Day, type LocalSpan } from '../../utils/localTime';
+import { newestFirst } from '../storage/draft';
 import type { Figures } from './measure';
 import { byCategory, sumDrivenMinutes, toTenth, type Minutes } from './minutes';
 import { requirementOf } from './requirement';
@@ -38,10 +39,7 @@ export function previewTotals(logbook: Logbook, { id, parts, lesson }: UnsavedDr
   }));
 
   const before = computeTotals({ ...logbook, saved: related });
-  const after = computeTotals({
-    ...logbook,
-    saved: [...unsaved, ...others].sort((a, b) => b.startAt - a.startAt),
-  });
+  const after = computeTotals({ ...logbook, saved: [...unsaved, ...others].sort(newestFirst) });
   return {
     driven: sumDrivenMinutes(unsaved),
     counted: sumCounted(unsaved, after),

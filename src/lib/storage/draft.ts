@@ -54,7 +54,7 @@ export interface Draft {
   erase(): Promise<void>;
 }
 
-export function newestFirst(a: StoredSession, b: StoredSession): number {
+export function newestFirst(a: Pick<Session, 'startAt'>, b: Pick<Session, 'startAt'>): number {
   return b.startAt - a.startAt;
 }
 
